@@ -1,0 +1,19 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { Command } from 'commander';
+import { hubCommand } from './hub.js';
+import { liveCommand } from './live.js';
+import { serverCommand } from './server.js';
+import { timesCommand } from './times.js';
+
+const { name, description, version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+
+const program = new Command(name).description(description).version(version).enablePositionalOptions();
+for (const command of [serverCommand, hubCommand, liveCommand, timesCommand]) program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`${name}: ${error.message}`);
+  process.exit(1);
+}

@@ -1,0 +1,36 @@
+export const BROADCAST_REFUSALS = {
+  hub_unreachable: [503, 'Hub unreachable'],
+  busy: [409, 'A broadcast is already running'],
+  switching_mode: [409, 'The hub is switching mode'],
+  unacknowledged_error: [409, 'Acknowledge the error first'],
+  nothing_on_air: [409, 'Nothing is on air'],
+  nothing_to_acknowledge: [409, 'There is no error to acknowledge'],
+  not_your_broadcast: [403, 'Only the person who started it or an admin can stop this broadcast'],
+  wrong_day_table: [409, "These prayer times do not match the mosque's settings"],
+
+  // Why a broadcast ended.
+  stopped: [409, 'The broadcast was stopped'],
+  time_limit: [409, 'The broadcast reached its limit of 90 minutes'],
+  permission_withdrawn: [403, 'The permission to broadcast was withdrawn'],
+  gave_way_to_adhan: [409, 'The broadcast ended for the adhan'],
+  connect_timeout: [409, 'The broadcast did not start within 15 seconds'],
+  sender_lost: [409, 'The connection to the speaker was lost'],
+  sender_stalled: [409, 'No sound arrived from the speaker for 10 seconds'],
+  microphone_interrupted: [409, "The speaker's microphone was interrupted"],
+  server_lost: [409, 'The hub lost its connection to the server'],
+  link_too_slow: [409, 'The connection is too slow for live sound'],
+  bad_frame: [400, 'The live sound was malformed'],
+  too_many_frames: [429, 'The live sound was sent faster than real time'],
+  hub_restarted: [409, 'The hub restarted during the broadcast'],
+  hub_stalled: [409, 'The hub froze during the broadcast'],
+  no_sound: [409, 'The broadcast ended before it made any sound'],
+  file_unreadable: [409, 'The hub could not read the recording'],
+  download_failed: [409, 'The hub could not fetch the recording'],
+  hub_disk_failed: [409, 'The hub could not write to its disk'],
+
+  // Why a scheduled adhan did not sound.
+  hub_not_ready: [409, 'The hub was off, or did not know the time'],
+  live_ran_over: [409, "A live broadcast lasted past the prayer's time"],
+  adhan_already_playing: [409, 'An adhan was already playing'],
+  called_live: [409, 'The speaker called the adhan live'],
+};
