@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal, Portal, useTheme } from 'react-native-paper';
+import { COLUMN, RADIUS, SPACE } from '../constants/layout';
+import { useTranslation } from '../hooks/useTranslation';
+import Text from './Text';
+
+/** Its children are drawn at the app's root: a Formik form must be inside it, and navigation hooks outside. */
+export default function Dialog({ visible, title, onDismiss, children, testID = 'dialog' }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  if (!visible) return null;
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.backdrop}
+        contentContainerStyle={styles.frame}
+      >
+        <KeyboardAvoidingView behavior="padding">
+          <ScrollView
+            role="dialog"
+            aria-label={title}
+            testID={testID}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.sheet, { backgroundColor: colors.surface, maxHeight: height * 0.8 }]}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" aria-level={2} variant="heading" tone="accent">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { padding: SPACE.lg },
+  frame: { ...COLUMN, maxWidth: 440, borderRadius: RADIUS.card },
+  sheet: { flexGrow: 0, borderRadius: RADIUS.card },
+  content: { padding: 20, gap: SPACE.md },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { TextInput, useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../constants/layout';
+import { useTranslation } from '../hooks/useTranslation';
+import Text from './Text';
+
+/**
+ * A text box with its label above and its error or hint below: Paper's floating label misbehaves in Arabic.
+ * `ltr` is for what reads left to right in any language, such as addresses, codes and numbers.
+ */
+export default function Input({ label, hint, errorText, ltr, trailing, style, ...props }) {
+  const { colors } = useTheme();
+  const { isRTL } = useTranslation();
+  const direction = { textAlign: isRTL ? 'right' : 'left', writingDirection: isRTL && !ltr ? 'rtl' : 'ltr' };
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <View style={styles.line}>
+        <TextInput
+          mode="outlined"
+          accessibilityLabel={label}
+          aria-invalid={Boolean(errorText)}
+          error={Boolean(errorText)}
+          placeholderTextColor={colors.outline}
+          outlineStyle={styles.outline}
+          contentStyle={direction}
+          style={styles.input}
+          {...(ltr && { autoCapitalize: 'none', autoCorrect: false })}
+          {...props}
+        />
+        {trailing}
+      </View>
+      {errorText || hint ? (
+        <Text role={errorText ? 'alert' : undefined} variant="caption" tone={errorText ? 'warning' : 'muted'}>
+          {errorText || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  input: { flex: 1, minWidth: 0, height: 52 },
+  outline: { borderRadius: RADIUS.control },
+});

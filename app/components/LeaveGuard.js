@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from '../hooks/useTranslation';
+import ConfirmDialog from './ConfirmDialog';
+
+/** While `when` is true, asks before a stack screen is left with unsaved changes. */
+export default function LeaveGuard({ when }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  usePreventRemove(when, ({ data }) => setHeldAction(data.action));
+
+  function leave() {
+    setHeldAction(null);
+    navigation.dispatch(heldAction);
+  }
+
+  return (
+    <ConfirmDialog
+      destructive
+      visible={Boolean(heldAction)}
+      title={t('common.unsavedTitle')}
+      text={t('common.unsavedText')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
+      onConfirm={leave}
+      onCancel={() => setHeldAction(null)}
+    />
+  );
+}

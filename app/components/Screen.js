@@ -1,0 +1,53 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, SPACE } from '../constants/layout';
+import Header from './Header';
+import OnAirBar from './live/OnAirBar';
+import OfflineBanner from './OfflineBanner';
+
+/** The padded column of a screen. Give it to a list as `contentContainerStyle`. */
+export const SCREEN_CONTENT = { ...COLUMN, flexGrow: 1, padding: SPACE.lg, gap: SPACE.md };
+
+/** The frame of every screen. `footer` stays in view; `scroll={false}` is for a screen that brings its own list. */
+export default function Screen({ title, action, isFirst, header, footer, scroll = true, testID, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const route = useRoute();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {header ?? <Header title={title} action={action} isFirst={isFirst} />}
+      {isFocused && <OfflineBanner />}
+      {isFocused && route.name !== 'Live' && <OnAirBar />}
+      {scroll ? (
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={SCREEN_CONTENT}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footerEdge, { borderColor: colors.outlineVariant }]}>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      ) : null}
+      <View style={{ height: insets.bottom }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footerEdge: { borderTopWidth: 1 },
+  footer: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+});

@@ -1,0 +1,38 @@
+const SHIPPED_UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@sentry',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'i18n-js',
+  'make-plural',
+  'adhan',
+];
+
+const project = (displayName, preset, tests) => ({
+  displayName,
+  preset,
+  // core/ and client/ lie outside the app, and take their packages from it as they do under Metro.
+  modulePaths: ['<rootDir>/node_modules'],
+  moduleNameMapper: { '^(adhan|moment|moment-hijri|moment-timezone|yup)$': '<rootDir>/node_modules/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  setupFiles: ['<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${SHIPPED_UNTRANSPILED.join('|')})`,
+    '/react-native-reanimated/plugin/',
+  ],
+  testMatch: [`<rootDir>/__tests__/${tests}`],
+});
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    { ...project('app', 'jest-expo', '**/*.test.js'), testPathIgnorePatterns: ['/__tests__/live/'] },
+    project('android', 'jest-expo/android', 'live/**/*.test.js'),
+    project('ios', 'jest-expo/ios', 'live/**/*.test.js'),
+  ],
+};

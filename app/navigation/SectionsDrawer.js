@@ -1,0 +1,43 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useTheme } from 'react-native-paper';
+import DrawerMenu from '../components/DrawerMenu';
+import { useMosque } from '../hooks/useMosque';
+import ActivityLogScreen from '../screens/ActivityLogScreen';
+import AutomationScreen from '../screens/AutomationScreen';
+import HomeScreen from '../screens/HomeScreen';
+import MembersScreen from '../screens/MembersScreen';
+import RecordingsScreen from '../screens/RecordingsScreen';
+import ScheduleScreen from '../screens/ScheduleScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+
+const Drawer = createDrawerNavigator();
+
+const SECTIONS = [
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Recordings', icon: 'headphones', component: RecordingsScreen },
+  { name: 'Schedule', icon: 'clock', component: ScheduleScreen },
+  { name: 'Automation', icon: 'zap', component: AutomationScreen },
+  { name: 'Members', icon: 'users', component: MembersScreen, permission: 'manageUsers' },
+  { name: 'ActivityLog', icon: 'list', component: ActivityLogScreen },
+  { name: 'Settings', icon: 'settings', component: SettingsScreen },
+];
+
+export default function SectionsDrawer() {
+  const { colors } = useTheme();
+  const { can } = useMosque();
+  const sections = SECTIONS.filter(({ permission }) => !permission || can(permission));
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerMenu {...props} sections={sections} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: { width: 288, backgroundColor: colors.background },
+      }}
+    >
+      {sections.map(({ name, component }) => (
+        <Drawer.Screen key={name} name={name} component={component} />
+      ))}
+    </Drawer.Navigator>
+  );
+}

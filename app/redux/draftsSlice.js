@@ -1,0 +1,30 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { signedIn, signedOut } from './sessionSlice';
+
+const initialState = { ownerId: null, byId: {} };
+
+/**
+ * Edits that the server has not accepted yet, as { id, kind, mosqueId, values, base, refusal }.
+ * `id` is that of the mosque or device, and `base` is what the form showed before the edit.
+ */
+const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftKept(state, { payload: draft }) {
+      state.byId[draft.id] = { refusal: null, ...draft };
+    },
+    draftDropped(state, { payload: id }) {
+      delete state.byId[id];
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(signedIn, (state, { payload: { user } }) =>
+        user.id === state.ownerId ? state : { ...initialState, ownerId: user.id },
+      ),
+});
+
+export const { draftKept, draftDropped } = draftsSlice.actions;
+export default draftsSlice.reducer;

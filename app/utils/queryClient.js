@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { STORAGE_VERSION, storageKey } from './storage';
+
+export const QUERY_KEYS = {
+  mosques: ['mosques'],
+  hub: (mosqueId) => ['hub', mosqueId],
+  recordings: (mosqueId) => ['recordings', mosqueId],
+  devices: (mosqueId) => ['devices', mosqueId],
+};
+
+// The hub's status is not among these: an old one must never pass for the present.
+const KEPT_FOR_OFFLINE = ['mosques', 'recordings', 'devices'];
+
+export function createQueryClient() {
+  // "Online" means that the server answers. A phone can have Wi-Fi without that, and a laptop the reverse.
+  const noteFailure = (error) => error.code === 'no_connection' && onlineManager.setOnline(false);
+  const client = new QueryClient({
+    queryCache: new QueryCache({ onSuccess: () => onlineManager.setOnline(true), onError: noteFailure }),
+    mutationCache: new MutationCache({
+      onError(error) {
+        if (['no_connection', 'not_permitted', 'not_a_member'].includes(error.code)) {
+          client.invalidateQueries({ queryKey: QUERY_KEYS.mosques });
+        }
+      },
+    }),
+    defaultOptions: {
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      // In any other mode, a command given offline would wait and run later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  return client;
+}
+
+/** Fills the cache from the phone's storage and keeps that up to date. Returns a function that wipes both. */
+export async function keepForOffline(queryClient) {
+  const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: storageKey('cache') });
+  const options = { queryClient, persister, buster: String(STORAGE_VERSION) };
+  // The library throws a damaged cache away before it rejects, and the server fills it again.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
+  persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        KEPT_FOR_OFFLINE.includes(queryKey[0]) && state.data !== undefined,
+    },
+  });
+  return () => {
+    queryClient.clear();
+    return persister.removeClient();
+  };
+}
