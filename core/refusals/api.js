@@ -11,6 +11,7 @@ export const API_REFUSALS = {
   server_busy: [503, 'The server is full. Try again later'],
   disk_full: [507, "The server's disk is full. Tell its operator"],
   not_found: [404, 'Not found'],
+  bad_range: [416, 'That part is past the end of the file'],
 
   signed_out: [401, 'Sign in again'],
   wrong_password: [401, 'Wrong e-mail or password'],
@@ -25,7 +26,17 @@ export const API_REFUSALS = {
   last_admin: [409, 'The last admin cannot be removed or demoted'],
   stale_revision: [409, 'Someone else changed these settings in the meantime'],
   channel_taken: [409, 'Another device already uses this channel'],
+  too_many_mosques: [409, 'An account can add or join only %{limit} mosques'],
+  too_many_members: [409, 'A mosque can have only %{limit} members'],
+  too_many_invites: [
+    409,
+    'This mosque already has %{limit} unused invites. Wait for one to be used or expire',
+  ],
 
+  too_many_recordings: [409, 'A mosque can keep only %{limit} recordings. Delete one first'],
+  storage_full: [409, "This mosque's space for recordings is full. Delete some first"],
+  too_many_uploads: [429, 'Too many uploads at once. Wait for one to finish'],
+  file_required: [400, 'Choose an audio file'],
   file_too_large: [413, 'The file is larger than 100 MB'],
   file_too_long: [413, 'The recording is longer than 3 hours'],
   file_not_audio: [415, 'The file is not mp3, m4a or wav audio'],

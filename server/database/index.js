@@ -1,0 +1,33 @@
+// Both databases are used through the same SQL: times are integers of milliseconds, flags are 0 or 1, JSON is text.
+import { Kysely, Migrator } from 'kysely';
+import { initialSchema } from './migrations/001-initial.js';
+
+/** In order. A released migration is never edited. */
+const MIGRATIONS = { '001-initial': initialSchema };
+
+async function migrate(db, engine) {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (trx) => up(trx, engine) }]),
+  );
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: () => migrations },
+  }).migrateToLatest();
+  if (error) throw error;
+}
+
+/**
+ * Opens PostgreSQL at `url`, or else SQLite in `file`, and brings its tables up to date.
+ * Resolves to a Kysely instance, which the caller ends with `destroy()`.
+ */
+export async function openDatabase({ url, file = ':memory:', logger } = {}) {
+  const engine = url ? await import('./postgres.js') : await import('./sqlite.js');
+  const db = new Kysely({ dialect: engine.createDialect({ url, file, logger }) });
+  try {
+    await migrate(db, engine);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

@@ -1,0 +1,60 @@
+import { check } from '../../core/fields.js';
+import { can } from '../../core/permissions.js';
+import { Refusal } from '../../core/refusal.js';
+import { findSession } from '../accounts/sessions.js';
+import { findMember } from '../members/store.js';
+
+const ID = /^[\w-]{1,64}$/;
+
+export function bearerToken(request) {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+/** Refuses unless `member` has `access`, which is `member` or a permission. */
+export function requireAccess(member, access) {
+  if (!member) throw new Refusal('not_a_member');
+  if (access !== 'member' && !can(member, access)) throw new Refusal('not_permitted');
+  return member;
+}
+
+async function authenticate(request) {
+  request.session = await findSession(request.server.db, bearerToken(request), request.server.now());
+  if (!request.session) throw new Refusal('signed_out');
+}
+
+/**
+ * Adds a route from one declaration, which also describes it in OpenAPI.
+ *
+ * - `access`: `public`; `user`, which sets `request.session`; or `member` or a permission, which also set
+ *   `request.member` for the mosque that `mosqueId(request)` names, by default the path's `:id`.
+ * - `body`, `query`: yup schemas. The handler sees only clean values.
+ * - `rates`: names from limits.js.
+ * - `summary`, `reply` (a name in replies.js, in brackets for a list; none means 204), `form`: for OpenAPI.
+ * - `handler(request, reply)`: returning nothing answers 204.
+ */
+export function route(app, declaration) {
+  const { method, url, access, body, query, rates = [], handler } = declaration;
+  const { mosqueId = (request) => request.params.id } = declaration;
+
+  async function admit(request) {
+    if (!Object.values(request.params).every((part) => ID.test(part))) throw new Refusal('not_found');
+    if (query) request.query = check(query, request.query);
+    if (access !== 'public' && access !== 'user') {
+      const member = await findMember(app.db, await mosqueId(request), request.session.userId);
+      request.member = requireAccess(member, access);
+    }
+    if (body) request.body = check(body, request.body);
+  }
+
+  app.route({
+    method,
+    url,
+    config: { declaration },
+    onRequest: access === 'public' ? [] : [authenticate],
+    async handler(request, reply) {
+      await admit(request);
+      const result = await app.withinRates(rates, request, reply, () => handler(request, reply));
+      return result === undefined ? reply.code(204).send() : result;
+    },
+  });
+}
