@@ -1,0 +1,45 @@
+// What all drivers share: one call at a time, a time limit, and failures that users can be told.
+import { Refusal } from '../../core/refusal.js';
+
+/** Counted from the call, waiting included, and chosen so that every call settles within 3 s. */
+const CALL_LIMIT_MS = 2800;
+
+/** A refusal for users, with the detail that an installer needs as its cause. */
+export function refusalFor(code, detail) {
+  return Object.assign(new Refusal(code), { cause: detail instanceof Error ? detail : new Error(detail) });
+}
+
+/** Settles as `promise` does, or rejects as soon as `signal` aborts. */
+export function unlessAborted(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const abort = () => reject(signal.reason);
+    if (signal.aborted) abort();
+    signal.addEventListener('abort', abort);
+    promise.then(resolve, reject).finally(() => signal.removeEventListener('abort', abort));
+  });
+}
+
+/**
+ * @param failureCode what a time-out or any other error that is not a Refusal becomes
+ * @returns a function that runs `task(signal)` after those before it. A task must give up when its signal
+ *   aborts, and one whose time ran out in the queue never starts: nothing switches after its caller was told no.
+ */
+export function createCallQueue(failureCode) {
+  let previous = Promise.resolve();
+  return async (task) => {
+    const limit = new AbortController();
+    const timer = setTimeout(() => limit.abort(new Error('No answer in time')), CALL_LIMIT_MS);
+    const result = previous.then(() => {
+      limit.signal.throwIfAborted();
+      return task(limit.signal);
+    });
+    previous = result.catch(() => {});
+    try {
+      return await unlessAborted(result, limit.signal);
+    } catch (error) {
+      throw error instanceof Refusal ? error : refusalFor(failureCode, error);
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}

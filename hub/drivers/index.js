@@ -1,0 +1,2 @@
+export { openKeyer } from './radio/keyer.js';
+export { openRelayBoard } from './relays/board.js';
