@@ -1,0 +1,56 @@
+/** Live sound is mono at this rate from the microphone to the hub's outputs. */
+export const SAMPLE_RATE = 48000;
+
+/** Opus bits a second. */
+export const BITRATE = 64000;
+
+/** A frame cannot leave before it is full, so its length is added to the delay. */
+export const FRAME_MS = 10;
+
+export const FRAME_SAMPLES = (SAMPLE_RATE * FRAME_MS) / 1000;
+
+export const samplesIn = (ms) => Math.round((ms * SAMPLE_RATE) / 1000);
+
+export const msOf = (sampleCount) => (sampleCount * 1000) / SAMPLE_RATE;
+
+/** Cuts buffers of any size into whole frames. Each frame is a new array that the caller may keep. */
+export class FrameCutter {
+  /**
+   * @param ArrayType the typed array that frames are made of
+   * @param frameLength elements in a frame: pass twice the samples to cut 16-bit sound as bytes
+   */
+  constructor(ArrayType = Float32Array, frameLength = FRAME_SAMPLES) {
+    this.newFrame = () => new ArrayType(frameLength);
+    this.frame = this.newFrame();
+    this.filled = 0;
+  }
+
+  /** Returns the frames that this buffer completes, and keeps the rest for the next call. */
+  push(buffer) {
+    const frames = [];
+    for (let read = 0; read < buffer.length;) {
+      const piece = buffer.subarray(read, read + this.frame.length - this.filled);
+      this.frame.set(piece, this.filled);
+      this.filled += piece.length;
+      read += piece.length;
+      if (this.filled === this.frame.length) frames.push(...this.flush());
+    }
+    return frames;
+  }
+
+  /** Returns what is left as one frame padded with silence, or no frame if nothing is left. */
+  flush() {
+    if (this.filled === 0) return [];
+    const { frame } = this;
+    this.frame = this.newFrame();
+    this.filled = 0;
+    return [frame];
+  }
+}
+
+/** The loudest sample, in the samples' own scale. */
+export function peakOf(samples) {
+  let loudest = 0;
+  for (let index = 0; index < samples.length; index++) loudest = Math.max(loudest, Math.abs(samples[index]));
+  return loudest;
+}

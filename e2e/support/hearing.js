@@ -1,0 +1,94 @@
+// Finds speech in what an output played, window by window, at any and changing delay.
+import { SAMPLE_RATE } from '../../core/audioFormat.js';
+import { bestFit, dot, rms } from '../../hub/audio/stages/correlation.js';
+
+const STEP = 6;
+const RATE = SAMPLE_RATE / STEP;
+const WINDOW = RATE / 10;
+const NEAR = RATE / 20;
+const LOUDNESS_BLOCK = RATE / 200;
+const MATCH_SCORE = 0.8;
+const SURE_SCORE = 0.92;
+const CONTEXT = RATE / 4;
+const CANDIDATES = 60;
+const NO_FIT = { at: 0, score: 0 };
+
+/** Keeps about 300-1500 Hz, which Opus carries with its waveform intact, at a rate that is quick to search. */
+function narrow(samples) {
+  const tapCount = 96;
+  const lowPass = (hz, time) => Math.sin((2 * Math.PI * hz * time) / SAMPLE_RATE) / (Math.PI * time);
+  const taps = Float64Array.from({ length: tapCount }, (_, index) => {
+    const time = index - (tapCount - 1) / 2;
+    return (lowPass(1500, time) - lowPass(300, time)) * Math.sin((Math.PI * index) / (tapCount - 1)) ** 2;
+  });
+  const narrowed = new Float32Array(Math.max(0, Math.floor((samples.length - tapCount) / STEP)));
+  for (let index = 0; index < narrowed.length; index++) narrowed[index] = dot(taps, samples, index * STEP);
+  return narrowed;
+}
+
+/** As `bestFit`, for 16-bit samples, where nothing under about -66 dBFS counts. */
+const fitOf = (piece, track, from, to) => bestFit(piece, track, from, to, 16);
+
+const loudnessOf = (samples) =>
+  Float32Array.from({ length: Math.floor(samples.length / LOUDNESS_BLOCK) }, (_, block) =>
+    rms(samples.subarray(block * LOUDNESS_BLOCK, (block + 1) * LOUDNESS_BLOCK)),
+  );
+
+/** Searches the whole track, comparing waveforms only where the loudness takes a like course. */
+function searchEverywhere(piece, track, trackLoudness) {
+  const shape = loudnessOf(piece);
+  const likeness = Array.from(trackLoudness, (_, block) => fitOf(shape, trackLoudness, block, block));
+  return likeness
+    .filter(({ score }, block) => score > (likeness[block - 1]?.score ?? 0))
+    .filter(({ at, score }) => score >= (likeness[at + 1]?.score ?? 0))
+    .sort((a, b) => b.score - a.score)
+    .slice(0, CANDIDATES)
+    .map(({ at }) => fitOf(piece, track, (at - 3) * LOUDNESS_BLOCK, (at + 3) * LOUDNESS_BLOCK))
+    .reduce((best, fit) => (fit.score > best.score ? fit : best), NO_FIT);
+}
+
+/** Syllables can sound alike, so a window counts at a new delay only if the speech beside it is there too. */
+function isBorneOut(said, heard, at, delay) {
+  return [at - CONTEXT, at + WINDOW].some((from) => {
+    const start = Math.max(0, Math.min(from, said.length - CONTEXT));
+    const context = said.subarray(start, start + CONTEXT);
+    return fitOf(context, heard, start + delay - 2, start + delay + 2).score > SURE_SCORE;
+  });
+}
+
+/** Each voiced 100 ms of the speech as `{ atMs, delayMs }`, where `delayMs` is null if it was not heard. */
+export function followSpeech(speech, output) {
+  const [said, heard] = [narrow(speech), narrow(output)];
+  const heardLoudness = loudnessOf(heard);
+  const voiced = rms(said) / 3;
+  const windows = [];
+  let delay = null;
+
+  function find(piece, at) {
+    const around = (span) =>
+      delay === null ? NO_FIT : fitOf(piece, heard, at + delay - span, at + delay + span);
+    let best = around(NEAR);
+    for (const search of [() => around(RATE / 2), () => searchEverywhere(piece, heard, heardLoudness)]) {
+      if (best.score > SURE_SCORE) break;
+      const fit = search();
+      if (fit.score > Math.max(best.score, SURE_SCORE) && isBorneOut(said, heard, at, fit.at - at))
+        best = fit;
+    }
+    return best.score > MATCH_SCORE ? best.at - at : null;
+  }
+
+  for (let at = 0; at + WINDOW <= said.length; at += WINDOW) {
+    const piece = said.subarray(at, at + WINDOW);
+    if (rms(piece) <= voiced) continue;
+    const found = find(piece, at);
+    delay = found ?? delay;
+    windows.push({ atMs: (at * 1000) / RATE, delayMs: found === null ? null : (found * 1000) / RATE });
+  }
+  return windows;
+}
+
+/** The share, from 0 to 1, of the speech's voiced windows that are found in the output. */
+export function shareHeard(speech, output) {
+  const windows = followSpeech(speech, output);
+  return windows.filter(({ delayMs }) => delayMs !== null).length / windows.length;
+}

@@ -1,0 +1,84 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { Refusal } from '../../core/refusal.js';
+import { PlayoutProcess } from './playoutProcess.js';
+import { remoteSound } from './remoteSound.js';
+
+const PRINT_DEVICES = fileURLToPath(new URL('./outputs/printDevices.js', import.meta.url));
+
+/** A playout process that keeps dying is restarted no faster than this, unless a sound needs it. */
+const RESTART_MS = 1000;
+
+const NO_LOGGER = { warn() {}, error() {} };
+
+/**
+ * Opens the hub's sound outputs: `{ speaker: { target, volume }, radio? }`, where a target is `default`, a
+ * device's name or `file:PATH`. A missing device fails only the checks and sounds that need it, and is tried
+ * again for each of them.
+ */
+export async function openAudio({ outputs, logger = NO_LOGGER }) {
+  const configured = Object.fromEntries(Object.entries(outputs).filter(([, settings]) => settings));
+  const sounds = new Set();
+  let playout = null;
+  let isClosed = false;
+
+  async function playoutFor(output) {
+    // The old process must let go of the devices before a new one can have them.
+    if (playout && !playout.isUsable) await playout.ended;
+    if (isClosed || !configured[output]) throw new Refusal('output_lost');
+    if (!playout?.isUsable) {
+      playout = new PlayoutProcess({ outputs: configured, logger });
+      playout.ended.then(() => setTimeout(() => playoutFor(output).catch(() => {}), RESTART_MS).unref());
+    }
+    return playout;
+  }
+
+  async function check(output) {
+    const running = await playoutFor(output);
+    const { cause = 'The playout process ended' } = await new Promise((resolve) => {
+      running.startJob({ type: 'check', output }, (reply) => {
+        resolve(reply);
+        return true;
+      });
+    });
+    if (cause === null) return;
+    logger.warn({ output, cause }, 'A sound output does not work');
+    throw new Refusal('output_lost');
+  }
+
+  function prepare(request) {
+    const sound = remoteSound(playoutFor(request.output), request, logger);
+    sounds.add(sound);
+    sound.done.then(() => sounds.delete(sound));
+    return sound;
+  }
+
+  async function close() {
+    isClosed = true;
+    for (const sound of sounds) sound.cut();
+    await Promise.all([...sounds].map((sound) => sound.done));
+    await playout?.close();
+  }
+
+  await Promise.allSettled(Object.keys(configured).map(check));
+  return { check, prepare, close };
+}
+
+/** The names that an output's target may have. A card that a running hub holds may be left out. */
+export async function listSoundDevices() {
+  const { stdout } = await promisify(execFile)(process.execPath, [PRINT_DEVICES]);
+  // The library prints its own remarks first.
+  return JSON.parse(stdout.trim().split('\n').at(-1));
+}
+
+/** Whether this computer's default sound device plays. */
+export async function hasSoundCard() {
+  const audio = await openAudio({ outputs: { speaker: { target: 'default' } } });
+  const works = await audio.check('speaker').then(
+    () => true,
+    () => false,
+  );
+  await audio.close();
+  return works;
+}

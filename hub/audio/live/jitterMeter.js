@@ -1,0 +1,37 @@
+import { samplesIn } from '../../../core/audioFormat.js';
+import { descending, Extremes } from './extremes.js';
+
+/** Long enough to see a stall that comes every 10 s twice. */
+const MEMORY_SECONDS = 25;
+
+/** Kept in hand beyond the lateness that was measured. */
+const MARGIN_SAMPLES = samplesIn(4);
+
+/** Lateness that keeps coming back is waited for up to this; a longer stall is better heard as a pause. */
+const MOST_JITTER_SAMPLES = samplesIn(500);
+
+/**
+ * Learns how late frames come. A frame's transit is the card's position when it arrives, less its own
+ * position in the stream. Transits share an unknown constant, so only their differences mean anything.
+ */
+export class JitterMeter {
+  #transits = new Extremes(MEMORY_SECONDS);
+
+  note(position, transit) {
+    this.#transits.note(position, transit);
+  }
+
+  /** The transit that playout should allow for: the worst of just now, or the worst that came twice. */
+  get allowance() {
+    const { highs } = this.#transits;
+    const justNow = Math.max(...highs.slice(-2));
+    const recurring = Math.min(descending(highs)[1] ?? justNow, justNow + MOST_JITTER_SAMPLES);
+    return Math.max(justNow, recurring) + MARGIN_SAMPLES;
+  }
+
+  /** The spread of transits in the last few seconds, in samples. */
+  get jitter() {
+    const { highs, lows } = this.#transits;
+    return highs.length === 0 ? 0 : Math.max(...highs.slice(-3)) - Math.min(...lows.slice(-3));
+  }
+}

@@ -1,0 +1,73 @@
+import { fork } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+const ENTRY = fileURLToPath(new URL('./playout.js', import.meta.url));
+
+/** A small young heap keeps both the memory and each collection's pause small. */
+const NODE_FLAGS = ['--max-semi-space-size=1'];
+
+/** Silence is counted in looks, not by the clock, so that a hub that was itself frozen blames nobody. */
+const LOOK_MS = 1000;
+const HUNG_LOOKS = 5;
+const STARTING_LOOKS = 20;
+
+/** The hub's end of one playout process. Each job (a check or a sound) gets the messages that carry its id. */
+export class PlayoutProcess {
+  #child;
+  #logger;
+  #jobs = new Map();
+  #nextId = 1;
+  #looksLeft = STARTING_LOOKS;
+  #isSpent = false;
+  isUsable = true;
+
+  constructor({ outputs, logger }) {
+    this.#logger = logger;
+    this.#child = fork(ENTRY, {
+      execArgv: NODE_FLAGS,
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+    });
+    let lastWords = '';
+    this.#child.stderr.on('data', (text) => (lastWords = `${lastWords}${text}`.slice(-2000)));
+    this.#child.on('message', (message) => this.#receive(message));
+    const watch = setInterval(() => --this.#looksLeft < 0 && this.#child.kill('SIGKILL'), LOOK_MS);
+    this.ended = new Promise((resolve) => this.#child.on('exit', resolve).on('error', resolve)).then(() => {
+      clearInterval(watch);
+      if (this.isUsable) logger.error({ lastWords }, 'The playout process ended');
+      this.isUsable = false;
+      for (const job of this.#jobs.values()) job({ type: 'gone' });
+    });
+    this.send({ type: 'configure', outputs });
+  }
+
+  /** Sends the message under a new id. `onMessage` returns true when the job is over. */
+  startJob(message, onMessage) {
+    const id = this.#nextId++;
+    this.#jobs.set(id, onMessage);
+    this.send({ ...message, id });
+    return id;
+  }
+
+  send(message) {
+    // A failed send means that the process has died, which `ended` deals with.
+    this.#child.send(message, () => {});
+  }
+
+  close() {
+    this.isUsable = false;
+    this.send({ type: 'close' });
+    const impatience = setTimeout(() => this.#child.kill('SIGKILL'), HUNG_LOOKS * LOOK_MS);
+    return this.ended.then(() => clearTimeout(impatience));
+  }
+
+  #receive(message) {
+    this.#looksLeft = HUNG_LOOKS;
+    if (message.type === 'lost') {
+      this.#logger.warn({ output: message.output, cause: message.cause }, 'A sound output was lost');
+      this.#isSpent ||= message.needsNewProcess;
+    }
+    if (this.#jobs.get(message.id)?.(message)) this.#jobs.delete(message.id);
+    if (this.#isSpent && this.isUsable && this.#jobs.size === 0) this.close();
+  }
+}

@@ -1,0 +1,28 @@
+export function dot(piece, track, at = 0) {
+  let sum = 0;
+  for (let index = 0; index < piece.length; index++) sum += piece[index] * track[at + index];
+  return sum;
+}
+
+export const rms = (samples) => Math.sqrt(dot(samples, samples) / samples.length);
+
+/**
+ * Where `piece` fits `track` best, starting between `from` and `to`, with a score up to 1
+ * (normalised cross-correlation). Stretches of the track below `quietRms` match nothing.
+ */
+export function bestFit(piece, track, from, to, quietRms = 1e-6) {
+  const first = Math.max(0, from);
+  const last = Math.min(to, track.length - piece.length);
+  const ownEnergy = dot(piece, piece);
+  const quietEnergy = quietRms ** 2 * piece.length;
+  const opening = track.subarray(first, first + piece.length);
+  const best = { at: first, score: 0 };
+  let energy = dot(opening, opening);
+  for (let at = first; at <= last; at++) {
+    if (at > first) energy += track[at + piece.length - 1] ** 2 - track[at - 1] ** 2;
+    if (energy <= quietEnergy) continue;
+    const score = dot(piece, track, at) / Math.sqrt(ownEnergy * (energy + quietEnergy));
+    if (score > best.score) Object.assign(best, { at, score });
+  }
+  return best;
+}
