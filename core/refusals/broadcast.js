@@ -1,5 +1,6 @@
 export const BROADCAST_REFUSALS = {
   hub_unreachable: [503, 'Hub unreachable'],
+  checking: [503, 'Checking the hub…'],
   busy: [409, 'A broadcast is already running'],
   switching_mode: [409, 'The hub is switching mode'],
   unacknowledged_error: [409, 'Acknowledge the error first'],
