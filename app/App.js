@@ -1,17 +1,20 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import CrashBoundary from './components/CrashBoundary';
 import Providers from './components/Providers';
 import RootNavigator from './navigation/RootNavigator';
+import { reportError, startCrashReports } from './utils/crashReports';
 import { startUp } from './utils/startUp';
 
+startCrashReports();
 SplashScreen.preventAutoHideAsync();
 
 export default function App() {
   const [services, setServices] = useState(null);
 
   useEffect(() => {
-    startUp(console.error).then(setServices);
+    startUp(reportError).then(setServices);
   }, []);
 
   useEffect(() => {
@@ -22,7 +25,9 @@ export default function App() {
     services && (
       <Providers {...services}>
         <StatusBar style="light" />
-        <RootNavigator />
+        <CrashBoundary>
+          <RootNavigator />
+        </CrashBoundary>
       </Providers>
     )
   );

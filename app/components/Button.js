@@ -13,6 +13,7 @@ function paint(colors, kind, disabled) {
     outlined: { edge: colors.outline, ink: colors.primary },
     text: { ink: colors.primary },
     warning: { edge: colors.warning, ink: colors.warning },
+    onRed: { fill: colors.onOnAir, ink: colors.onAir },
     onAir: { fill: colors.onAir, ink: colors.onOnAir },
   }[kind];
 }

@@ -5,7 +5,14 @@ import { useTranslation } from '../hooks/useTranslation';
 import Text from './Text';
 
 /** Its children are drawn at the app's root: a Formik form must be inside it, and navigation hooks outside. */
-export default function Dialog({ visible, title, onDismiss, children, testID = 'dialog' }) {
+export default function Dialog({
+  visible,
+  title,
+  onDismiss,
+  dismissable = true,
+  children,
+  testID = 'dialog',
+}) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -15,6 +22,8 @@ export default function Dialog({ visible, title, onDismiss, children, testID = '
       <Modal
         visible
         onDismiss={onDismiss}
+        dismissable={dismissable}
+        dismissableBackButton
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.backdrop}
         contentContainerStyle={styles.frame}

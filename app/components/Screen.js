@@ -11,7 +11,7 @@ import OfflineBanner from './OfflineBanner';
 export const SCREEN_CONTENT = { ...COLUMN, flexGrow: 1, padding: SPACE.lg, gap: SPACE.md };
 
 /** The frame of every screen. `footer` stays in view; `scroll={false}` is for a screen that brings its own list. */
-export default function Screen({ title, action, isFirst, header, footer, scroll = true, testID, children }) {
+export default function Screen({ title, action, isFirst, footer, scroll = true, testID, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -22,7 +22,7 @@ export default function Screen({ title, action, isFirst, header, footer, scroll 
       testID={testID}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      {header ?? <Header title={title} action={action} isFirst={isFirst} />}
+      <Header title={title} action={action} isFirst={isFirst} />
       {isFocused && <OfflineBanner />}
       {isFocused && route.name !== 'Live' && <OnAirBar />}
       {scroll ? (

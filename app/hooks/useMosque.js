@@ -2,11 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { can } from '../../core/permissions.js';
-import { QUERY_KEYS } from '../utils/queryClient';
+import { QUERY_KEYS, REFRESH_MS } from '../utils/queryClient';
 import { useApi } from './useApi';
 import { useOnline } from './useOnline';
 
-const REFRESH_MS = 30_000;
 const OFFLINE_RETRY_MS = 5_000;
 
 /** The user's mosques. Refreshing them brings in changed permissions and settings, and finds a lost server again. */

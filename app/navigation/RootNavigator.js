@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import BackgroundWork from '../components/BackgroundWork';
 import { useApi } from '../hooks/useApi';
 import { MosqueContext, useMosques } from '../hooks/useMosque';
 import { useTranslation } from '../hooks/useTranslation';
@@ -42,6 +43,7 @@ export default function RootNavigator() {
 
   return (
     <MosqueContext.Provider value={mosque}>
+      <BackgroundWork />
       <NavigationContainer
         // No screen, and nothing typed into one, outlives its account or its mosque.
         key={mosque?.id ?? stage}

@@ -11,6 +11,9 @@ export const QUERY_KEYS = {
   devices: (mosqueId) => ['devices', mosqueId],
 };
 
+/** How soon another user's change to a mosque shows on a phone that stays open. */
+export const REFRESH_MS = 30_000;
+
 // The hub's status is not among these: an old one must never pass for the present.
 const KEPT_FOR_OFFLINE = ['mosques', 'recordings', 'devices'];
 
@@ -52,4 +55,15 @@ export async function keepForOffline(queryClient) {
     queryClient.clear();
     return persister.removeClient();
   };
+}
+
+/** Puts a record that the server just confirmed into its cached list, ahead of any refresh still on its way. */
+export async function storeRecord(queryClient, queryKey, record) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (records = []) =>
+    records.some(({ id }) => id === record.id)
+      ? records.map((old) => (old.id === record.id ? { ...old, ...record } : old))
+      : [...records, record],
+  );
+  queryClient.invalidateQueries({ queryKey });
 }

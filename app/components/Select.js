@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../constants/layout';
+import { useTranslation } from '../hooks/useTranslation';
+import Button from './Button';
+import CheckRow from './CheckRow';
+import Dialog from './Dialog';
+import Icon from './Icon';
+import Input from './Input';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const MAX_LISTED = 12;
+
+function OptionList({ options, value, onChoose, searchLabel, emptyText }) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const isLong = options.length > MAX_LISTED;
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
+  return (
+    <>
+      {isLong && (
+        <Input
+          testID="option-search"
+          label={searchLabel ?? t('common.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <View role="radiogroup">
+        {matches.slice(0, MAX_LISTED).map((option) => (
+          <CheckRow
+            key={option.value}
+            role="radio"
+            testID={`option-${option.value}`}
+            label={option.label}
+            hint={option.hint}
+            value={option.value === value}
+            onChange={() => onChoose(option.value)}
+          />
+        ))}
+      </View>
+      {matches.length > MAX_LISTED && <Text tone="muted">{t('common.searchForMore')}</Text>}
+      {matches.length === 0 && <Text tone="muted">{options.length ? t('common.noMatches') : emptyText}</Text>}
+    </>
+  );
+}
+
+/** One of many or long options, chosen in a dialog: `options` is [{ value, label, hint }]. */
+export default function Select({ label, options, value, onChange, errorText, testID, ...listProps }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const shown = chosen?.label ?? t('common.choose');
+
+  function choose(newValue) {
+    setOpen(false);
+    onChange(newValue);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Touchable
+        testID={testID}
+        aria-label={`${label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={[
+          styles.box,
+          { backgroundColor: colors.background, borderColor: errorText ? colors.warning : colors.outline },
+        ]}
+      >
+        <Text tone={chosen ? 'plain' : 'muted'} style={styles.value}>
+          {shown}
+        </Text>
+        <Icon name="chevron-down" tone="muted" />
+      </Touchable>
+      {errorText ? (
+        <Text role="alert" variant="caption" tone="warning">
+          {errorText}
+        </Text>
+      ) : null}
+      <Dialog visible={isOpen} title={label} onDismiss={() => setOpen(false)}>
+        <OptionList options={options} value={value} onChoose={choose} {...listProps} />
+        <Button kind="text" label={t('common.cancel')} onPress={() => setOpen(false)} />
+      </Dialog>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  box: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  value: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { addDays, computeDays, mosqueDate } from '../../../core/prayerTimes.js';
+import { nextRuleEvent, ruleWindows } from '../../../core/ruleWindows.js';
+import { useDeviceSwitch } from '../../hooks/useDevices';
+import { useMosque } from '../../hooks/useMosque';
+import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
+import { formatWhen } from '../../utils/format';
+import Button from '../Button';
+import Card from '../Card';
+import CheckRow from '../CheckRow';
+import DraftNotice from '../DraftNotice';
+import Fact from '../Fact';
+import Notice from '../Notice';
+
+function NextSwitching({ rules }) {
+  const { t } = useTranslation();
+  const { mosque } = useMosque();
+  const nowMs = useNow(60_000);
+  const today = mosqueDate(mosque.timezone, nowMs);
+  const windows = useMemo(
+    () => ruleWindows(computeDays(mosque, addDays(today, -1), 4), rules),
+    [mosque, rules, today],
+  );
+  const event = nextRuleEvent(windows, nowMs);
+  const idleText = rules.some(({ enabled }) => enabled) ? 'automation.needsTimes' : 'automation.noRules';
+  const when = event && formatWhen(t, event.atMs, mosque.timezone, nowMs);
+  return (
+    <Fact icon="clock">
+      {event ? t(event.on ? 'automation.nextOn' : 'automation.nextOff', { when }) : t(idleText)}
+    </Fact>
+  );
+}
+
+export default function DeviceCard({ device, draft, onEdit }) {
+  const { t } = useTranslation();
+  const { isOn, stateText, isDisabled, isSwitching, error, toggle } = useDeviceSwitch(device);
+  const channel = t('automation.channelNumber', { channel: device.relayChannel });
+  return (
+    <Card testID={`device-${device.relayChannel}`}>
+      <CheckRow
+        role="switch"
+        testID={`switch-${device.relayChannel}`}
+        label={device.name}
+        hint={`${channel} · ${stateText}`}
+        value={isOn}
+        disabled={isDisabled}
+        loading={isSwitching}
+        onChange={toggle}
+      />
+      <Notice error={error} />
+      <NextSwitching rules={device.rules} />
+      {device.isAmplifier && <Fact icon="speaker">{t('automation.amplifierHint')}</Fact>}
+      <DraftNotice draft={draft} />
+      {onEdit && (
+        <Button
+          testID={`edit-${device.relayChannel}`}
+          kind="outlined"
+          icon="sliders"
+          label={t('automation.edit')}
+          onPress={onEdit}
+        />
+      )}
+    </Card>
+  );
+}

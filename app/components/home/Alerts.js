@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDrafts } from '../../hooks/useDrafts';
+import { useHubStatus } from '../../hooks/useHub';
+import { useMosque } from '../../hooks/useMosque';
+import { useOnline } from '../../hooks/useOnline';
+import { useTranslation } from '../../hooks/useTranslation';
+import { formatDate } from '../../utils/format';
+import Button from '../Button';
+import Notice from '../Notice';
+
+const DRAFT_SECTIONS = { settings: 'Schedule', device: 'Automation' };
+
+function HubAlerts({ hub }) {
+  const { t, refusalText } = useTranslation();
+  const { mosque } = useMosque();
+  const prayerName = (prayer) => t(`prayers.${prayer}`);
+  const unheld = mosque.schedule
+    .filter(({ autoPlay, recordingId }) => autoPlay && hub.missingRecordings.includes(recordingId))
+    .map(({ prayer }) => prayerName(prayer));
+  return (
+    <>
+      {hub.waitingAdhan ? (
+        <Notice
+          tone="info"
+          icon="clock"
+          text={t('home.adhanWaiting', { prayer: prayerName(hub.waitingAdhan) })}
+        />
+      ) : null}
+      {!hub.clockTrusted && <Notice icon="clock" title={t('home.clockTitle')} text={t('home.clockText')} />}
+      {unheld.length > 0 && (
+        <Notice
+          icon="download"
+          text={t('home.recordingNotHeld', { prayers: unheld.join(t('common.listSeparator')) })}
+        />
+      )}
+      {hub.adhanAlerts.map(({ date, prayer, outcome, cause }) => (
+        <Notice
+          key={`${date} ${prayer}`}
+          testID="adhan-alert"
+          title={t(`home.adhanAlert.${outcome}`, { prayer: prayerName(prayer) })}
+          text={[formatDate(t, `${date}T00:00:00Z`, 'UTC'), cause && refusalText(cause)]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      ))}
+    </>
+  );
+}
+
+function DraftAlert() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useOnline();
+  const drafts = useDrafts();
+  const refused = drafts.find(({ refusal }) => refusal);
+  if (!refused) {
+    return (
+      drafts.length > 0 && !isOnline && <Notice tone="info" icon="upload-cloud" text={t('drafts.waiting')} />
+    );
+  }
+  return (
+    <Notice testID="draft-alert" title={t('drafts.refused')} error={refused.refusal}>
+      <Button
+        kind="outlined"
+        label={t('drafts.review')}
+        onPress={() => navigation.navigate(DRAFT_SECTIONS[refused.kind])}
+      />
+    </Notice>
+  );
+}
+
+/** What needs someone's attention, apart from the broadcast itself. */
+export default function Alerts() {
+  const { hub } = useHubStatus();
+  return (
+    <>
+      {hub?.online && <HubAlerts hub={hub} />}
+      <DraftAlert />
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useEffect, useMemo, useState } from 'react';
+import isEqual from 'react-fast-compare';
+import { hasShortNights, mosqueDate } from '../../../core/prayerTimes.js';
+import { prayerSettingsSchema, settingsSchema } from '../../../core/schemas.js';
+import { useDraft } from '../../hooks/useDrafts';
+import { useMosque } from '../../hooks/useMosque';
+import { useOnline } from '../../hooks/useOnline';
+import { tryDay } from '../../hooks/usePrayerTimes';
+import { useTranslation } from '../../hooks/useTranslation';
+import { cleanValues } from '../../utils/forms';
+import ConfirmDialog from '../ConfirmDialog';
+import DraftNotice from '../DraftNotice';
+import Fact from '../Fact';
+import SaveButton from '../SaveButton';
+import Screen from '../Screen';
+import AutoPlayCard from './AutoPlayCard';
+import CalculationCard, { ShortNightRules } from './CalculationCard';
+import LocationCard from './LocationCard';
+import OffsetsCard from './OffsetsCard';
+import TodayCard from './TodayCard';
+
+/** The typed settings with today's { day } or { refusal }; empty while a field cannot be read. */
+function previewOf(values) {
+  let settings;
+  try {
+    settings = { ...cleanValues(prayerSettingsSchema, values), schedule: values.schedule };
+  } catch {
+    return {};
+  }
+  return { settings, ...tryDay(settings, mosqueDate(settings.timezone, Date.now())) };
+}
+
+function validateZone(values) {
+  const code = previewOf(values).refusal?.code;
+  return code === 'zone_far_from_location' ? { timezone: code } : {};
+}
+
+export default function ScheduleForm() {
+  const { t, refusalText } = useTranslation();
+  const { mosque } = useMosque();
+  const isOnline = useOnline();
+  const { draft, keep, formValues } = useDraft('settings', mosque.id);
+  const [isAskingRule, setAskingRule] = useState(false);
+  const [hasSaved, setHasSaved] = useState(false);
+  const current = formValues(mosque);
+  const form = useFormik({
+    initialValues: useState(current)[0],
+    validationSchema: settingsSchema,
+    validate: validateZone,
+    onSubmit() {
+      if (hasShortNights(preview.settings) && !hasShortNights(form.initialValues)) setAskingRule(true);
+      else save();
+    },
+  });
+  const { values, initialValues, dirty, resetForm } = form;
+  const preview = useMemo(() => previewOf(values), [values]);
+
+  // Follows the server and the draft, but never while that would throw away what is being typed.
+  useEffect(() => {
+    if (!dirty && !isEqual(current, initialValues)) resetForm({ values: current });
+  });
+
+  function save() {
+    const edited = cleanValues(settingsSchema, values);
+    keep(initialValues, edited);
+    resetForm({ values: edited });
+    setAskingRule(false);
+    setHasSaved(true);
+  }
+
+  const isSending = Boolean(draft && !draft.refusal && isOnline);
+  const footer = (
+    <>
+      {!dirty && <DraftNotice draft={draft} />}
+      {!dirty && !draft && hasSaved && (
+        <Fact testID="saved" icon="check-circle" tone="success">
+          {t('schedule.saved')}
+        </Fact>
+      )}
+      {(dirty || !draft || isSending) && <SaveButton disabled={!dirty} loading={isSending && !dirty} />}
+    </>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <Screen testID="schedule-screen" title={t('sections.Schedule')} footer={footer}>
+        <TodayCard
+          settings={preview.settings ?? mosque}
+          isPreview={Boolean(preview.settings && (dirty || draft))}
+        />
+        <LocationCard zoneError={form.errors.timezone && refusalText(form.errors.timezone)} />
+        <CalculationCard hasShortNights={hasShortNights(preview.settings)} />
+        <OffsetsCard day={preview.day} timezone={values.timezone} />
+        <AutoPlayCard />
+        <ConfirmDialog
+          visible={isAskingRule}
+          title={t('schedule.shortNights')}
+          text={t('schedule.shortNightsHelp')}
+          confirmLabel={t('common.save')}
+          onConfirm={save}
+          onCancel={() => setAskingRule(false)}
+        >
+          <ShortNightRules
+            value={values.highLatitudeRule}
+            onChange={(rule) => form.setFieldValue('highLatitudeRule', rule)}
+          />
+        </ConfirmDialog>
+      </Screen>
+    </FormikProvider>
+  );
+}
