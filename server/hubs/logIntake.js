@@ -1,0 +1,78 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LOG_BATCH_ENTRIES } from '../../core/wire.js';
+import { storeLogEntries } from '../log/store.js';
+import { coalesce } from './coalesce.js';
+
+const BATCHES_PER_TRANSACTION = 20;
+
+/**
+ * Stores the hubs' log entries. A city's hubs all report in the same minute, so batches that arrive together share
+ * one commit, and so one wait for the disk.
+ */
+export class LogIntake {
+  #db;
+  #kept;
+  #logger;
+  #waiting = [];
+  #drain = coalesce(() => this.#storeAll());
+
+  constructor(db, kept, logger) {
+    this.#db = db;
+    this.#kept = kept;
+    this.#logger = logger;
+  }
+
+  /** Resolves to the ids to acknowledge, once they are on disk. A failed write acknowledges none. */
+  store(mosqueId, entries) {
+    return new Promise((resolve) => {
+      this.#waiting.push({ mosqueId, entries, resolve });
+      this.#drain();
+    });
+  }
+
+  close() {
+    return this.#drain();
+  }
+
+  async #storeAll() {
+    while (this.#waiting.length > 0) {
+      await nextTurn();
+      await this.#storeTogether(this.#takeGroup());
+    }
+  }
+
+  #takeGroup() {
+    const group = [];
+    let entryCount = 0;
+    while (
+      this.#waiting.length > 0 &&
+      group.length < BATCHES_PER_TRANSACTION &&
+      entryCount < LOG_BATCH_ENTRIES
+    ) {
+      group.push(this.#waiting.shift());
+      entryCount += group.at(-1).entries.length;
+    }
+    // Each batch locks its mosque. One order on every server rules out a deadlock.
+    return group.sort((first, second) => (first.mosqueId < second.mosqueId ? -1 : 1));
+  }
+
+  async #storeTogether(group) {
+    try {
+      const stored = await this.#db.transaction().execute(async (trx) => {
+        const ids = [];
+        for (const { mosqueId, entries } of group)
+          ids.push(await storeLogEntries(trx, mosqueId, entries, { kept: this.#kept }));
+        return ids;
+      });
+      group.forEach((batch, index) => batch.resolve(stored[index]));
+    } catch (error) {
+      if (group.length > 1) {
+        // One hub's batch must not fail the others'.
+        for (const batch of group) await this.#storeTogether([batch]);
+        return;
+      }
+      this.#logger.error({ err: error, mosqueId: group[0].mosqueId }, 'Log entries could not be stored');
+      group[0].resolve([]);
+    }
+  }
+}

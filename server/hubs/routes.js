@@ -1,0 +1,73 @@
+import { COMMAND_ROUTES, COMMAND_SCHEMAS } from '../../core/commandSchemas.js';
+import { id } from '../../core/fields.js';
+import { mayCommand } from '../../core/permissions.js';
+import { Refusal } from '../../core/refusal.js';
+import { HUB_PATH } from '../../core/wire.js';
+import { bearerToken, route } from '../http/route.js';
+import { sendRecordingFile } from '../recordings/sendFile.js';
+import { findRecording, toHubRecording } from '../recordings/store.js';
+import { hashSecret } from '../secrets.js';
+import { findHubBySecret } from './store.js';
+
+const SUMMARIES = {
+  play: 'Play a recording to the mosque. Needs play',
+  soundTest: 'Send a short chime through the current mode. Needs live or play',
+  stop: "Stop one's own broadcast, or any as an admin, or the adhan with play",
+  acknowledge: 'Clear the standing error. Needs live or play',
+  setMode: 'Switch between radio and internet. Needs switchMode',
+  setDevice: 'Switch a relay until its next rule event. Needs automation',
+  putDayTable: 'Send the prayer times of the coming days. Needs automation',
+};
+
+async function requireRecording(db, recordingId, mosqueId) {
+  const recording = await findRecording(db, recordingId);
+  if (recording?.mosqueId !== mosqueId) throw new Refusal('not_found');
+  return recording;
+}
+
+function commandRoute(app, name) {
+  route(app, {
+    method: 'POST',
+    url: `/mosques/:id/hub/${COMMAND_ROUTES[name]}`,
+    summary: SUMMARIES[name],
+    access: 'member',
+    body: COMMAND_SCHEMAS[name].shape({ commandId: id().optional() }),
+    rates: ['change'],
+    reply: 'Hub',
+    async handler({ member, body: { commandId, ...args } }) {
+      const { mosqueId, userId } = member;
+      if (!mayCommand(member, name)) throw new Refusal('not_permitted');
+      if (name === 'play')
+        args.recording = toHubRecording(await requireRecording(app.db, args.recordingId, mosqueId));
+      // Scoped, so that nobody can pass off a command as a repeat of someone else's.
+      const scopedId = commandId && hashSecret(`${userId}/${name}/${commandId}`).slice(0, 32);
+      return app.hubs.command(mosqueId, { id: scopedId, name, userId, args });
+    },
+  });
+}
+
+export function hubRoutes(app) {
+  route(app, {
+    method: 'GET',
+    url: '/mosques/:id/hub',
+    summary: "The hub's status, or its last one while it is offline",
+    access: 'member',
+    reply: 'Hub',
+    handler: ({ member }) => app.hubs.status(member.mosqueId),
+  });
+
+  for (const name of Object.keys(COMMAND_ROUTES)) commandRoute(app, name);
+
+  route(app, {
+    method: 'GET',
+    url: `${HUB_PATH}/recordings/:id/file`,
+    summary: "A recording's audio, for its mosque's hub. The bearer token is the hub's secret",
+    access: 'public',
+    reply: 'Audio',
+    async handler(request, reply) {
+      const hub = await findHubBySecret(app.db, bearerToken(request) ?? '');
+      if (!hub?.mosque_id) throw new Refusal('signed_out');
+      return sendRecordingFile(reply, await requireRecording(app.db, request.params.id, hub.mosque_id));
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { coalesce } from './coalesce.js';
+import { UNKNOWN_STATUS } from './hubMessages.js';
+import { readSighting, writeSighting } from './store.js';
+
+const SAVE_DELAY_MS = 250;
+const RETRY_DELAY_MS = 10_000;
+/** SQLite writes on the thread that relays live sound, so a transaction is kept to a few milliseconds. */
+const HUBS_PER_TRANSACTION = 50;
+
+/** The Hub record of the API. */
+export function toHubRecord(id, online, { status, lastSeenMs }) {
+  const lastSeen = lastSeenMs === null ? null : new Date(lastSeenMs).toISOString();
+  return { id, online, lastSeen, ...(status ?? UNKNOWN_STATUS) };
+}
+
+/** Each hub's last status and when it was last heard, saved many hubs at a time, for when the hub is offline. */
+export class Sightings {
+  #db;
+  #logger;
+  #unsaved = new Map();
+  #timer = null;
+  #closed = false;
+  #save = coalesce(() => this.#saveAll());
+
+  constructor(db, logger) {
+    this.#db = db;
+    this.#logger = logger;
+  }
+
+  note(hubId, sighting) {
+    this.#unsaved.set(hubId, sighting);
+    this.#saveAfter(SAVE_DELAY_MS);
+  }
+
+  async read(hubId) {
+    return this.#unsaved.get(hubId) ?? readSighting(this.#db, hubId);
+  }
+
+  async close() {
+    this.#closed = true;
+    clearTimeout(this.#timer);
+    await this.#save();
+  }
+
+  #saveAfter(delayMs) {
+    if (this.#closed) return;
+    this.#timer ??= setTimeout(() => {
+      this.#timer = null;
+      this.#save();
+    }, delayMs);
+  }
+
+  async #saveAll() {
+    // In the order of their ids, so that two servers cannot each wait for a row that the other holds.
+    const hubIds = [...this.#unsaved.keys()].sort();
+    try {
+      for (let first = 0; first < hubIds.length; first += HUBS_PER_TRANSACTION) {
+        await this.#saveSome(hubIds.slice(first, first + HUBS_PER_TRANSACTION));
+        await nextTurn();
+      }
+    } catch (error) {
+      this.#logger.error({ err: error }, "The hubs' statuses could not be saved");
+      this.#saveAfter(RETRY_DELAY_MS);
+    }
+  }
+
+  async #saveSome(hubIds) {
+    const batch = hubIds.map((hubId) => [hubId, this.#unsaved.get(hubId)]);
+    await this.#db.transaction().execute(async (trx) => {
+      for (const [hubId, sighting] of batch) await writeSighting(trx, hubId, sighting);
+    });
+    for (const [hubId, sighting] of batch) {
+      if (this.#unsaved.get(hubId) === sighting) this.#unsaved.delete(hubId);
+    }
+  }
+}
