@@ -67,15 +67,15 @@ async function serve(flags) {
       closing ??= server.close().then(() => process.exit(0));
     });
   }
-  if (options.tls) process.on('SIGHUP', () => reloadCertificate(server, logger));
+  // Under systemd a reload sends this, with or without a certificate.
+  if (options.tls || process.env.NOTIFY_SOCKET) process.on('SIGHUP', () => reloadCertificate(server, logger));
   console.log(`Listening on ${server.url}`);
   startWatchdog();
 }
 
 function reloadCertificate(server, logger) {
   try {
-    server.reloadCertificate();
-    logger.info('The certificate was read again');
+    if (server.reloadCertificate()) logger.info('The certificate was read again');
   } catch (error) {
     logger.error({ reason: error.message }, 'The certificate could not be read. The old one stays in use');
   }

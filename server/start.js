@@ -1,9 +1,8 @@
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { buildServer } from './app.js';
-import { openDatabase } from './database/index.js';
+import { openStorage } from './storage.js';
 
 const WEB_APP = fileURLToPath(new URL('../app/dist/web', import.meta.url));
 /** Long enough for a command to pass its deadline. An upload that takes longer is cut, and its sender told. */
@@ -14,12 +13,6 @@ const LISTEN_BACKLOG = 4096;
 const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
-
-export const sqliteFile = (dataDir) => join(dataDir, 'server.sqlite');
-
-export function openStorage({ dataDir, databaseUrl, logger }) {
-  return openDatabase(databaseUrl ? { url: databaseUrl, logger } : { file: sqliteFile(dataDir) });
-}
 
 function isLoopback(host) {
   return host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
@@ -94,7 +87,10 @@ export async function startServer(options) {
     url: `${tls ? 'https' : 'http'}://${shownHost}:${app.server.address().port}`,
     app,
     close,
-    /** Takes up a renewed certificate without dropping a connection. */
-    reloadCertificate: () => tls && app.server.setSecureContext(readCertificate(tls)),
+    /** Takes up a renewed certificate without dropping a connection. False if there is none. */
+    reloadCertificate() {
+      if (tls) app.server.setSecureContext(readCertificate(tls));
+      return Boolean(tls);
+    },
   };
 }
