@@ -54,3 +54,20 @@ export function peakOf(samples) {
   for (let index = 0; index < samples.length; index++) loudest = Math.max(loudest, Math.abs(samples[index]));
   return loudest;
 }
+
+/** Whole 16-bit samples, or an array that holds just their bytes, as samples from -1 to 1. */
+export function toFloatSamples({ buffer, byteOffset, byteLength }) {
+  const whole = new Int16Array(buffer, byteOffset, byteLength / 2);
+  const samples = new Float32Array(whole.length);
+  for (let index = 0; index < whole.length; index++) samples[index] = whole[index] / 32768;
+  return samples;
+}
+
+/** Samples from -1 to 1 as whole 16-bit ones. Louder ones are clipped. */
+export function toWholeSamples(samples) {
+  const whole = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    whole[index] = Math.max(-32768, Math.min(32767, Math.round(samples[index] * 32768)));
+  }
+  return whole;
+}

@@ -1,5 +1,5 @@
 import { constants, open, rename } from 'node:fs/promises';
-import { samplesIn } from '../../../core/audioFormat.js';
+import { samplesIn, toWholeSamples } from '../../../core/audioFormat.js';
 import { Output } from './output.js';
 import { BYTES_PER_SAMPLE, WAV_HEADER_BYTES, wavHeader } from './wavHeader.js';
 
@@ -25,12 +25,6 @@ async function openToAppend(path) {
     await file.close();
     throw error;
   }
-}
-
-function toBytes(samples) {
-  const whole = new Int16Array(samples.length);
-  for (let index = 0; index < samples.length; index++) whole[index] = Math.round(samples[index] * 32767);
-  return Buffer.from(whole.buffer);
 }
 
 /**
@@ -66,7 +60,7 @@ export class WavFile extends Output {
     if (this.failure) return played;
     this.#unwrittenBytes += played.length * BYTES_PER_SAMPLE;
     if (this.#unwrittenBytes > MOST_UNWRITTEN_BYTES) this.failure = new Error('The disk has stopped');
-    if (this.#unwritten.push(toBytes(played)) === 1) {
+    if (this.#unwritten.push(Buffer.from(toWholeSamples(played).buffer)) === 1) {
       this.#writing = this.#writing.then(() => this.#append()).catch((error) => (this.failure ??= error));
     }
     return played;

@@ -1,6 +1,12 @@
 import { spawn } from 'node:child_process';
 import { resolve } from 'node:path';
-import { FRAME_SAMPLES, FrameCutter, SAMPLE_RATE, samplesIn } from '../../../core/audioFormat.js';
+import {
+  FRAME_SAMPLES,
+  FrameCutter,
+  SAMPLE_RATE,
+  samplesIn,
+  toFloatSamples,
+} from '../../../core/audioFormat.js';
 
 /** ffmpeg is held back once this much is decoded, so a recording of any length takes the same memory. */
 const DECODED_AHEAD_SAMPLES = samplesIn(2000);
@@ -16,8 +22,6 @@ const ffmpegArguments = ({ path, startSec, endSec }) => [
   ...(endSec == null ? [] : ['-t', `${endSec - (startSec ?? 0)}`]),
   ...['-map', '0:a:0', '-ac', '1', '-ar', `${SAMPLE_RATE}`, '-f', 's16le', 'pipe:1'],
 ];
-
-const toSamples = (bytes) => Float32Array.from(new Int16Array(bytes.buffer), (sample) => sample / 32768);
 
 /**
  * Streams a trimmed recording through ffmpeg, and resolves once its first sound is decoded.
@@ -41,7 +45,7 @@ export function openFile({ source, feeder, signal, onFailure }) {
 
   return new Promise((ready, fail) => {
     function add(frames) {
-      for (const frame of frames) feeder.add(toSamples(frame));
+      for (const frame of frames) feeder.add(toFloatSamples(frame));
       hasSound ||= frames.length > 0;
       if (hasSound) ready({ tick });
     }
