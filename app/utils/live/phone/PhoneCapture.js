@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { FRAME_SAMPLES, SAMPLE_RATE } from '../../../../core/audioFormat.js';
 import { releaseAudio } from '../../recordings/releaseAudio';
+import { createTurns } from '../../turns';
 import { CaptureError } from '../CaptureError.js';
 import { createAndroidHost } from './android.js';
 import { createIosHost } from './ios.js';
@@ -12,13 +13,7 @@ const BUFFER_FORMAT = { sampleRate: SAMPLE_RATE, bufferLength: FRAME_SAMPLES, ch
 
 // The recorder, the audio session and the encoder exist once on a phone. Every change to them takes its turn here,
 // so that going live again cannot overtake the clean-up of the broadcast before.
-let lastTurn = Promise.resolve();
-
-function inTurn(work) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+const inTurn = createTurns();
 
 /** The capture of Broadcast.js for Android and iOS. */
 export class PhoneCapture {
