@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know MD3DarkTheme, and importing it would bundle every component.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { FONT } from './fonts';
 
 // Red means on air and nothing else, so warnings and errors are amber.
@@ -68,13 +69,14 @@ const fonts = configureFonts({
   config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-function toPaperTheme(palette, base) {
+function toPaperTheme(palette, { dark }) {
   const raised = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.surface]));
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       ...ON_AIR,
       onBackground: palette.onSurface,
@@ -90,6 +92,8 @@ function toPaperTheme(palette, base) {
       inverseSurface: palette.onSurface,
       inverseOnSurface: palette.background,
       inversePrimary: palette.background,
+      surfaceDisabled: palette.surfaceVariant,
+      onSurfaceDisabled: palette.outline,
       backdrop: 'rgba(0, 0, 0, 0.6)',
       elevation: { level0: 'transparent', ...raised },
     },
@@ -97,9 +101,9 @@ function toPaperTheme(palette, base) {
 }
 
 export const THEMES = {
-  green: toPaperTheme(PALETTES.green, MD3DarkTheme),
-  dark: toPaperTheme(PALETTES.dark, MD3DarkTheme),
-  light: toPaperTheme(PALETTES.light, MD3LightTheme),
+  green: toPaperTheme(PALETTES.green, { dark: true }),
+  dark: toPaperTheme(PALETTES.dark, { dark: true }),
+  light: toPaperTheme(PALETTES.light, { dark: false }),
 };
 
 /** The colour role behind each `tone` of Text and Icon. */

@@ -18,9 +18,9 @@ export function useDevices() {
 /** One device's manual switch, which moves only when the hub confirms. */
 export function useDeviceSwitch(device) {
   const { t } = useTranslation();
-  const { hub, whyNot } = useHubStatus();
+  const { hub, lastChannels, whyNot } = useHubStatus();
   const command = useHubCommand((hubClient, on) => hubClient.setDevice(device.relayChannel, on));
-  const reported = hub?.channels?.[device.relayChannel];
+  const reported = lastChannels?.[device.relayChannel];
   const isKnown = Boolean(hub?.online) && reported !== undefined;
   const isOn = reported ?? Boolean(device.isOn);
   const reason = whyNot('setDevice');

@@ -49,7 +49,14 @@ export function useHubStatus() {
     return isOnline ? (error?.code ?? 'checking') : 'no_connection';
   }
 
-  return { hub, receivedAtMs: dataUpdatedAt, error, refetch, whyNot: whyNotNow };
+  return {
+    hub,
+    lastChannels: data?.channels,
+    receivedAtMs: dataUpdatedAt,
+    error,
+    refetch,
+    whyNot: whyNotNow,
+  };
 }
 
 /** A mutation over `send(hubClient, argument)`. The status changes only to what the hub answers. */

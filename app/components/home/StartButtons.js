@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useLiveOpener } from '../../hooks/useLiveSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
@@ -20,6 +21,7 @@ function useReasonText(reasons) {
 export default function StartButtons({ mode, whyNot, isLiveHere, isHeld, isTesting, onSoundTest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openLive = useLiveOpener();
   const [isAsking, setAsking] = useState(false);
   const reasons = { goLive: whyNot('goLive'), play: whyNot('play'), soundTest: whyNot('soundTest') };
   const reasonText = useReasonText(reasons);
@@ -39,7 +41,7 @@ export default function StartButtons({ mode, whyNot, isLiveHere, isHeld, isTesti
         icon="mic"
         label={t(isLiveHere ? 'home.backToLive' : startLabel)}
         disabled={!isLiveHere && (isHeld || Boolean(reasons.goLive && !acknowledge))}
-        onPress={() => navigation.navigate('Live', { acknowledge })}
+        onPress={() => openLive({ acknowledge })}
       />
       <Row wrap gap={SPACE.sm}>
         <Button
