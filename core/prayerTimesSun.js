@@ -5,7 +5,7 @@
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const J2000_MS = Date.UTC(2000, 0, 1, 12);
 const DAY_MS = 86_400_000;
-const TOLERANCE_MS = 30_000;
+const TOLERANCE_MS = 5000;
 const EARTH_TILT_DEG = 23.44;
 
 /** The sun's centre at sunrise and sunset, allowing for its radius and for refraction. */
