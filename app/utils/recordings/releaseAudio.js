@@ -14,7 +14,7 @@ async function evictHolder() {
   const evicted = holder;
   holder = null;
   try {
-    await evicted?.release();
+    await evicted?.release?.();
   } catch {
     // What the system has already torn down cannot be unloaded, and must not keep anyone off the air.
   }

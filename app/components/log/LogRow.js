@@ -1,0 +1,94 @@
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
+import { formatClock } from '../../utils/format';
+import Card from '../Card';
+import Fact from '../Fact';
+import Icon from '../Icon';
+import Row from '../Row';
+import Text from '../Text';
+import { describeEntry } from './wording';
+
+/** Each detail is a text of its own, so that a name in the other script does not reorder its neighbours. */
+function Details({ details }) {
+  return (
+    <Row wrap gap={0} style={styles.details}>
+      {details.map((detail, index) => (
+        <Fragment key={index}>
+          {index > 0 && (
+            <Text aria-hidden tone="muted">
+              ·
+            </Text>
+          )}
+          <Text style={styles.detail}>{detail}</Text>
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+/** `day` is the heading of the first entry of each day. */
+function LogRow({ entry, day, timezone }) {
+  const { colors } = useTheme();
+  const { icon, action, who, result, details, remark } = describeEntry(useTranslation(), entry);
+  const hasFailed = entry.result === 'failed';
+  return (
+    <View style={styles.day}>
+      {day && (
+        <Text role="heading" aria-level={2} variant="label" tone="accent">
+          {day}
+        </Text>
+      )}
+      <Card testID={`log-${entry.action}`} style={styles.card}>
+        <View
+          style={[
+            styles.badge,
+            { backgroundColor: hasFailed ? colors.warningContainer : colors.surfaceVariant },
+          ]}
+        >
+          <Icon name={icon} size={20} tone={hasFailed ? 'warning' : 'accent'} />
+        </View>
+        <View style={styles.words}>
+          <Row style={styles.line}>
+            <Text bold style={styles.words}>
+              {action}
+            </Text>
+            <Text testID="time" variant="label" tone="muted">
+              {formatClock(entry.at, timezone)}
+            </Text>
+          </Row>
+          <Details details={details} />
+          {remark ? <Text tone={hasFailed ? 'warning' : 'plain'}>{remark}</Text> : null}
+          <Row style={styles.line}>
+            <Fact icon={entry.userId ? 'user' : 'clock'}>{who}</Fact>
+            <View>
+              <Fact icon={hasFailed ? 'alert-triangle' : 'check'} tone={hasFailed ? 'warning' : 'success'}>
+                {result}
+              </Fact>
+            </View>
+          </Row>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+export default memo(LogRow);
+
+const styles = StyleSheet.create({
+  day: { gap: SPACE.sm },
+  card: { flexDirection: 'row', padding: SPACE.md },
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  words: { flex: 1 },
+  line: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  details: { columnGap: SPACE.sm },
+  detail: { flexShrink: 1 },
+});

@@ -1,0 +1,126 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { isAdmin, mayChangeMember, mayRemoveMember } from '../../../core/permissions.js';
+import { SPACE } from '../../constants/layout';
+import { useMemberChange } from '../../hooks/useMembers';
+import { useMosque } from '../../hooks/useMosque';
+import { useOnline } from '../../hooks/useOnline';
+import { useTranslation } from '../../hooks/useTranslation';
+import Button from '../Button';
+import Card from '../Card';
+import ConfirmDialog from '../ConfirmDialog';
+import Fact from '../Fact';
+import Notice from '../Notice';
+import Row from '../Row';
+import Text from '../Text';
+import PermissionList from './PermissionList';
+
+function Heading({ target, isSelf, isSaving }) {
+  const { t } = useTranslation();
+  const role = t(`roles.${target.role}`);
+  return (
+    <View>
+      <Row style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
+          {target.displayName}
+        </Text>
+        {isSaving && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+        <Text testID="role" variant="label" tone="accent">
+          {isSelf ? t('members.you', { role }) : role}
+        </Text>
+      </Row>
+      <Text variant="caption" tone="muted">
+        {target.email}
+      </Text>
+    </View>
+  );
+}
+
+function MemberCard({ target }) {
+  const { t } = useTranslation();
+  const { member } = useMosque();
+  const isOnline = useOnline();
+  const change = useMemberChange(target);
+  /** `{ name, grant }`: the `members.ask` key of the open question, and what a yes sends. */
+  const [question, setQuestion] = useState(null);
+  const isSelf = target.userId === member.userId;
+  const isLocked = !isOnline || change.isPending;
+  const otherRole = isAdmin(target)
+    ? { name: 'demote', grant: { role: 'official', perms: target.perms } }
+    : { name: 'promote', grant: { role: 'admin', perms: target.perms } };
+
+  function ask(asked) {
+    change.reset();
+    setQuestion(asked);
+  }
+
+  function setPerms(perms) {
+    const grant = { role: target.role, perms };
+    // Nobody can give themselves back what they have given up.
+    if (isSelf) ask({ name: 'giveUp', grant });
+    else change.mutate(grant);
+  }
+
+  return (
+    <Card testID="member" role="group" aria-label={target.displayName}>
+      <Heading target={target} isSelf={isSelf} isSaving={change.isPending} />
+      {isAdmin(target) ? (
+        <Fact icon="shield">{t('members.adminHoldsAll')}</Fact>
+      ) : (
+        <PermissionList
+          perms={target.perms}
+          allows={(perms) => !isLocked && mayChangeMember(member, target, { role: target.role, perms })}
+          onChange={setPerms}
+        />
+      )}
+      {!isAdmin(target) && target.perms.length === 0 && <Fact icon="eye">{t('members.listenerOnly')}</Fact>}
+      {!question && <Notice error={change.error} />}
+      {mayRemoveMember(member, target) && (
+        <Row wrap gap={SPACE.sm}>
+          {mayChangeMember(member, target, otherRole.grant) && (
+            <Button
+              testID={otherRole.name}
+              kind="outlined"
+              label={t(`members.ask.${otherRole.name}.confirm`)}
+              disabled={isLocked}
+              onPress={() => ask(otherRole)}
+              style={styles.grow}
+            />
+          )}
+          <Button
+            testID="remove"
+            kind="warning"
+            label={t('members.ask.remove.confirm')}
+            disabled={isLocked}
+            onPress={() => ask({ name: isSelf ? 'leave' : 'remove', grant: null })}
+            style={styles.grow}
+          />
+        </Row>
+      )}
+      {question && (
+        <ConfirmDialog
+          visible
+          destructive={question.name !== 'promote'}
+          title={t(`members.ask.${question.name}.title`)}
+          confirmLabel={t(`members.ask.${question.name}.confirm`)}
+          loading={change.isPending}
+          error={change.error}
+          onConfirm={() => change.mutate(question.grant, { onSuccess: () => setQuestion(null) })}
+          onCancel={() => (change.isPending ? setQuestion(null) : ask(null))}
+        >
+          <Text bold>{target.displayName}</Text>
+          <Text>{t(`members.ask.${question.name}.text`)}</Text>
+        </ConfirmDialog>
+      )}
+    </Card>
+  );
+}
+
+export default memo(MemberCard);
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'baseline' },
+  name: { flex: 1 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,56 @@
+import { Audio } from 'expo-av';
+import { AppState, Platform } from 'react-native';
+import { MAX_RECORDING_SEC } from '../../../core/records.js';
+import { CaptureError } from '../live/CaptureError';
+
+const RECORDING_MODE = {
+  allowsRecordingIOS: true,
+  playsInSilentModeIOS: true,
+  staysActiveInBackground: true,
+};
+/** Three hours at this rate are 86 MB, which the server takes. */
+const SPEECH = { numberOfChannels: 1, bitRate: 64_000 };
+const { android, ios } = Audio.RecordingOptionsPresets.HIGH_QUALITY;
+const M4A = { isMeteringEnabled: true, android: { ...android, ...SPEECH }, ios: { ...ios, ...SPEECH } };
+const STATUS_INTERVAL_MS = 60;
+
+/**
+ * Asks for the microphone. Resolves to `{ maxSec, start({ onProgress, onInterrupted }), finish() }`.
+ * `finish` resolves to `{ uri, blob, durationSec }`, or to null if nothing was recorded.
+ */
+export async function createRecorder() {
+  const { granted } = await Audio.requestPermissionsAsync();
+  if (!granted) throw new CaptureError('permission_denied');
+  let recording, leaving;
+  let elapsedSec = 0;
+
+  async function start({ onProgress, onInterrupted }) {
+    await Audio.setAudioModeAsync(RECORDING_MODE);
+    ({ recording } = await Audio.Recording.createAsync(M4A, null, STATUS_INTERVAL_MS));
+    recording.setOnRecordingStatusUpdate(({ isRecording, durationMillis, metering = -160 }) => {
+      // A call pauses the recorder on iOS.
+      if (!isRecording) return onInterrupted();
+      elapsedSec = durationMillis / 1000;
+      return onProgress({ elapsedSec, peak: 10 ** (metering / 20) });
+    });
+    // Android gives an app in the background silence, without saying so.
+    if (Platform.OS === 'android') {
+      leaving = AppState.addEventListener('change', (state) => state === 'background' && onInterrupted());
+    }
+  }
+
+  async function finish() {
+    if (!recording) return null;
+    leaving?.remove();
+    recording.setOnRecordingStatusUpdate(null);
+    // It rejects when there was no sound yet, or when the system has already closed the file.
+    const status = await recording.stopAndUnloadAsync().catch(() => null);
+    await Audio.setAudioModeAsync({ allowsRecordingIOS: false, staysActiveInBackground: false }).catch(
+      () => {},
+    );
+    const durationSec = Math.round(Math.max(elapsedSec, (status?.durationMillis ?? 0) / 1000));
+    return durationSec > 0 ? { uri: recording.getURI(), durationSec } : null;
+  }
+
+  return { maxSec: MAX_RECORDING_SEC - 60, start, finish };
+}
