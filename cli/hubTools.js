@@ -55,9 +55,16 @@ async function checkRelays({ relays, relaysActiveLow }) {
   await openRelayBoard(relays, { activeLow: relaysActiveLow }).check();
 }
 
-async function checkRadioFlags({ radio, ptt, frequency }) {
-  const missing = Object.entries({ radio, ptt, frequency }).filter(([, value]) => !value);
-  if (missing.length > 0) throw new Error(`Also give ${missing.map(([name]) => `--${name}`).join(' and ')}`);
+// Not commander's own mandatory options, which the installer's subcommands would then need too.
+export function requireFlags(options, names) {
+  const missing = names.filter((name) => options[name] === undefined);
+  if (missing.length > 0) throw new Error(`Also give ${missing.map((name) => `--${name}`).join(' and ')}`);
+}
+
+export function checkRadioFlags(options) {
+  if (!options.radio && !options.ptt && !options.frequency) return;
+  requireFlags(options, ['radio', 'ptt', 'frequency']);
+  if (options.radio === options.speaker) throw new Error('--radio and --speaker must be different outputs');
 }
 
 /** What to check, as [label, function]. */

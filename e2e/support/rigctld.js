@@ -1,22 +1,14 @@
 // Hamlib's real rigctld with its dummy radio, and a way to look at it that shares no code with the hub.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { connect } from 'node:net';
+import { freePort } from './services.js';
+import { waitFor } from './wait.js';
 
 const HOST = '127.0.0.1';
-const START_TRIES = 600;
 
 const running = new Set();
 process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
-
-export async function freePort() {
-  const server = createServer().listen(0, HOST);
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** One command in the plain form, whose answer is one line. */
 async function ask(port, command) {
@@ -42,11 +34,7 @@ export async function startRigctld({ port, pttType = 'RIG' } = {}) {
   const exited = once(child, 'exit').then(() => running.delete(child));
 
   const frequencyHz = async () => Number(await ask(port, 'f'));
-  for (let tries = 1; !(await frequencyHz().catch(() => 0)); tries += 1) {
-    if (tries === START_TRIES || !running.has(child))
-      throw new Error(`rigctld did not start on port ${port}`);
-    await sleep(25);
-  }
+  await waitFor(`rigctld on port ${port}`, frequencyHz);
 
   return {
     url: `rigctld://${HOST}:${port}`,

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startRigctld } from '../../../e2e/support/rigctld.js';
+import { waitFor } from '../../../e2e/support/wait.js';
+import { hasEnded, startOwner } from './support/owners.js';
+
+const unkeyed = (radio) => waitFor('the key to lift', async () => !(await radio.isKeyed()));
+
+async function onAir(t) {
+  const radio = await startRigctld();
+  const owner = await startOwner(t, radio.url);
+  const guardPid = owner.guardPid();
+  // A guard with no radio to reach would outlive the tests.
+  t.after(() =>
+    [guardPid, owner.guardPid()].forEach((pid) => pid && !hasEnded(pid) && process.kill(pid, 'SIGKILL')),
+  );
+  t.after(radio.kill);
+  assert.equal(await radio.isKeyed(), true);
+  return { radio, owner, guardPid };
+}
+
+describe("the transmitter's guard", { concurrency: 3 }, () => {
+  it('leaves a healthy broadcast alone', async (t) => {
+    const { radio } = await onAir(t);
+    await sleep(7000);
+    assert.equal(await radio.isKeyed(), true);
+  });
+
+  it('unkeys when the hub freezes, and the hub knows it on waking', async (t) => {
+    const { radio, owner } = await onAir(t);
+    owner.signalGroup('SIGSTOP');
+    await unkeyed(radio);
+    owner.signalGroup('SIGCONT');
+    assert.equal(await owner.isKeyed(), false);
+  });
+
+  it('is replaced, with an unkey, when it freezes', async (t) => {
+    const { radio, guardPid } = await onAir(t);
+    process.kill(guardPid, 'SIGSTOP');
+    await unkeyed(radio);
+    assert.ok(hasEnded(guardPid));
+  });
+
+  it("unkeys when the hub's whole process group is killed, then leaves", async (t) => {
+    const { radio, owner, guardPid } = await onAir(t);
+    owner.signalGroup('SIGKILL');
+    await unkeyed(radio);
+    await waitFor('the guard to leave', () => hasEnded(guardPid));
+  });
+
+  it('unkeys when a service manager stops it beside a frozen hub', async (t) => {
+    const { radio, owner, guardPid } = await onAir(t);
+    owner.signalGroup('SIGSTOP');
+    process.kill(guardPid, 'SIGTERM');
+    await waitFor('the guard to leave', () => hasEnded(guardPid));
+    assert.equal(await radio.isKeyed(), false);
+  });
+
+  it('is replaced, with an unkey, when it is killed', async (t) => {
+    const { radio, owner, guardPid } = await onAir(t);
+    process.kill(guardPid, 'SIGKILL');
+    await unkeyed(radio);
+    await waitFor('a new guard', () => ![undefined, guardPid].includes(owner.guardPid()));
+  });
+
+  it('keeps trying a radio that was out of reach when the hub died', async (t) => {
+    const { radio, owner } = await onAir(t);
+    radio.freeze();
+    owner.signalGroup('SIGKILL');
+    await sleep(3500);
+    await radio.kill();
+
+    const back = await startRigctld({ port: radio.port });
+    t.after(back.kill);
+    await back.setKeyed(true);
+    await unkeyed(back);
+  });
+
+  it("does not cut a restarted hub's broadcast", async (t) => {
+    const { radio, owner, guardPid } = await onAir(t);
+    // Held still, so that it wakes with its work undone just when the new hub is on air.
+    process.kill(guardPid, 'SIGSTOP');
+    owner.signalGroup('SIGKILL');
+    const restarted = await startOwner(t, radio.url);
+    process.kill(guardPid, 'SIGCONT');
+    await waitFor('the guard to leave', () => hasEnded(guardPid));
+    assert.equal(await radio.isKeyed(), true);
+
+    const newGuardPid = restarted.guardPid();
+    restarted.signalGroup('SIGKILL');
+    await unkeyed(radio);
+    await waitFor('the guard to leave', () => hasEnded(newGuardPid));
+  });
+});
