@@ -1,5 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { useTranslation } from '../../hooks/useTranslation';
+import { keepScreenAwake } from '../../utils/keepAwake';
 import Button from '../Button';
 import Notice from '../Notice';
 import SaveButton from '../SaveButton';
@@ -11,7 +12,7 @@ const PASSING_FAULTS = ['no_connection', 'internal', 'server_busy', 'too_many_up
 function Uploading({ percent, onCancel }) {
   const { t } = useTranslation();
   // A phone that locks itself stops sending.
-  useKeepAwake('upload', { suppressDeactivateWarnings: true });
+  useEffect(() => keepScreenAwake('upload'), []);
   const isSent = percent === 100;
   return (
     <>

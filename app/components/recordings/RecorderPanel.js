@@ -1,8 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { Linking, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatDuration } from '../../utils/format';
+import { keepScreenAwake } from '../../utils/keepAwake';
 import { METERS } from '../../utils/live/meters';
 import Button from '../Button';
 import Meter from '../live/Meter';
@@ -12,7 +13,7 @@ import Text from '../Text';
 export function RecorderPanel({ elapsedSec, maxSec, onStop }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  useKeepAwake('recorder', { suppressDeactivateWarnings: true });
+  useEffect(() => keepScreenAwake('recorder'), []);
   return (
     <>
       <View>

@@ -13,6 +13,8 @@ const SPEECH = { numberOfChannels: 1, bitRate: 64_000 };
 const { android, ios } = Audio.RecordingOptionsPresets.HIGH_QUALITY;
 const M4A = { isMeteringEnabled: true, android: { ...android, ...SPEECH }, ios: { ...ios, ...SPEECH } };
 const STATUS_INTERVAL_MS = 60;
+/** On Android, expo-av works out its decibels with the natural logarithm. */
+const METERING_BASE = Platform.OS === 'android' ? Math.E : 10;
 
 /**
  * Asks for the microphone. Resolves to `{ maxSec, start({ onProgress, onInterrupted }), finish() }`.
@@ -31,7 +33,7 @@ export async function createRecorder() {
       // A call pauses the recorder on iOS.
       if (!isRecording) return onInterrupted();
       elapsedSec = durationMillis / 1000;
-      return onProgress({ elapsedSec, peak: 10 ** (metering / 20) });
+      return onProgress({ elapsedSec, peak: METERING_BASE ** (metering / 20) });
     });
     // Android gives an app in the background silence, without saying so.
     if (Platform.OS === 'android') {

@@ -1,14 +1,9 @@
 // The device's sound has one holder at a time: a preview or a recorder. Every change of holder takes its turn here,
 // so that a sound that is still loading cannot come alive after it was released.
+import { createTurns } from '../turns';
 
+const inTurn = createTurns();
 let holder = null;
-let lastTurn = Promise.resolve();
-
-function inTurn(work) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
 
 async function evictHolder() {
   const evicted = holder;

@@ -1,5 +1,5 @@
 import { path } from '../../../client/api.js';
-import { transfer } from './transfer';
+import { isCancellation, transfer } from './transfer';
 
 async function upload(api, method, route, { fields, file, ...options }) {
   const body = new FormData();
@@ -18,47 +18,39 @@ function movedTrim({ trimStartSec, trimEndSec }, file) {
 
 /**
  * Returns `save({ details, file, onProgress, signal })` for one editor, which resolves to the Recording.
- * It can be called again after any failure: a file that has arrived is neither sent nor stored twice.
+ * It can be called again after any failure: a new recording that arrived unanswered is not stored twice.
  */
 export function createSaver({ api, mosqueId, userId, recordingId }) {
-  let storedId = recordingId;
-  let storedFile = null;
-  /** The upload whose reply never came, and the library as it was before. */
+  /** The last upload whose reply never came, with the ids that the library had before it. */
   let unanswered = null;
 
-  async function add({ fields, file, ...options }) {
+  const replace = (id, sending) => upload(api, 'PUT', path('recordings', id, 'file'), sending);
+
+  async function add(sending) {
+    const { fields, file } = sending;
     const recordings = await api.listRecordings(mosqueId);
     const arrived = recordings.find(
       ({ id, title, createdBy }) =>
         title === unanswered?.title && createdBy === userId && !unanswered.olderIds.has(id),
     );
+    if (arrived && file !== unanswered.file) return replace(arrived.id, sending);
     if (arrived) {
-      [storedId, storedFile] = [arrived.id, unanswered.file];
-      return null;
+      return api.saveRecording(arrived.id, { trimStartSec: 0, trimEndSec: arrived.durationSec, ...fields });
     }
-    const attempt = { file, title: fields.title, olderIds: new Set(recordings.map(({ id }) => id)) };
     try {
-      return await upload(api, 'POST', '/recordings', { ...options, fields: { mosqueId, ...fields }, file });
+      return await upload(api, 'POST', '/recordings', { ...sending, fields: { mosqueId, ...fields } });
     } catch (error) {
-      if (!error.code || error.code === 'no_connection') unanswered = attempt;
+      if (isCancellation(error) || error.code === 'no_connection') {
+        unanswered = { file, title: fields.title, olderIds: new Set(recordings.map(({ id }) => id)) };
+      }
       throw error;
     }
   }
 
-  return async function save({ details, file, ...options }) {
-    if (!file) return api.saveRecording(storedId, details);
-    const names = { title: details.title, category: details.category };
-    const trim = movedTrim(details, file);
-
-    const added = !storedId && (await add({ ...options, fields: { ...names, ...trim }, file }));
-    if (added) return added;
-
-    if (storedFile !== file) {
-      const route = path('recordings', storedId, 'file');
-      const replaced = await upload(api, 'PUT', route, { ...options, fields: names, file });
-      storedFile = file;
-      if (Object.keys(trim).length === 0) return replaced;
-    }
-    return api.saveRecording(storedId, { ...names, ...trim });
+  return function save({ details, file, ...options }) {
+    if (!file) return api.saveRecording(recordingId, details);
+    const fields = { title: details.title, category: details.category, ...movedTrim(details, file) };
+    const sending = { ...options, fields, file };
+    return recordingId ? replace(recordingId, sending) : add(sending);
   };
 }
