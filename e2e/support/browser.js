@@ -4,7 +4,7 @@ import { chromium } from 'playwright-core';
 
 const PATIENCE_MS = 30_000;
 
-function findChromium() {
+export function findChromium() {
   const folders = process.env.PATH.split(delimiter);
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     folders.map((folder) => join(folder, name)),
