@@ -27,9 +27,13 @@ export const BROADCAST_REFUSALS = {
   no_sound: [409, 'The broadcast ended before it made any sound'],
   file_unreadable: [409, 'The hub could not read the recording'],
   download_failed: [409, 'The hub could not fetch the recording'],
+  amplifier_failed: [409, 'The amplifier could not be switched on'],
+  amplifier_in_use: [409, 'The amplifier stays on until the sound ends'],
+  radio_not_unkeyed: [409, 'The radio did not confirm that it stopped transmitting. Check it now'],
   hub_disk_failed: [409, 'The hub could not write to its disk'],
 
   // Why a scheduled adhan did not sound.
+  not_due: [409, "The adhan's time changed"],
   hub_not_ready: [409, 'The hub was off, or did not know the time'],
   live_ran_over: [409, "A live broadcast lasted past the prayer's time"],
   adhan_already_playing: [409, 'An adhan was already playing'],

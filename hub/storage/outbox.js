@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { LOG_BATCH_ENTRIES } from '../../core/wire.js';
+import { describeFacts } from './logDetail.js';
+
+const BATCH_FILE = /^log-(\d+)\.json$/;
+const batchFile = (number) => `log-${number}.json`;
+
+/**
+ * Log entries that the server has not yet acknowledged. The newest are part of the state file; each full batch
+ * moves to a file of its own, so that months offline do not make every save slow. Emits `ready` for new entries.
+ */
+export class Outbox extends EventEmitter {
+  #store;
+  #folder;
+  #time;
+  #logger;
+  #batches = [];
+  #unsaved = new Set();
+  #moving = null;
+
+  constructor({ store, folder, time, logger }) {
+    super();
+    this.#store = store;
+    this.#folder = folder;
+    this.#time = time;
+    this.#logger = logger;
+  }
+
+  async load() {
+    const matches = (await this.#folder.list()).map((name) => BATCH_FILE.exec(name)).filter(Boolean);
+    this.#batches = matches.map((match) => Number(match[1])).sort((a, b) => a - b);
+  }
+
+  add({ action, result, userId = null, facts, atMs = this.#time.now() }) {
+    const { state } = this.#store;
+    if (!state.config) return;
+    const entry = {
+      id: randomUUID(),
+      mosqueId: state.config.mosqueId,
+      at: new Date(atMs).toISOString(),
+      userId,
+      action,
+      result,
+      detail: describeFacts(facts),
+      facts,
+    };
+    this.#logger.info({ action, result, detail: entry.detail }, 'Activity');
+    state.log.push(entry);
+    // Sent only after the save: otherwise a crash could make the hub log the same event again under a new id.
+    this.#unsaved.add(entry.id);
+    this.#store.save().then(() => {
+      this.#unsaved.delete(entry.id);
+      this.emit('ready');
+      this.#moving ??= this.#moveFullBatches().finally(() => (this.#moving = null));
+    });
+  }
+
+  /** The oldest entries, and `delivered(ids)` to call with the server's acknowledgement. */
+  async nextBatch() {
+    await this.#moving;
+    if (this.#batches.length === 0) {
+      const entries = this.#store.state.log.filter(({ id }) => !this.#unsaved.has(id));
+      return { entries: entries.slice(0, LOG_BATCH_ENTRIES), delivered: (ids) => this.#forget(ids) };
+    }
+    const [number] = this.#batches;
+    const remove = () => {
+      this.#batches = this.#batches.filter((other) => other !== number);
+      return this.#folder.remove(batchFile(number));
+    };
+    try {
+      const entries = JSON.parse(await this.#folder.read(batchFile(number)));
+      return {
+        entries: [...entries],
+        delivered: (ids) => entries.every(({ id }) => ids.includes(id)) && remove(),
+      };
+    } catch (error) {
+      this.#logger.error({ err: error }, `${batchFile(number)} is unreadable, and is left where it is`);
+      this.#batches.shift();
+      return this.nextBatch();
+    }
+  }
+
+  #forget(ids) {
+    const { state } = this.#store;
+    state.log = state.log.filter(({ id }) => !ids.includes(id));
+    return this.#store.save();
+  }
+
+  async #moveFullBatches() {
+    try {
+      while (this.#store.state.log.length >= LOG_BATCH_ENTRIES) {
+        const entries = this.#store.state.log.slice(0, LOG_BATCH_ENTRIES);
+        const number = (this.#batches.at(-1) ?? 0) + 1;
+        await this.#folder.write(batchFile(number), JSON.stringify(entries));
+        this.#batches.push(number);
+        await this.#forget(entries.map(({ id }) => id));
+      }
+    } catch (error) {
+      this.#logger.error({ err: error }, 'The hub could not file its log');
+    }
+  }
+}
