@@ -38,7 +38,7 @@ export class Enrolment {
   /** `forget` removes the row of a hub that nobody claimed. */
   async end({ forget }) {
     this.#leaveWaitingRoom?.();
-    if (forget && this.#code) await forgetUnclaimedHub(this.#context.db, this.#code);
+    if (forget && !this.mosqueId) await forgetUnclaimedHub(this.#context.db, this.#hubId, this.#code);
   }
 
   async #sendConfig(mosqueId) {

@@ -1,5 +1,3 @@
-import { Refusal } from '../../core/refusal.js';
-
 /** Half a minute of heartbeats: enough to include a quick one, too short for the two clocks to drift apart. */
 const READINGS = 10;
 
@@ -11,7 +9,6 @@ export class HubClock {
   #offsetsMs = [];
 
   read(uptimeMs, arrivedAtMs) {
-    if (!(Number.isFinite(uptimeMs) && uptimeMs >= 0)) throw new Refusal('malformed');
     this.#offsetsMs.push(uptimeMs - arrivedAtMs);
     if (this.#offsetsMs.length > READINGS) this.#offsetsMs.shift();
   }

@@ -6,7 +6,7 @@ import { coalesce } from './coalesce.js';
 import { COMMAND_TIMEOUT_MS } from './commands.js';
 import { Enrolment } from './enrolment.js';
 import { HubClock } from './hubClock.js';
-import { readError, readLiveMessage, readStatus } from './hubMessages.js';
+import { readError, readLiveMessage, readStatus, readUptime } from './hubMessages.js';
 import { LiveLine } from './liveLine.js';
 import { toHubRecord } from './sightings.js';
 
@@ -142,7 +142,7 @@ export class HubLink {
   #receive(message) {
     switch (message.type) {
       case 'heartbeat':
-        return this.#answerHeartbeat(message.uptimeMs, this.#peer.heardAtMs);
+        return this.#answerHeartbeat(readUptime(message.uptimeMs), this.#peer.heardAtMs);
       case 'status':
         return this.#takeStatus(message.status);
       case 'result':

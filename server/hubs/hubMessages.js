@@ -3,6 +3,7 @@ import { lazy, mixed, number, object, string } from 'yup';
 import { STATES } from '../../core/broadcastState.js';
 import { check, choice, flag, id, list, text } from '../../core/fields.js';
 import { MODES, PRAYERS, RELAY_CHANNELS } from '../../core/records.js';
+import { Refusal } from '../../core/refusal.js';
 import { cleanName } from '../../core/typed.js';
 
 const MAX_TEXT_LENGTH = 500;
@@ -90,6 +91,11 @@ export const UNKNOWN_STATUS = readStatus({
 
 export function readStatus(status) {
   return check(statusSchema, status);
+}
+
+export function readUptime(uptimeMs) {
+  if (Number.isFinite(uptimeMs) && uptimeMs >= 0) return uptimeMs;
+  throw new Refusal('malformed');
 }
 
 export function readError(error) {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { Refusal } from '../../core/refusal.js';
 import { HubLink } from './hubLink.js';
-import { readStatus } from './hubMessages.js';
+import { readStatus, readUptime } from './hubMessages.js';
 import { findHubBySecret, forgetHubsExpiredBefore, insertHub } from './store.js';
 
 const SECRET = /^[\x21-\x7e]{20,200}$/;
@@ -38,7 +38,7 @@ export class LocalLinks extends EventEmitter {
   async accept(peer, { secret, uptimeMs, status }, admitNewHub) {
     const { db, now, limits, logger } = this.#context;
     if (typeof secret !== 'string' || !SECRET.test(secret)) throw new Refusal('malformed');
-    const hello = { uptimeMs, status: readStatus(status), arrivedAtMs: peer.heardAtMs };
+    const hello = { uptimeMs: readUptime(uptimeMs), status: readStatus(status), arrivedAtMs: peer.heardAtMs };
     const order = this.#greetings++;
 
     let hub = await findHubBySecret(db, secret);

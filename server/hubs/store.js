@@ -64,8 +64,11 @@ export async function claimHub(trx, pairingCode, mosqueId, nowMs) {
 const deleteUnclaimed = (db) => db.deleteFrom('hubs').where('mosque_id', 'is', null).where('revoked', '=', 0);
 
 /** Does nothing if the hub has been paired, or has got another code over a newer link. */
-export async function forgetUnclaimedHub(db, pairingCode) {
-  await deleteUnclaimed(db).where('pairing_code_hash', '=', hashSecret(pairingCode)).execute();
+export async function forgetUnclaimedHub(db, hubId, pairingCode) {
+  await deleteUnclaimed(db)
+    .where('id', '=', hubId)
+    .where('pairing_code_hash', pairingCode ? '=' : 'is', pairingCode && hashSecret(pairingCode))
+    .execute();
 }
 
 /** Clears what a killed server left behind. */
