@@ -3,6 +3,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { startRigctld } from '../../e2e/support/rigctld.js';
 import { runCommand } from './runCommand.js';
 
@@ -46,6 +47,8 @@ describe("the installer's commands", { concurrency: 2 }, () => {
   it('check --key finds a radio with no keying set up', async (t) => {
     const { flags } = await install(t, { pttType: 'NONE' });
     assert.match((await runCommand(`hub check ${flags} --key`)).stdout, /FAILED +ptt .*--ptt-type/);
+    // After a failed keying the guard stays until it has unkeyed twice, for which it needs the radio.
+    await sleep(3000);
   });
 
   it("unkey works from the service's variables, and warns when it cannot", async (t) => {

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startRigctld } from '../../../e2e/support/rigctld.js';
 import { waitFor } from '../../../e2e/support/wait.js';
-import { hasEnded, startOwner } from './support/owners.js';
+import { endGuard, hasEnded, startOwner } from './support/owners.js';
 
 const unkeyed = (radio) => waitFor('the key to lift', async () => !(await radio.isKeyed()));
 
@@ -11,10 +11,7 @@ async function onAir(t) {
   const radio = await startRigctld();
   const owner = await startOwner(t, radio.url);
   const guardPid = owner.guardPid();
-  // A guard with no radio to reach would outlive the tests.
-  t.after(() =>
-    [guardPid, owner.guardPid()].forEach((pid) => pid && !hasEnded(pid) && process.kill(pid, 'SIGKILL')),
-  );
+  t.after(() => endGuard(guardPid));
   t.after(radio.kill);
   assert.equal(await radio.isKeyed(), true);
   return { radio, owner, guardPid };

@@ -2,14 +2,17 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
-import { describe, it } from 'node:test';
+import { after, describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startRigctld } from '../../../e2e/support/rigctld.js';
 import { freePort } from '../../../e2e/support/services.js';
 import { waitFor } from '../../../e2e/support/wait.js';
 import { openKeyer } from '../index.js';
+import { endGuard, guardsOf } from './support/owners.js';
 
 const FREQUENCY_MHZ = 454.00625;
+
+after(() => guardsOf(process.pid).forEach(endGuard));
 
 /** Hooks run in order, so the keyer closes while its radio still answers. */
 function open(t, url, stopRadio) {

@@ -11,20 +11,34 @@ export function readOrEmpty(path) {
 }
 
 export const commandLineOf = (pid) => readOrEmpty(`/proc/${pid}/cmdline`);
+const isGuard = (pid) => commandLineOf(pid).includes('guardProcess.js');
 export const hasEnded = (pid) => commandLineOf(pid) === '';
+
+export const guardsOf = (parentPid) =>
+  readOrEmpty(`/proc/${parentPid}/task/${parentPid}/children`).split(' ').map(Number).filter(isGuard);
+
+/** An armed guard whose radio has gone would outlive the tests. */
+export function endGuard(pid) {
+  try {
+    if (isGuard(pid)) process.kill(pid, 'SIGKILL');
+  } catch (error) {
+    if (error.code !== 'ESRCH') throw error;
+  }
+}
 
 /** A process of its own that has keyed `spec`. It leads a process group, as a hub in a terminal does. */
 export async function startOwner(t, spec) {
   const owner = fork(new URL('./keyerOwner.js', import.meta.url), [spec], { detached: true, execArgv: [] });
-  t.after(() => owner.kill('SIGKILL'));
+  t.after(() => {
+    // Stopped first, so that it cannot replace its guard.
+    owner.kill('SIGSTOP');
+    guardsOf(owner.pid).forEach(endGuard);
+    owner.kill('SIGKILL');
+  });
   await once(owner, 'message');
   return {
     signalGroup: (signal) => process.kill(-owner.pid, signal),
-    guardPid: () =>
-      readOrEmpty(`/proc/${owner.pid}/task/${owner.pid}/children`)
-        .split(' ')
-        .map(Number)
-        .find((pid) => commandLineOf(pid).includes('guardProcess.js')),
+    guardPid: () => guardsOf(owner.pid)[0],
     async isKeyed() {
       owner.send('ask');
       return (await once(owner, 'message'))[0];
