@@ -11,6 +11,11 @@ import { useMosque } from '../hooks/useMosque';
 import { useTranslation } from '../hooks/useTranslation';
 import { formatDate } from '../utils/format';
 
+function NoActivity() {
+  const { t } = useTranslation();
+  return <EmptyState icon="list" title={t('log.empty')} text={t('log.emptyHelp')} />;
+}
+
 function OlderEntries({ query }) {
   const { t } = useTranslation();
   if (query.isFetchNextPageError && !query.isFetchingNextPage) {
@@ -68,7 +73,7 @@ export default function ActivityLogScreen() {
               entries.length > 0 ? <Fact icon="globe">{t('log.zone', { timezone })}</Fact> : null
             }
             ListFooterComponent={query.hasNextPage ? <OlderEntries query={query} /> : null}
-            ListEmptyComponent={<EmptyState icon="list" title={t('log.empty')} text={t('log.emptyHelp')} />}
+            ListEmptyComponent={NoActivity}
           />
         )}
       </QueryState>

@@ -11,6 +11,7 @@ import DeleteRecording from '../components/recordings/DeleteRecording';
 import EditorFooter from '../components/recordings/EditorFooter';
 import TrimCard from '../components/recordings/TrimCard';
 import Screen from '../components/Screen';
+import Text from '../components/Text';
 import TextField from '../components/TextField';
 import { useMosque } from '../hooks/useMosque';
 import { useOnline } from '../hooks/useOnline';
@@ -67,6 +68,12 @@ export default function RecordingEditorScreen({ navigation, route }) {
     validateForm();
   }, [file, validateForm]);
 
+  // A browser holds a file's bytes for as long as its address stands.
+  useEffect(() => (file?.blob ? () => URL.revokeObjectURL(file.uri) : undefined), [file]);
+
+  // The Start handle rests where a swipe back begins.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
   // After the render that lifts the guard against leaving.
   useEffect(() => {
     if (isDone) navigation.goBack();
@@ -103,7 +110,11 @@ export default function RecordingEditorScreen({ navigation, route }) {
             disabled={saving.isPending}
             onChange={(value) => form.setFieldValue('category', value)}
           />
-          {hasTried && form.errors.category ? <Notice text={t('editor.chooseCategory')} /> : null}
+          {hasTried && form.errors.category ? (
+            <Text role="alert" variant="caption" tone="warning">
+              {t('editor.chooseCategory')}
+            </Text>
+          ) : null}
         </Card>
         {audio && !isRecording && <TrimCard recording={recording} file={file} disabled={saving.isPending} />}
         {recording && (

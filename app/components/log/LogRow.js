@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/layout';
@@ -9,30 +9,13 @@ import Fact from '../Fact';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
+import UserText from '../UserText';
 import { describeEntry } from './wording';
-
-/** Each detail is a text of its own, so that a name in the other script does not reorder its neighbours. */
-function Details({ details }) {
-  return (
-    <Row wrap gap={0} style={styles.details}>
-      {details.map((detail, index) => (
-        <Fragment key={index}>
-          {index > 0 && (
-            <Text aria-hidden tone="muted">
-              ·
-            </Text>
-          )}
-          <Text style={styles.detail}>{detail}</Text>
-        </Fragment>
-      ))}
-    </Row>
-  );
-}
 
 /** `day` is the heading of the first entry of each day. */
 function LogRow({ entry, day, timezone }) {
   const { colors } = useTheme();
-  const { icon, action, who, result, details, remark } = describeEntry(useTranslation(), entry);
+  const { icon, action, who, result, subject, details, remark } = describeEntry(useTranslation(), entry);
   const hasFailed = entry.result === 'failed';
   return (
     <View style={styles.day}>
@@ -59,7 +42,8 @@ function LogRow({ entry, day, timezone }) {
               {formatClock(entry.at, timezone)}
             </Text>
           </Row>
-          <Details details={details} />
+          {subject ? <UserText>{subject}</UserText> : null}
+          {details ? <Text tone="muted">{details}</Text> : null}
           {remark ? <Text tone={hasFailed ? 'warning' : 'plain'}>{remark}</Text> : null}
           <Row style={styles.line}>
             <Fact icon={entry.userId ? 'user' : 'clock'}>{who}</Fact>
@@ -89,6 +73,4 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   line: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  details: { columnGap: SPACE.sm },
-  detail: { flexShrink: 1 },
 });

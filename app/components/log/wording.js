@@ -15,28 +15,26 @@ const ICONS = {
 const canSay = (cause) => Object.hasOwn(REFUSALS, cause) && !REFUSALS[cause][1].includes('%{');
 
 function actionText(t, { action, facts }) {
-  if (action === 'play' && facts.kind === 'adhan' && facts.prayer) {
-    return t('home.what.adhan', { prayer: t(`prayers.${facts.prayer}`) });
-  }
-  if (action === 'play' && facts.kind === 'test') return t('home.what.test');
   if (action === 'rule_fire' && 'on' in facts) return t(facts.on ? 'log.ruleOn' : 'log.ruleOff');
-  return t(`log.actions.${action}`, { defaultValue: action });
+  if (action !== 'play') return t(`log.actions.${action}`, { defaultValue: action });
+  if (facts.kind === 'test') return t('home.what.test');
+  const isAdhan = facts.kind === 'adhan' && facts.prayer;
+  return isAdhan ? t('home.what.adhan', { prayer: t(`prayers.${facts.prayer}`) }) : t('log.actions.play');
 }
 
-function detailTexts(t, { action, facts }) {
-  const { kind, title, deviceName, prayer, mode, durationSec } = facts;
-  return [
-    kind !== 'test' && title,
-    deviceName,
-    prayer && kind !== 'adhan' && t(`prayers.${prayer}`),
-    mode && t(action === 'mode_change' ? `log.toMode.${mode}` : `modes.${mode}`, { defaultValue: mode }),
-    durationSec > 0 && formatDuration(durationSec),
-  ].filter(Boolean);
+function detailsText(t, { action, facts: { kind, prayer, mode, durationSec } }) {
+  const details = [
+    prayer && kind !== 'adhan' && t('log.forPrayer', { prayer: t(`prayers.${prayer}`) }),
+    mode && t(`log.${action === 'mode_change' ? 'toMode' : 'byMode'}.${mode}`, { defaultValue: mode }),
+    durationSec > 0 && t('log.lasted', { length: formatDuration(durationSec) }),
+  ];
+  return details.filter(Boolean).join(' · ');
 }
 
-function remarkText({ t, refusalText }, { facts: { note, cause }, detail }) {
-  const noteText = note && t(`log.notes.${note}`, { defaultValue: note });
-  const causeText = cause && cause !== 'stopped' && (canSay(cause) ? refusalText(cause) : detail);
+function remarkText({ t, refusalText }, { action, facts: { note, cause }, detail }) {
+  // Stop is how every live broadcast is meant to end.
+  const noteText = note && action !== 'live_stop' && t(`log.notes.${note}`, { defaultValue: note });
+  const causeText = cause && (canSay(cause) ? refusalText(cause) : detail);
   return [noteText, causeText].filter(Boolean).join(': ');
 }
 
@@ -51,7 +49,8 @@ export function describeEntry(translator, stored) {
     action: actionText(t, entry),
     who: entry.userId ? (entry.userName ?? t('log.formerMember')) : t('log.automation'),
     result: t(`log.results.${entry.result}`),
-    details: hasFacts ? detailTexts(t, entry) : [entry.detail].filter(Boolean),
+    subject: hasFacts ? (facts.deviceName ?? (facts.kind === 'test' ? null : facts.title)) : entry.detail,
+    details: detailsText(t, entry),
     remark: remarkText(translator, entry),
   };
 }

@@ -14,6 +14,7 @@ import Fact from '../Fact';
 import Notice from '../Notice';
 import Row from '../Row';
 import Text from '../Text';
+import UserText from '../UserText';
 import PermissionList from './PermissionList';
 
 function Heading({ target, isSelf, isSaving }) {
@@ -22,17 +23,17 @@ function Heading({ target, isSelf, isSaving }) {
   return (
     <View>
       <Row style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="heading" style={styles.name}>
+        <UserText role="heading" aria-level={2} variant="heading" style={styles.name}>
           {target.displayName}
-        </Text>
+        </UserText>
         {isSaving && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
         <Text testID="role" variant="label" tone="accent">
           {isSelf ? t('members.you', { role }) : role}
         </Text>
       </Row>
-      <Text variant="caption" tone="muted">
+      <UserText variant="caption" tone="muted">
         {target.email}
-      </Text>
+      </UserText>
     </View>
   );
 }
@@ -109,7 +110,7 @@ function MemberCard({ target }) {
           onConfirm={() => change.mutate(question.grant, { onSuccess: () => setQuestion(null) })}
           onCancel={() => (change.isPending ? setQuestion(null) : ask(null))}
         >
-          <Text bold>{target.displayName}</Text>
+          <UserText bold>{target.displayName}</UserText>
           <Text>{t(`members.ask.${question.name}.text`)}</Text>
         </ConfirmDialog>
       )}

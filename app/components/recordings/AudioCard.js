@@ -12,6 +12,7 @@ import Icon from '../Icon';
 import Notice from '../Notice';
 import Row from '../Row';
 import Text from '../Text';
+import UserText from '../UserText';
 import { RecorderNote, RecorderPanel } from './RecorderPanel';
 
 function Summary({ recording, file }) {
@@ -23,7 +24,7 @@ function Summary({ recording, file }) {
     <Row testID="audio-summary">
       <Icon name={isTake ? 'mic' : 'file'} tone="accent" />
       <View style={styles.words}>
-        <Text numberOfLines={2}>{file ? (file.name ?? t('editor.newTake')) : savedName}</Text>
+        <UserText numberOfLines={2}>{file ? (file.name ?? t('editor.newTake')) : savedName}</UserText>
         {file && (
           <Text variant="caption" tone="muted">
             {t(recording ? 'editor.replacesOnSave' : 'editor.uploadsOnSave')}

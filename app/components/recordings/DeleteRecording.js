@@ -8,6 +8,7 @@ import ConfirmDialog from '../ConfirmDialog';
 import Dialog from '../Dialog';
 import Notice from '../Notice';
 import Text from '../Text';
+import UserText from '../UserText';
 
 export default function DeleteRecording({ recording, disabled, onDeleted }) {
   const { t } = useTranslation();
@@ -51,7 +52,7 @@ export default function DeleteRecording({ recording, disabled, onDeleted }) {
         onConfirm={remove.mutate}
         onCancel={close}
       >
-        <Text bold>{recording.title}</Text>
+        <UserText bold>{recording.title}</UserText>
         <Text>{t('editor.deleteText')}</Text>
       </ConfirmDialog>
       <Dialog visible={isInUse} title={t('editor.inUseTitle')} onDismiss={close}>

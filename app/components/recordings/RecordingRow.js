@@ -11,6 +11,7 @@ import IconButton from '../IconButton';
 import Notice from '../Notice';
 import Row from '../Row';
 import Text from '../Text';
+import UserText from '../UserText';
 import { PreviewButton, PreviewProgress } from './Preview';
 
 /** Each handler takes the recording, and one that is missing disables or hides its button. */
@@ -32,9 +33,9 @@ function RecordingRow({
     <Card testID="recording" role="group" aria-label={title}>
       <Row gap={SPACE.xs} style={styles.top}>
         <View style={styles.words}>
-          <Text testID="title" variant="heading">
+          <UserText testID="title" variant="heading">
             {title}
-          </Text>
+          </UserText>
           <Row wrap gap={SPACE.sm}>
             <Text testID="duration" variant="label" tone="accent">
               {formatDuration(playedSec(recording))}
