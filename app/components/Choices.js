@@ -33,6 +33,7 @@ export default function Choices({ label, hideLabel, options, value, onChange, di
               onPress={() => isChosen || onChange(option.value)}
               style={[
                 styles.option,
+                options.length === 2 && styles.half,
                 { borderColor: isChosen ? ink : colors.outlineVariant },
                 isChosen && { backgroundColor: disabled ? colors.surfaceVariant : colors.primaryContainer },
               ]}
@@ -63,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
   },
+  half: { flexBasis: '40%' },
   label: { flexShrink: 1 },
 });

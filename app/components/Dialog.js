@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { COLUMN, RADIUS, SPACE } from '../constants/layout';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useTranslation } from '../hooks/useTranslation';
 import Text from './Text';
 
@@ -16,6 +17,7 @@ export default function Dialog({
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
   if (!visible) return null;
   return (
     <Portal>
@@ -25,31 +27,32 @@ export default function Dialog({
         dismissable={dismissable}
         dismissableBackButton
         overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.backdrop}
+        style={[styles.backdrop, { paddingBottom: keyboardHeight }]}
         contentContainerStyle={styles.frame}
       >
-        <KeyboardAvoidingView behavior="padding">
-          <ScrollView
-            role="dialog"
-            aria-label={title}
-            testID={testID}
-            keyboardShouldPersistTaps="handled"
-            style={[styles.sheet, { backgroundColor: colors.surface, maxHeight: height * 0.8 }]}
-            contentContainerStyle={styles.content}
-          >
-            <Text role="heading" aria-level={2} variant="heading" tone="accent">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-        </KeyboardAvoidingView>
+        <ScrollView
+          role="dialog"
+          aria-label={title}
+          testID={testID}
+          keyboardShouldPersistTaps="handled"
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, maxHeight: (height - keyboardHeight) * 0.82 },
+          ]}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" aria-level={2} variant="heading" tone="accent">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
       </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { padding: SPACE.lg },
+  backdrop: { paddingHorizontal: SPACE.lg },
   frame: { ...COLUMN, maxWidth: 440, borderRadius: RADIUS.card },
   sheet: { flexGrow: 0, borderRadius: RADIUS.card },
   content: { padding: 20, gap: SPACE.md },

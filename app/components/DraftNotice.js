@@ -4,7 +4,7 @@ import { useOnline } from '../hooks/useOnline';
 import { useTranslation } from '../hooks/useTranslation';
 import { draftDropped, draftKept } from '../redux/draftsSlice';
 import Button from './Button';
-import ConfirmDialog from './ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 import Notice from './Notice';
 
 /** Says that an edit waits for a connection or was refused, and offers what can be done about it. */
@@ -41,15 +41,7 @@ export default function DraftNotice({ draft }) {
         label={t('drafts.discard')}
         onPress={() => setDiscarding(true)}
       />
-      <ConfirmDialog
-        destructive
-        visible={isDiscarding}
-        title={t('common.unsavedTitle')}
-        text={t('common.unsavedText')}
-        confirmLabel={t('common.discard')}
-        onConfirm={discard}
-        onCancel={() => setDiscarding(false)}
-      />
+      <DiscardDialog visible={isDiscarding} onConfirm={discard} onCancel={() => setDiscarding(false)} />
     </Notice>
   );
 }

@@ -17,6 +17,8 @@ export default function Fact({ icon = 'info', tone = 'muted', color, children, .
   );
 }
 
+export const FieldError = (props) => <Fact role="alert" icon="alert-circle" tone="warning" {...props} />;
+
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: SPACE.sm, flexShrink: 1 },
   icon: { paddingTop: 3 },

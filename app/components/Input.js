@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/layout';
 import { useTranslation } from '../hooks/useTranslation';
+import { FieldError } from './Fact';
 import Text from './Text';
 
 /**
@@ -32,9 +33,10 @@ export default function Input({ label, hint, errorText, ltr, trailing, style, ..
         />
         {trailing}
       </View>
-      {errorText || hint ? (
-        <Text role={errorText ? 'alert' : undefined} variant="caption" tone={errorText ? 'warning' : 'muted'}>
-          {errorText || hint}
+      {errorText ? <FieldError>{errorText}</FieldError> : null}
+      {hint && !errorText ? (
+        <Text variant="caption" tone="muted">
+          {hint}
         </Text>
       ) : null}
     </View>

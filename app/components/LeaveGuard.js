@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from '../hooks/useTranslation';
-import ConfirmDialog from './ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 
 /** While `when` is true, asks before a stack screen is left with unsaved changes. */
 export default function LeaveGuard({ when }) {
@@ -16,12 +16,8 @@ export default function LeaveGuard({ when }) {
   }
 
   return (
-    <ConfirmDialog
-      destructive
+    <DiscardDialog
       visible={Boolean(heldAction)}
-      title={t('common.unsavedTitle')}
-      text={t('common.unsavedText')}
-      confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
       onConfirm={leave}
       onCancel={() => setHeldAction(null)}

@@ -6,12 +6,13 @@ import { useTranslation } from '../hooks/useTranslation';
 import Button from './Button';
 import CheckRow from './CheckRow';
 import Dialog from './Dialog';
+import { FieldError } from './Fact';
 import Icon from './Icon';
 import Input from './Input';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const MAX_LISTED = 12;
+const MAX_LISTED = 7;
 
 function OptionList({ options, value, onChoose, searchLabel, emptyText }) {
   const { t } = useTranslation();
@@ -79,11 +80,7 @@ export default function Select({ label, options, value, onChange, errorText, tes
         </Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>
-      {errorText ? (
-        <Text role="alert" variant="caption" tone="warning">
-          {errorText}
-        </Text>
-      ) : null}
+      {errorText ? <FieldError>{errorText}</FieldError> : null}
       <Dialog visible={isOpen} title={label} onDismiss={() => setOpen(false)}>
         <OptionList options={options} value={value} onChoose={choose} {...listProps} />
         <Button kind="text" label={t('common.cancel')} onPress={() => setOpen(false)} />

@@ -50,17 +50,18 @@ export default function BroadcastCard() {
   const { colors } = useTheme();
   const { t, refusalText } = useTranslation();
   const { mosque, member } = useMosque();
-  const { hub, receivedAtMs, whyNot } = useHubStatus();
+  const { hub, isChecking, receivedAtMs, whyNot } = useHubStatus();
   const isLiveHere = useSelector(selectIsLiveHere);
   const command = useHubCommand((hubClient, { name, options }) => hubClient[name](options));
   const isHeld = useDoubleTapGuard(command.submittedAt);
   const isPending = (name) => command.isPending && command.variables.name === name;
-  const state = hub?.online ? hub.broadcastState : 'unknown';
+  const unknownState = isChecking ? 'checking' : 'unknown';
+  const state = hub?.online ? hub.broadcastState : unknownState;
   const stopReason = whyNot('stop');
 
   return (
     <Card testID="broadcast-card">
-      <HubLine hub={hub} />
+      <HubLine hub={hub} isChecking={isChecking} />
       {hub?.online && hub.broadcast && state !== 'error' ? (
         <OnAirPanel hub={hub} receivedAtMs={receivedAtMs}>
           {stopReason ? (

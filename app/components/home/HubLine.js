@@ -9,10 +9,10 @@ const MODE_ICONS = { radio: 'radio', internet: 'globe' };
 const STAND_INS = ['simulated', 'file'];
 
 /** Whether the hub is there, which way it sends sound, and which of its hardware is not real. */
-export default function HubLine({ hub }) {
+export default function HubLine({ hub, isChecking }) {
   const { t } = useTranslation();
   const { mosque } = useMosque();
-  if (!hub) return null;
+  if (!hub) return isChecking && <Fact icon="loader">{t('refusals.checking')}</Fact>;
   if (!hub.online) {
     const when = hub.lastSeen && formatWhen(t, hub.lastSeen, mosque.timezone);
     return (
@@ -23,7 +23,11 @@ export default function HubLine({ hub }) {
   }
 
   const frequency = hub.mode === 'radio' && hub.radioFrequencyMHz;
-  const standIns = Object.entries(hub.hardware).filter(([, kind]) => STAND_INS.includes(kind));
+  const standIns = STAND_INS.flatMap((kind) => {
+    const parts = Object.keys(hub.hardware).filter((part) => hub.hardware[part] === kind);
+    const names = parts.map((part) => t(`home.part.${part}`)).join(t('common.listSeparator'));
+    return names ? t(`home.standIn.${kind}`, { parts: names }) : [];
+  });
   return (
     <>
       <Row wrap style={styles.spread}>
@@ -36,9 +40,7 @@ export default function HubLine({ hub }) {
       </Row>
       {standIns.length > 0 && (
         <Fact testID="simulated" icon="tool" tone="warning">
-          {standIns
-            .map(([part, kind]) => t(`home.standIn.${kind}`, { part: t(`home.part.${part}`) }))
-            .join(' · ')}
+          {standIns.join(' ')}
         </Fact>
       )}
     </>

@@ -21,7 +21,7 @@ export default function StopButton({ hub, userId, isStopping, onStop }) {
         large
         testID="stop"
         kind={hub.broadcastState === 'connecting' ? 'outlined' : 'onRed'}
-        icon="square"
+        icon="stop-circle"
         label={t('home.stop')}
         loading={isStopping || broadcast.ending}
         onPress={isAnotherSpeaker ? () => setAsking(true) : stop}

@@ -19,6 +19,7 @@ import CalculationCard, { ShortNightRules } from './CalculationCard';
 import LocationCard from './LocationCard';
 import OffsetsCard from './OffsetsCard';
 import TodayCard from './TodayCard';
+import UnsavedReminder from './UnsavedReminder';
 
 /** The typed settings with today's { day } or { refusal }; empty while a field cannot be read. */
 function previewOf(values) {
@@ -93,6 +94,7 @@ export default function ScheduleForm() {
         <CalculationCard hasShortNights={hasShortNights(preview.settings)} />
         <OffsetsCard day={preview.day} timezone={values.timezone} />
         <AutoPlayCard />
+        <UnsavedReminder />
         <ConfirmDialog
           visible={isAskingRule}
           title={t('schedule.shortNights')}
