@@ -1,6 +1,7 @@
 // A real server and a real hub, each a process of its own, with the hub's outputs going to WAV files.
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +10,7 @@ import WebSocket from 'ws';
 import { createApi } from '../../client/api.js';
 import { createHubClient } from '../../client/hub.js';
 import { startProcess } from './processes.js';
+import { readWav } from './speech.js';
 import { waitFor } from './wait.js';
 
 const CLI_WITH_CLOCK = fileURLToPath(new URL('./cliWithClock.js', import.meta.url));
@@ -90,6 +92,14 @@ export async function startStack({ hubArgs = [], serverArgs = [], env, radio, sp
 
     setHubClock: (nowMs) => moveHubClock({ nowMs }),
     skipHubTime: (skipMs) => moveHubClock({ skipMs }),
+
+    /** Returns `heard(output)`, the samples that `speaker` or `radio` has played from now on. */
+    listen() {
+      const files = { speaker: speakerFile, radio: radioFile };
+      const read = (output) => (existsSync(files[output]) ? readWav(files[output]) : new Int16Array());
+      const from = { speaker: read('speaker').length, radio: read('radio').length };
+      return (output) => read(output).subarray(from[output]);
+    },
 
     status: () => stack.admin.hub.getStatus(),
 

@@ -100,6 +100,7 @@ export class Airing {
     this.#timer = clock.setTimeout(() => this.#watch(), WATCH_MS);
     try {
       await this.#connect(hold);
+      this.#throwIfCut();
       this.#onAirMs = this.#lastFrameMs = clock.uptime();
       this.#sound.begin();
       this.#events.onAir();
@@ -108,6 +109,7 @@ export class Airing {
       this.cut(Refusal.from(error).code);
     }
     const { failure: soundFailure, ...figures } = (await this.#sound?.done) ?? NO_SOUND;
+    if (soundFailure === 'file_unreadable') this.#parts.cache.verify(this.#plan.recording);
     // Settles the cause, so that nothing which happens during the tail changes it.
     this.cut(soundFailure ?? this.#cause);
     clock.clearTimeout(this.#timer);
@@ -124,6 +126,7 @@ export class Airing {
     if (output === 'radio' && !keyer) throw new Refusal('no_transmitter');
 
     const source = await this.#unlessCut(this.#source());
+    this.#throwIfCut();
     this.#sound = audio.prepare({
       output,
       source,
@@ -171,7 +174,7 @@ export class Airing {
   /** Asks again at every step, since the clock or the settings may move the adhan meanwhile. */
   async #untilDue(earlyByMs) {
     for (;;) {
-      if (this.#isCut) throw new Refusal(this.#cause);
+      this.#throwIfCut();
       const waitMs = this.#plan.adhan ? this.#plan.adhan.msUntilDue() - earlyByMs : 0;
       if (waitMs === Infinity) throw new Refusal('not_due');
       if (waitMs <= 0) return;
@@ -182,8 +185,13 @@ export class Airing {
 
   async #unlessCut(promise) {
     const value = await Promise.race([promise, this.#cutSignal]);
-    if (this.#isCut) throw new Refusal(this.#cause);
+    this.#throwIfCut();
     return value;
+  }
+
+  /** Also needed right after an await: a cut can come between a promise settling and its caller going on. */
+  #throwIfCut() {
+    if (this.#isCut) throw new Refusal(this.#cause);
   }
 
   #isConnectingTooLong() {

@@ -71,10 +71,11 @@ export class RecordingCache {
   async fetch(recording) {
     const { sha256, sizeBytes } = recording;
     const file = this.#file(sha256);
-    // Marks it as used, and notices a file that someone has deleted.
-    if (this.has(recording))
-      await fs.utimes(file, new Date(), new Date()).catch(() => this.verify(recording));
+    // Hashing a long file here would delay the sound, but a deleted or cut-short one is cheap to notice.
+    if (this.has(recording) && (await fs.stat(file).catch(() => null))?.size !== sizeBytes)
+      this.#sizes.delete(sha256);
     if (!this.has(recording)) await (this.#downloads.get(sha256) ?? this.#startDownload(recording)).done;
+    fs.utimes(file, new Date(), new Date()).catch(() => {});
     this.#sizes.delete(sha256);
     this.#sizes.set(sha256, sizeBytes);
     return file;

@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { device, HOUR, MINUTE, SECOND, SimulatedHub, timeOf } from './support/simulatedHub.js';
+
+const DHUHR = timeOf('dhuhr');
+const FANS = device('Fans', 3, [['dhuhr', 10, 20]]);
+const start = (devices = [FANS]) => SimulatedHub.start({ devices });
+const switchByHand = (hub, on) => hub.command('imam', 'setDevice', { channel: 3, on });
+
+async function isOnAt(hub, atMs) {
+  await hub.advanceTo(atMs);
+  return hub.world.relays[3] ?? false;
+}
+
+test('a rule switches on before the prayer and off after it', async () => {
+  const hub = await start();
+  const states = [];
+  for (const ms of [-10 * MINUTE - 1, -10 * MINUTE, 20 * MINUTE - 1, 20 * MINUTE])
+    states.push(await isOnAt(hub, DHUHR + ms));
+  assert.deepEqual(states, [false, true, true, false]);
+  const log = (await hub.log()).map(({ action, result, userId, detail }) => [action, result, userId, detail]);
+  assert.deepEqual(log, [
+    ['rule_fire', 'ok', null, 'Fans on for Dhuhr'],
+    ['rule_fire', 'ok', null, 'Fans off for Dhuhr'],
+  ]);
+});
+
+test('a manual override lasts until the next rule event, also across a power cut', async () => {
+  const hub = await start();
+  assert.equal(await switchByHand(hub, true), 'ok');
+  hub.world.relays = {};
+  await hub.restart();
+  assert.equal(await isOnAt(hub, DHUHR - 30 * MINUTE), true);
+  await hub.advanceTo(DHUHR);
+  assert.equal(await switchByHand(hub, false), 'ok');
+  await hub.restart();
+  assert.equal(await isOnAt(hub, DHUHR + 10 * MINUTE), false);
+  assert.equal(await isOnAt(hub, timeOf('dhuhr', '2027-03-16')), true);
+});
+
+test('a relay that did not switch is logged once as failed, and retried', async () => {
+  const hub = await start();
+  hub.break('board');
+  assert.equal(await isOnAt(hub, DHUHR), false);
+  hub.break('board', false);
+  assert.equal(await isOnAt(hub, DHUHR + 6 * SECOND), true);
+  assert.deepEqual(await hub.summary(), ['rule_fire failed relay_no_answer', 'rule_fire ok']);
+});
+
+test('a manual switch that is refused does not happen later', async () => {
+  const hub = await start();
+  for (const [part, code] of Object.entries({ board: 'relay_no_answer', disk: 'hub_disk_failed' })) {
+    hub.break(part);
+    assert.equal(await switchByHand(hub, true), code);
+    hub.break(part, false);
+    await hub.advance(5 * MINUTE);
+    assert.deepEqual([hub.world.relays[3] ?? false, hub.status.channels], [false, { 3: false }]);
+  }
+});
+
+test('a board that lost power is set again', async () => {
+  const hub = await start();
+  await hub.advanceTo(DHUHR);
+  hub.world.relays = {};
+  assert.equal(await isOnAt(hub, DHUHR + MINUTE), true);
+});
+
+test('no rule switches a relay on until the clock is trusted', async () => {
+  const hub = await start();
+  await hub.advanceTo(DHUHR);
+  hub.world.relays = {};
+  hub.isClockTrusted = false;
+  await hub.restart();
+  assert.equal(await isOnAt(hub, DHUHR + 5 * MINUTE), false);
+  await hub.setClock({ isTrusted: true });
+  assert.equal(hub.world.relays[3], true);
+});
+
+for (const [change, devices] of Object.entries({
+  removed: [],
+  'moved to another channel': [{ ...FANS, relayChannel: 4 }],
+  'left without rules': [{ ...FANS, rules: [] }],
+})) {
+  test(`a device that is ${change} while on is switched off`, async () => {
+    const hub = await start();
+    assert.equal(await isOnAt(hub, DHUHR), true);
+    await hub.configure({ devices });
+    assert.equal(hub.world.relays[3], false);
+  });
+}
+
+test('adding a device without rules leaves its relay as it is', async () => {
+  const hub = await start([]);
+  hub.world.relays[3] = true;
+  await hub.configure({ devices: [device('Lights', 3)] });
+  assert.equal(await isOnAt(hub, DHUHR + HOUR), true);
+});

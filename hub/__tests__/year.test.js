@@ -1,0 +1,110 @@
+// A year on the real hub, with power cuts, a clock that is wrong until vouched for, and changing settings.
+// What should happen is worked out here from the prayer times alone, with none of the hub's scheduling code.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addDays, computeDay, computeDays } from '../../core/prayerTimes.js';
+import { PRAYERS } from '../../core/records.js';
+import { seededRandom } from '../../e2e/support/random.js';
+import * as simulation from './support/simulatedHub.js';
+
+const { autoPlay, CAIRO, DAY, device, HOUR, MINUTE, recording, SECOND, SimulatedHub } = simulation;
+const FIRST_DATE = '2027-01-01';
+const DEVICES = [
+  device('Lights', 1, [
+    ['fajr', 30, 60],
+    ['maghrib', 20, 90],
+    ['isha', 30, 180],
+  ]),
+  device('Fans', 2, [
+    ['dhuhr', 10, 20],
+    ['asr', 120, 0],
+  ]),
+];
+// Its clocks change, and in summer Isha is estimated and its window runs past midnight into Fajr's.
+const LONDON = { ...CAIRO, lat: 51.51, lng: -0.13, timezone: 'Europe/London', calcMethod: 'MWL' };
+
+function shouldBeOn({ rules }, days, nowMs) {
+  return days.some((day) =>
+    rules.some(({ prayer, onBeforeMin, offAfterMin }) => {
+      const sinceMs = nowMs - Date.parse(day[prayer]);
+      return sinceMs >= -onBeforeMin * MINUTE && sinceMs < offAfterMin * MINUTE;
+    }),
+  );
+}
+
+/** The power fails for a while. Often the clock comes back wrong, and jumps when something vouches for it. */
+async function cutPower(hub, random, offMs) {
+  hub.world.relays = {};
+  const isClockLost = random() < 0.5;
+  hub.isClockTrusted = !isClockLost;
+  hub.clock.errorMs = isClockLost ? Math.round((random() - 0.7) * 3 * DAY) : 0;
+  await hub.restart(isClockLost ? offMs / 2 : offMs);
+  if (!isClockLost) return;
+  await hub.advance(offMs / 2);
+  await hub.setClock({ errorMs: 0 });
+}
+
+test('every adhan that could sound does so once and on time, and the rest are logged', async () => {
+  const random = seededRandom(Number(process.env.SEED ?? 1448));
+  const below = (limit) => Math.floor(random() * limit);
+  let settings = LONDON;
+  const hub = await SimulatedHub.start({
+    atMs: Date.parse(FIRST_DATE),
+    settings,
+    schedule: autoPlay(PRAYERS, recording('adhan', 'adhan', 8)),
+    devices: DEVICES,
+  });
+  await hub.command('imam', 'putDayTable', { revision: 1, days: computeDays(settings, FIRST_DATE, 8) });
+  const expected = { startsMs: [], missed: 0 };
+
+  for (let dayNumber = 0; dayNumber < 365; dayNumber += 1) {
+    const date = addDays(FIRST_DATE, dayNumber);
+    for (const prayer of PRAYERS) {
+      const roughlyMs = Date.parse(computeDay(settings, date)[prayer]);
+      const isWellAhead = hub.clock.trueNowMs < roughlyMs - 30 * MINUTE;
+      if (isWellAhead && random() < 0.03) {
+        const offsets = Object.fromEntries(PRAYERS.map((name) => [name, below(21) - 10]));
+        settings = { ...settings, offsets, revision: settings.revision + 1 };
+        await hub.configure({ settings });
+      }
+      const days = computeDays(settings, addDays(date, -1), 3);
+      const atMs = Date.parse(days[1][prayer]);
+
+      if (isWellAhead && random() < 0.12) {
+        await hub.advanceTo(atMs - 5 * SECOND - below(8 * MINUTE));
+        await cutPower(hub, random, 2 * (1 + below([MINUTE, 4 * MINUTE, HOUR, DAY][below(4)])));
+      }
+      const lateByMs = hub.clock.trueNowMs - atMs;
+      if (lateByMs > 2 * MINUTE) {
+        expected.missed += 1;
+        continue;
+      }
+      expected.startsMs.push(Math.max(atMs, hub.clock.trueNowMs));
+
+      await hub.advanceTo(Math.max(atMs, hub.clock.trueNowMs) + 20 * SECOND);
+      if (random() < 0.1) await cutPower(hub, random, 2 * SECOND);
+      await hub.advanceTo(atMs + below(25 * MINUTE));
+      for (const each of DEVICES) {
+        const isOn = hub.world.relays[each.relayChannel] ?? false;
+        assert.equal(
+          isOn,
+          shouldBeOn(each, days, hub.clock.trueNowMs),
+          `${each.name} after ${prayer} on ${date}`,
+        );
+      }
+    }
+  }
+
+  const startsMs = hub.world.heard.map(({ fromMs }) => fromMs);
+  assert.equal(startsMs.length, expected.startsMs.length);
+  startsMs.forEach((startMs, index) => {
+    const lateByMs = startMs - expected.startsMs[index];
+    assert.ok(lateByMs >= 0 && lateByMs <= 100, `${new Date(startMs).toISOString()} is ${lateByMs} ms late`);
+  });
+  const plays = (await hub.log()).filter(({ action }) => action === 'play');
+  assert.equal(plays.filter(({ result }) => result === 'ok').length, startsMs.length);
+  assert.equal(plays.filter(({ detail }) => detail === 'missed').length, expected.missed);
+  assert.equal(plays.length, 365 * 5);
+  assert.ok(expected.missed > 50);
+  assert.deepEqual(hub.faults, []);
+});
