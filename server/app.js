@@ -1,11 +1,36 @@
 import { resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { Refusal } from '../core/refusal.js';
+import { accountRoutes } from './accounts/routes.js';
+import { deviceRoutes } from './devices/routes.js';
 import { sendRefusal } from './http/errors.js';
+import { headers } from './http/headers.js';
+import { healthRoute } from './http/health.js';
+import { openApi } from './http/openApi.js';
 import { rates } from './http/rates.js';
+import { webApp } from './http/webApp.js';
 import hubs from './hubs/index.js';
 import { IDLE_CONNECTION_MS, MAX_BODY_BYTES, scaledLimits, UPLOAD_LIFE_MS } from './limits.js';
+import { logRoutes } from './log/routes.js';
+import { memberRoutes } from './members/routes.js';
+import { mosqueRoutes } from './mosques/routes.js';
+import { recordingRoutes } from './recordings/routes.js';
+import { recordingsFolder } from './recordings/sendFile.js';
+
+const SUBJECTS = [
+  healthRoute,
+  accountRoutes,
+  mosqueRoutes,
+  memberRoutes,
+  recordingRoutes,
+  deviceRoutes,
+  logRoutes,
+];
+
+function sendNotFound(request, reply) {
+  sendRefusal(new Refusal(request.url === '/' ? 'web_app_missing' : 'not_found'), request, reply);
+}
 
 /**
  * The whole server, not yet listening. The caller opens `db` and `redis`, and closes them after `app.close()`.
@@ -18,24 +43,28 @@ export async function buildServer(options) {
     trustProxy,
     loggerInstance: logger,
     // A thousand phones polling would fill the log.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     connectionTimeout: IDLE_CONNECTION_MS,
     requestTimeout: UPLOAD_LIFE_MS,
     frameworkErrors: sendRefusal,
   });
   app.decorate('db', db);
-  app.decorate('dataDir', resolve(dataDir));
+  app.decorate('recordingsDir', resolve(options.recordingsDir ?? recordingsFolder(dataDir)));
   app.decorate('redis', redis);
   app.decorate('now', now);
   app.decorate('limits', scaledLimits(options.limitScale, options.limits));
   app.decorateRequest('session', null);
   app.decorateRequest('member', null);
   app.setErrorHandler(sendRefusal);
-  app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal('not_found'), request, reply));
+  app.setNotFoundHandler(sendNotFound);
 
+  await app.register(headers, { isEncrypted: Boolean(https || trustProxy) });
   await app.register(fastifyStatic, { serve: false });
   await app.register(rates);
+  await app.register(openApi);
   await app.register(hubs, options);
+  for (const subject of SUBJECTS) await app.register(subject, { smtp: options.smtp });
+  await app.register(webApp, { webDir: options.webDir });
   return app;
 }

@@ -11,6 +11,9 @@ export const IDLE_CONNECTION_MS = MINUTE_MS;
 /** Enough for 100 MB at 240 kbit/s. */
 export const UPLOAD_LIFE_MS = HOUR_MS;
 
+/** Uploads stop short of filling the disk, so that the log and the settings can still be written. */
+const FREE_BYTES_KEPT = 256 * 1024 ** 2;
+
 const COUNTS = {
   sessionsPerAccount: 20,
   resetCodesPerAccount: 3,
@@ -51,6 +54,7 @@ export function scaledLimits(scale = 1, overrides = {}) {
   return {
     ...mapValues(COUNTS, scaled),
     rates: mapValues(RATES, (rate) => ({ ...rate, max: scaled(rate.max) })),
+    freeBytesKept: FREE_BYTES_KEPT,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import { check } from '../../core/fields.js';
-import { can } from '../../core/permissions.js';
+import { can, isAdmin } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
 import { findSession } from '../accounts/sessions.js';
 import { findMember } from '../members/store.js';
@@ -10,10 +10,11 @@ export function bearerToken(request) {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-/** Refuses unless `member` has `access`, which is `member` or a permission. */
+/** Refuses unless `member` has `access`, which is `member`, `admin` or a permission. */
 export function requireAccess(member, access) {
   if (!member) throw new Refusal('not_a_member');
-  if (access !== 'member' && !can(member, access)) throw new Refusal('not_permitted');
+  const isAllowed = access === 'member' || (access === 'admin' ? isAdmin(member) : can(member, access));
+  if (!isAllowed) throw new Refusal('not_permitted');
   return member;
 }
 
@@ -25,11 +26,12 @@ async function authenticate(request) {
 /**
  * Adds a route from one declaration, which also describes it in OpenAPI.
  *
- * - `access`: `public`; `user`, which sets `request.session`; or `member` or a permission, which also set
+ * - `access`: `public`; `user`, which sets `request.session`; or `member`, `admin` or a permission, which also set
  *   `request.member` for the mosque that `mosqueId(request)` names, by default the path's `:id`.
  * - `body`, `query`: yup schemas. The handler sees only clean values.
  * - `rates`: names from limits.js.
- * - `summary`, `reply` (a name in replies.js, in brackets for a list; none means 204), `form`: for OpenAPI.
+ * - `summary` and `reply`, a name in replies.js, in brackets for a list: for OpenAPI.
+ * - `form` (multipart) and `changes` (JSON): schemas for OpenAPI of a body that the handler checks itself.
  * - `handler(request, reply)`: returning nothing answers 204.
  */
 export function route(app, declaration) {

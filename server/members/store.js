@@ -1,5 +1,6 @@
 import { PERMISSIONS } from '../../core/records.js';
-import { lockRow } from '../database/lockRow.js';
+import { Refusal } from '../../core/refusal.js';
+import { countRows } from '../database/countRows.js';
 
 /** Each permission once, in the fixed order. */
 export const tidyPerms = (perms) => PERMISSIONS.filter((permission) => perms.includes(permission));
@@ -51,8 +52,13 @@ export async function insertMember(db, member, nowMs) {
     .execute();
 }
 
-/** Locks the member's mosque, and reads the membership again, since it may have changed while waiting. */
-export async function lockMosqueAs(trx, { mosqueId, userId }) {
-  await lockRow(trx, 'mosques', mosqueId);
-  return findMember(trx, mosqueId, userId);
+/** Adds a member within the limits. The caller has locked the user and the mosque. */
+export async function joinMosque(trx, member, { membershipsPerAccount, membersPerMosque }, nowMs) {
+  if ((await countRows(trx, 'members', { user_id: member.userId })) >= membershipsPerAccount) {
+    throw new Refusal('too_many_mosques', { limit: membershipsPerAccount });
+  }
+  if ((await countRows(trx, 'members', { mosque_id: member.mosqueId })) >= membersPerMosque) {
+    throw new Refusal('too_many_members', { limit: membersPerMosque });
+  }
+  await insertMember(trx, member, nowMs);
 }

@@ -1,4 +1,5 @@
 import { PRAYERS } from '../../core/records.js';
+import { Refusal } from '../../core/refusal.js';
 
 /** The settings that prayer times are computed from. */
 export function toSettings(row) {
@@ -26,10 +27,11 @@ export function settingsColumns(settings) {
   };
 }
 
-function toSchedule(rows) {
+/** A row for each of the five prayers, in order. One that is left out does not play. */
+export function fullSchedule(rows) {
   return PRAYERS.map((prayer) => {
-    const row = rows.find((candidate) => candidate.prayer === prayer);
-    return { prayer, autoPlay: Boolean(row?.auto_play), recordingId: row?.recording_id ?? null };
+    const { autoPlay = false, recordingId = null } = rows.find((row) => row.prayer === prayer) ?? {};
+    return { prayer, autoPlay: Boolean(autoPlay), recordingId };
   });
 }
 
@@ -39,7 +41,7 @@ function selectMosques(db) {
     .selectFrom('mosques')
     .leftJoin('schedules', 'schedules.mosque_id', 'mosques.id')
     .selectAll('mosques')
-    .select(['prayer', 'auto_play', 'recording_id']);
+    .select(['prayer', 'auto_play as autoPlay', 'recording_id as recordingId']);
 }
 
 /** The user's mosques by name, or only the one with `mosqueId`. */
@@ -65,7 +67,7 @@ function toMosque(rows) {
     name: row.name,
     hubId: row.hub_id,
     ...toSettings(row),
-    schedule: toSchedule(rows),
+    schedule: fullSchedule(rows),
     role: row.role,
     perms: JSON.parse(row.perms),
   };
@@ -73,11 +75,12 @@ function toMosque(rows) {
 
 export async function readMosque(db, { mosqueId, userId }) {
   const [mosque] = await listMosques(db, userId, mosqueId);
+  if (!mosque) throw new Refusal('not_a_member');
   return mosque;
 }
 
 /** `{ settings, schedule }` */
 export async function readSettings(db, mosqueId) {
   const rows = await selectMosques(db).where('mosques.id', '=', mosqueId).execute();
-  return { settings: toSettings(rows[0]), schedule: toSchedule(rows) };
+  return { settings: toSettings(rows[0]), schedule: fullSchedule(rows) };
 }

@@ -10,7 +10,7 @@ export function sendRecordingFile(reply, recording) {
   return reply
     .type(CONTENT_TYPES[recording.format])
     .header('Cache-Control', 'private, no-store')
-    .sendFile(recording.fileKey, recordingsFolder(reply.server.dataDir), {
+    .sendFile(recording.fileKey, reply.server.recordingsDir, {
       contentType: false,
       cacheControl: false,
     });

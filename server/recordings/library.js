@@ -1,0 +1,92 @@
+// Changes to a mosque's recordings. Each runs in a transaction that has locked the mosque.
+import { check } from '../../core/fields.js';
+import { PRAYER_NAMES, PRAYERS } from '../../core/records.js';
+import { Refusal } from '../../core/refusal.js';
+import { recordingSchema } from '../../core/schemas.js';
+import { newId } from '../secrets.js';
+import { keepFile, releaseFile } from './looseFiles.js';
+import { findRecording } from './store.js';
+
+function detailColumns(typed, durationSec, nowMs) {
+  const { title, category, trimStartSec, trimEndSec } = check(recordingSchema(durationSec), typed);
+  return { title, category, trim_start_sec: trimStartSec, trim_end_sec: trimEndSec, updated_at: nowMs };
+}
+
+function audioColumns({ fileKey, format, sha256, sizeBytes, durationSec }) {
+  return { file_key: fileKey, format, sha256, size_bytes: sizeBytes, duration_sec: durationSec };
+}
+
+export async function requireRecording(db, id) {
+  const recording = await findRecording(db, id);
+  if (!recording) throw new Refusal('not_found');
+  return recording;
+}
+
+/** Refuses unless the mosque can hold `added` more recordings and `addedBytes` more bytes. */
+export async function requireRoom(db, mosqueId, { added, addedBytes }, limits) {
+  const { count, bytes } = await db
+    .selectFrom('recordings')
+    .select([db.fn.countAll().as('count'), db.fn.sum('size_bytes').as('bytes')])
+    .where('mosque_id', '=', mosqueId)
+    .executeTakeFirst();
+  if (added > 0 && count + added > limits.recordingsPerMosque) {
+    throw new Refusal('too_many_recordings', { limit: limits.recordingsPerMosque });
+  }
+  if (addedBytes > 0 && bytes + addedBytes > limits.recordingBytesPerMosque)
+    throw new Refusal('storage_full');
+}
+
+export async function addRecording(trx, { mosqueId, userId }, { fields, audio, limits, nowMs }) {
+  const details = detailColumns(fields, audio.durationSec, nowMs);
+  await requireRoom(trx, mosqueId, { added: 1, addedBytes: audio.sizeBytes }, limits);
+  await keepFile(trx, audio.fileKey);
+  const origin = { id: newId(), mosque_id: mosqueId, created_by: userId, created_at: nowMs };
+  await trx
+    .insertInto('recordings')
+    .values({ ...origin, ...details, ...audioColumns(audio) })
+    .execute();
+  return findRecording(trx, origin.id);
+}
+
+async function update(trx, id, columns) {
+  await trx.updateTable('recordings').set(columns).where('id', '=', id).execute();
+  return findRecording(trx, id);
+}
+
+/** A field that is left out keeps its value. */
+export async function editRecording(trx, id, fields, nowMs) {
+  const current = await requireRecording(trx, id);
+  return update(trx, id, detailColumns({ ...current, ...fields }, current.durationSec, nowMs));
+}
+
+/** The new audio has a file of its own, so the old one is whole until this commits. The trim starts afresh. */
+export async function replaceAudio(trx, id, { fields, audio, limits, nowMs }) {
+  const old = await requireRecording(trx, id);
+  const details = detailColumns(
+    { title: old.title, category: old.category, ...fields },
+    audio.durationSec,
+    nowMs,
+  );
+  await requireRoom(trx, old.mosqueId, { added: 0, addedBytes: audio.sizeBytes - old.sizeBytes }, limits);
+  await keepFile(trx, audio.fileKey);
+  await releaseFile(trx, old.fileKey);
+  return { old, recording: await update(trx, id, { ...details, ...audioColumns(audio) }) };
+}
+
+/** The prayers for which the recording is chosen, with auto-play on or off. */
+export async function prayersUsing(db, id) {
+  const rows = await db.selectFrom('schedules').select('prayer').where('recording_id', '=', id).execute();
+  return PRAYERS.filter((prayer) => rows.some((row) => row.prayer === prayer));
+}
+
+export async function deleteRecording(trx, id) {
+  const recording = await requireRecording(trx, id);
+  const prayerKeys = await prayersUsing(trx, id);
+  if (prayerKeys.length > 0) {
+    const prayers = prayerKeys.map((prayer) => PRAYER_NAMES[prayer]).join(', ');
+    throw new Refusal('recording_in_use', { prayers, prayerKeys });
+  }
+  await trx.deleteFrom('recordings').where('id', '=', id).execute();
+  await releaseFile(trx, recording.fileKey);
+  return recording;
+}
