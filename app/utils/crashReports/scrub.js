@@ -7,7 +7,7 @@ const SECRETS = [
   /\S+(@|%40)\S+/g, // e-mail addresses
   /\bBearer\s+\S+/gi,
   /[\w+/=-]{32,}/g, // tokens
-  /"[^"]*"/g, // typed values and JSON; engines put the names of properties in single quotes
+  /"[^"]*"?/g, // typed values and JSON; engines put the names of properties in single quotes
   /\b[A-Z\d]{4}[ -]?[A-Z\d]{4}\b/g, // codes as they are shown
   /\b(?=[a-z\d-]{0,8}\d)[a-z\d]{4}-?[a-z\d]{4}\b/gi, // codes as they may be typed
   /\d+(,\s*-?\d+){7,}/g, // samples
@@ -33,7 +33,7 @@ const pick = (record = {}, names) =>
 export function scrubText(text) {
   // Cut between words, since half a secret would match no pattern.
   const isLong = text.length > MAX_MESSAGE_LENGTH;
-  const short = isLong ? text.slice(0, MAX_MESSAGE_LENGTH).replace(/"[^"]*$|\S*$/, '…') : text;
+  const short = isLong ? text.slice(0, MAX_MESSAGE_LENGTH).replace(/\S*$/, '…') : text;
   return SECRETS.reduce((cleaned, secret) => cleaned.replace(secret, HIDDEN), short);
 }
 
