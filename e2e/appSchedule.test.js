@@ -51,7 +51,7 @@ after(async () => {
   assert.deepEqual(page.errors, []);
 });
 
-test("the phone's location fills the form, and short summer nights ask for a ruling", async () => {
+test("the phone's location fills the form, a longitude far from the zone is refused, and short summer nights ask for a ruling", async () => {
   const london = await openApp(browser, stack.url, {
     account: stack.admin,
     mosqueId: stack.mosque.id,
@@ -62,6 +62,10 @@ test("the phone's location fills the form, and short summer nights ask for a rul
   await byText(london, 'Set the location').click();
   await byId(london, 'use-location').click();
   await byId(london, 'time-fajr').waitFor();
+  await fillIn(london, { lng: '74' });
+  await byId(london, 'save').click();
+  await byText(london, 'does not fit these coordinates').waitFor();
+  await fillIn(london, { lng: '0,165 W' });
   await byId(london, 'save').click();
   await byId(london, 'dialog').getByTestId('rule-seventh').click();
   await byId(london, 'dialog-confirm').click();
@@ -97,12 +101,14 @@ test('with location refused, coordinates are pasted; an offset of +5 moves Isha,
   assert.deepEqual((await stack.status()).dayTable, { revision, lastDate: days[7].date });
 });
 
-test('an automatic adhan needs a recording', async () => {
+test('an automatic adhan needs a recording, and is not left unsaved without a question', async () => {
   const bytes = toWav(await makeSpeech({ seconds: 2, seed: 1 }));
   const recording = await stack.upload(bytes, { title: 'Fajr adhan', category: 'adhan' });
   await page.reload();
   await openSection(page, 'Schedule');
   await byId(page, 'auto-fajr').click();
+  await openSection(page, 'Home');
+  await byText(page, 'Keep editing').click();
   await byId(page, 'save').click();
   await byText(page, 'Choose a recording to play').waitFor();
   await byId(page, 'recording-fajr').click();

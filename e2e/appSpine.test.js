@@ -86,7 +86,7 @@ describe('Home', () => {
     const page = await openHome(t);
 
     assert.match(await byId(page, 'on-air').innerText(), /On air\s+Khutbah\s+Started by Imam Yusuf.*1:30/s);
-    await byText(page, 'Transmitter: simulated').waitFor();
+    await byText(page, 'Simulated: transmitter').waitFor();
     await byText(page, 'The mode cannot change during a broadcast').waitFor();
     for (const control of ['mode-radio', 'go-live', 'play-recording'])
       await waitUntilDisabled(byId(page, control));

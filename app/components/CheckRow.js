@@ -48,6 +48,12 @@ export default function CheckRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  row: {
+    minHeight: TOUCH_SIZE,
+    paddingVertical: SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
   words: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export default function Header({ title, action, isFirst }) {
           role="heading"
           variant="heading"
           center
-          numberOfLines={1}
+          numberOfLines={2}
           color={colors.onHeader}
           style={styles.title}
         >

@@ -8,6 +8,9 @@ import { useApi } from './useApi';
 import { useMosque } from './useMosque';
 import { useOnline } from './useOnline';
 
+// A refusal describes one moment. Left on the screen, "Hub unreachable" would outlive its truth.
+const REFUSAL_SHOWN_MS = 20_000;
+
 export function useHubClient() {
   const api = useApi();
   const { mosqueId } = useMosque();
@@ -49,8 +52,10 @@ export function useHubStatus() {
     return isOnline ? (error?.code ?? 'checking') : 'no_connection';
   }
 
+  const isChecking = !hub && isOnline && !error;
   return {
     hub,
+    isChecking,
     lastChannels: data?.channels,
     receivedAtMs: dataUpdatedAt,
     error,
@@ -64,7 +69,7 @@ export function useHubCommand(send) {
   const hubClient = useHubClient();
   const queryClient = useQueryClient();
   const queryKey = QUERY_KEYS.hub(useMosque().mosqueId);
-  return useMutation({
+  const command = useMutation({
     mutationFn: (argument) => send(hubClient, argument),
     async onSuccess(hub) {
       // A poll that left before the command would bring the old state back.
@@ -75,4 +80,11 @@ export function useHubCommand(send) {
       queryClient.invalidateQueries({ queryKey });
     },
   });
+
+  const { error, reset } = command;
+  useEffect(() => {
+    const timer = error && setTimeout(reset, REFUSAL_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [error, reset]);
+  return command;
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { STORAGE_VERSION, storageKey } from './storage';
 
@@ -12,14 +12,20 @@ export const QUERY_KEYS = {
 };
 
 /** How soon another user's change to a mosque shows on a phone that stays open. */
-export const REFRESH_MS = 30_000;
+export const REFRESH_MS = 15_000;
 
 // The hub's status is not among these: an old one must never pass for the present.
 const KEPT_FOR_OFFLINE = ['mosques', 'recordings', 'devices'];
 
 export function createQueryClient() {
   // "Online" means that the server answers. A phone can have Wi-Fi without that, and a laptop the reverse.
-  const noteFailure = (error) => error.code === 'no_connection' && onlineManager.setOnline(false);
+  function noteFailure({ code }, { queryKey }) {
+    if (code === 'no_connection') onlineManager.setOnline(false);
+    if (code === 'not_a_member' && queryKey[0] !== 'mosques')
+      client.invalidateQueries({ queryKey: QUERY_KEYS.mosques });
+  }
+  // Were the answer that proved the connection fetched again, one failing route would start an endless round.
+  const refetchOnReconnect = ({ state }) => Date.now() - state.dataUpdatedAt > 2_000;
   const client = new QueryClient({
     queryCache: new QueryCache({ onSuccess: () => onlineManager.setOnline(true), onError: noteFailure }),
     mutationCache: new MutationCache({
@@ -30,7 +36,7 @@ export function createQueryClient() {
       },
     }),
     defaultOptions: {
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      queries: { networkMode: 'always', refetchOnReconnect, retry: false, gcTime: Infinity },
       // In any other mode, a command given offline would wait and run later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -66,4 +72,6 @@ export async function storeRecord(queryClient, queryKey, record) {
       : [...records, record],
   );
   queryClient.invalidateQueries({ queryKey });
+  // Screens hear of it a tick later. A draft dropped before then would let the old record flash up.
+  await new Promise((resolve) => notifyManager.schedule(resolve));
 }

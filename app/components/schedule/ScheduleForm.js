@@ -8,6 +8,7 @@ import { useMosque } from '../../hooks/useMosque';
 import { useOnline } from '../../hooks/useOnline';
 import { tryDay } from '../../hooks/usePrayerTimes';
 import { useTranslation } from '../../hooks/useTranslation';
+import { formatClock } from '../../utils/format';
 import { cleanValues } from '../../utils/forms';
 import ConfirmDialog from '../ConfirmDialog';
 import DraftNotice from '../DraftNotice';
@@ -32,18 +33,25 @@ function previewOf(values) {
   return { settings, ...tryDay(settings, mosqueDate(settings.timezone, Date.now())) };
 }
 
+/** No mosque has Dhuhr outside these hours of its own clock: the zone is wrong, or the longitude lost its sign. */
+const DHUHR_HOURS = { from: '10:00', to: '16:00' };
+
 function validateZone(values) {
-  const code = previewOf(values).refusal?.code;
-  return code === 'zone_far_from_location' ? { timezone: code } : {};
+  const { day, refusal } = previewOf(values);
+  const dhuhr = day && formatClock(day.dhuhr, values.timezone);
+  const isFar = day
+    ? dhuhr < DHUHR_HOURS.from || dhuhr > DHUHR_HOURS.to
+    : refusal?.code === 'zone_far_from_location';
+  return isFar ? { timezone: 'schedule.zoneFar' } : {};
 }
 
 export default function ScheduleForm() {
-  const { t, refusalText } = useTranslation();
+  const { t } = useTranslation();
   const { mosque } = useMosque();
   const isOnline = useOnline();
   const { draft, keep, formValues } = useDraft('settings', mosque.id);
   const [isAskingRule, setAskingRule] = useState(false);
-  const [hasSaved, setHasSaved] = useState(false);
+  const [lastSent, setLastSent] = useState(null);
   const current = formValues(mosque);
   const form = useFormik({
     initialValues: useState(current)[0],
@@ -67,14 +75,15 @@ export default function ScheduleForm() {
     keep(initialValues, edited);
     resetForm({ values: edited });
     setAskingRule(false);
-    setHasSaved(true);
+    setLastSent(edited);
   }
 
+  const isSaved = !draft && isEqual({ ...lastSent, revision: current.revision }, current);
   const isSending = Boolean(draft && !draft.refusal && isOnline);
   const footer = (
     <>
       {!dirty && <DraftNotice draft={draft} />}
-      {!dirty && !draft && hasSaved && (
+      {!dirty && isSaved && (
         <Fact testID="saved" icon="check-circle" tone="success">
           {t('schedule.saved')}
         </Fact>
@@ -90,7 +99,7 @@ export default function ScheduleForm() {
           settings={preview.settings ?? mosque}
           isPreview={Boolean(preview.settings && (dirty || draft))}
         />
-        <LocationCard zoneError={form.errors.timezone && refusalText(form.errors.timezone)} />
+        <LocationCard zoneError={form.errors.timezone && t('schedule.zoneFar')} />
         <CalculationCard hasShortNights={hasShortNights(preview.settings)} />
         <OffsetsCard day={preview.day} timezone={values.timezone} />
         <AutoPlayCard />
