@@ -130,6 +130,15 @@ test('a refused microphone says how to allow it', async () => {
   await byId(page, 'back').click();
 });
 
+test('saving a title keeps a trim that someone else set in the meantime', async () => {
+  const { id } = (await library()).find(({ title }) => title === 'On gratitude');
+  await cardOf(page, 'On gratitude').getByTestId('edit').click();
+  await fillIn(page, { title: 'On thanks' });
+  await stack.admin.api.saveRecording(id, { trimEndSec: 30 });
+  await saveAndReturn(page);
+  assert.equal(await cardOf(page, 'On thanks').getByTestId('duration').textContent(), '0:30');
+});
+
 test('of 1,000 recordings only those near the screen are drawn, and any can be found', async () => {
   const [model] = await library();
   const json = Array.from({ length: 1000 }, (_, index) => ({

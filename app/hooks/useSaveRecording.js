@@ -22,15 +22,15 @@ const withRecording = (recordings, saved) =>
     : [saved, ...recordings];
 
 /** `percentSent` is null unless a file is on its way. Leaving the editor cancels the upload. */
-export function useSaveRecording(recordingId, onSaved) {
+export function useSaveRecording(recording, onSaved) {
   const api = useApi();
   const { mosqueId, user } = useMosque();
   const updateLibrary = useLibraryUpdate();
   const [percent, setPercent] = useState(0);
   const running = useRef(null);
   const saveNow = useMemo(
-    () => createSaver({ api, mosqueId, userId: user.id, recordingId }),
-    [api, mosqueId, user.id, recordingId],
+    () => createSaver({ api, mosqueId, userId: user.id, recording }),
+    [api, mosqueId, user.id, recording],
   );
   const { mutate, reset, error, isPending, variables } = useMutation({
     mutationFn({ details, file }) {

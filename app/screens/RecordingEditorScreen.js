@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { CATEGORIES } from '../../core/records.js';
 import Card from '../components/Card';
 import Choices from '../components/Choices';
+import Fact from '../components/Fact';
 import LeaveGuard from '../components/LeaveGuard';
 import Notice from '../components/Notice';
 import AudioCard from '../components/recordings/AudioCard';
@@ -11,7 +12,7 @@ import DeleteRecording from '../components/recordings/DeleteRecording';
 import EditorFooter from '../components/recordings/EditorFooter';
 import TrimCard from '../components/recordings/TrimCard';
 import Screen from '../components/Screen';
-import Text from '../components/Text';
+
 import TextField from '../components/TextField';
 import { useMosque } from '../hooks/useMosque';
 import { useOnline } from '../hooks/useOnline';
@@ -39,7 +40,7 @@ export default function RecordingEditorScreen({ navigation, route }) {
   const [recording] = useState(() => recordings?.find(({ id }) => id === recordingId));
   const [file, setFile] = useState(null);
   const [isDone, setDone] = useState(false);
-  const saving = useSaveRecording(recording?.id, () => setDone(true));
+  const saving = useSaveRecording(recording, () => setDone(true));
   const audio = file ?? recording;
   const durationSec = audio?.durationSec;
 
@@ -111,9 +112,9 @@ export default function RecordingEditorScreen({ navigation, route }) {
             onChange={(value) => form.setFieldValue('category', value)}
           />
           {hasTried && form.errors.category ? (
-            <Text role="alert" variant="caption" tone="warning">
+            <Fact role="alert" icon="alert-circle" tone="warning">
               {t('editor.chooseCategory')}
-            </Text>
+            </Fact>
           ) : null}
         </Card>
         {audio && !isRecording && <TrimCard recording={recording} file={file} disabled={saving.isPending} />}

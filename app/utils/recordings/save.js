@@ -16,11 +16,15 @@ function movedTrim({ trimStartSec, trimEndSec }, file) {
   return { ...(trimStartSec > 0 && { trimStartSec }), ...(trimEndSec < file.durationSec && { trimEndSec }) };
 }
 
+/** A new title must not put back an old trim, if someone else has changed the audio in the meantime. */
+const changedDetails = (details, recording) =>
+  Object.fromEntries(Object.entries(details).filter(([name, value]) => value !== recording[name]));
+
 /**
  * Returns `save({ details, file, onProgress, signal })` for one editor, which resolves to the Recording.
  * It can be called again after any failure: a new recording that arrived unanswered is not stored twice.
  */
-export function createSaver({ api, mosqueId, userId, recordingId }) {
+export function createSaver({ api, mosqueId, userId, recording }) {
   /** The last upload whose reply never came, with the ids that the library had before it. */
   let unanswered = null;
 
@@ -48,9 +52,9 @@ export function createSaver({ api, mosqueId, userId, recordingId }) {
   }
 
   return function save({ details, file, ...options }) {
-    if (!file) return api.saveRecording(recordingId, details);
+    if (!file) return api.saveRecording(recording.id, changedDetails(details, recording));
     const fields = { title: details.title, category: details.category, ...movedTrim(details, file) };
     const sending = { ...options, fields, file };
-    return recordingId ? replace(recordingId, sending) : add(sending);
+    return recording ? replace(recording.id, sending) : add(sending);
   };
 }
