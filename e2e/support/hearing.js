@@ -3,23 +3,23 @@ import { SAMPLE_RATE } from '../../core/audioFormat.js';
 import { bestFit, dot, rms } from '../../hub/audio/stages/correlation.js';
 
 const STEP = 6;
-const RATE = SAMPLE_RATE / STEP;
-const WINDOW = RATE / 10;
-const NEAR = RATE / 20;
-const LOUDNESS_BLOCK = RATE / 200;
+export const NARROW_RATE = SAMPLE_RATE / STEP;
+const WINDOW = NARROW_RATE / 10;
+const NEAR = NARROW_RATE / 20;
+const LOUDNESS_BLOCK = NARROW_RATE / 200;
 const MATCH_SCORE = 0.8;
 const SURE_SCORE = 0.92;
-const CONTEXT = RATE / 4;
+const CONTEXT = NARROW_RATE / 4;
 const CANDIDATES = 60;
 const NO_FIT = { at: 0, score: 0 };
 
-/** Keeps about 300-1500 Hz, which Opus carries with its waveform intact, at a rate that is quick to search. */
-function narrow(samples) {
-  const tapCount = 96;
+/** Keeps one band of the sound, at the rate `NARROW_RATE`, which is quick to search. */
+export function narrow(samples, lowHz, highHz) {
+  const tapCount = 128;
   const lowPass = (hz, time) => Math.sin((2 * Math.PI * hz * time) / SAMPLE_RATE) / (Math.PI * time);
   const taps = Float64Array.from({ length: tapCount }, (_, index) => {
     const time = index - (tapCount - 1) / 2;
-    return (lowPass(1500, time) - lowPass(300, time)) * Math.sin((Math.PI * index) / (tapCount - 1)) ** 2;
+    return (lowPass(highHz, time) - lowPass(lowHz, time)) * Math.sin((Math.PI * index) / (tapCount - 1)) ** 2;
   });
   const narrowed = new Float32Array(Math.max(0, Math.floor((samples.length - tapCount) / STEP)));
   for (let index = 0; index < narrowed.length; index++) narrowed[index] = dot(taps, samples, index * STEP);
@@ -27,7 +27,7 @@ function narrow(samples) {
 }
 
 /** As `bestFit`, for 16-bit samples, where nothing under about -66 dBFS counts. */
-const fitOf = (piece, track, from, to) => bestFit(piece, track, from, to, 16);
+export const fitOf = (piece, track, from, to) => bestFit(piece, track, from, to, 16);
 
 const loudnessOf = (samples) =>
   Float32Array.from({ length: Math.floor(samples.length / LOUDNESS_BLOCK) }, (_, block) =>
@@ -58,7 +58,8 @@ function isBorneOut(said, heard, at, delay) {
 
 /** Each voiced 100 ms of the speech as `{ atMs, delayMs }`, where `delayMs` is null if it was not heard. */
 export function followSpeech(speech, output) {
-  const [said, heard] = [narrow(speech), narrow(output)];
+  // Opus carries this band with its waveform intact.
+  const [said, heard] = [speech, output].map((samples) => narrow(samples, 300, 1500));
   const heardLoudness = loudnessOf(heard);
   const voiced = rms(said) / 3;
   const windows = [];
@@ -68,7 +69,10 @@ export function followSpeech(speech, output) {
     const around = (span) =>
       delay === null ? NO_FIT : fitOf(piece, heard, at + delay - span, at + delay + span);
     let best = around(NEAR);
-    for (const search of [() => around(RATE / 2), () => searchEverywhere(piece, heard, heardLoudness)]) {
+    for (const search of [
+      () => around(NARROW_RATE / 2),
+      () => searchEverywhere(piece, heard, heardLoudness),
+    ]) {
       if (best.score > SURE_SCORE) break;
       const fit = search();
       if (fit.score > Math.max(best.score, SURE_SCORE) && isBorneOut(said, heard, at, fit.at - at))
@@ -82,7 +86,10 @@ export function followSpeech(speech, output) {
     if (rms(piece) <= voiced) continue;
     const found = find(piece, at);
     delay = found ?? delay;
-    windows.push({ atMs: (at * 1000) / RATE, delayMs: found === null ? null : (found * 1000) / RATE });
+    windows.push({
+      atMs: (at * 1000) / NARROW_RATE,
+      delayMs: found === null ? null : (found * 1000) / NARROW_RATE,
+    });
   }
   return windows;
 }

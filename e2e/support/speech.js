@@ -2,14 +2,14 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { peakOf, SAMPLE_RATE } from '../../core/audioFormat.js';
-import { WAV_HEADER_BYTES, wavHeader } from '../../hub/audio/outputs/wavHeader.js';
+import { WAV_HEADER_BYTES, wavHeader } from '../../core/wavHeader.js';
 import { seededRandom } from './random.js';
 
 export { followSpeech, shareHeard } from './hearing.js';
 
 const FULL_SCALE = 32768;
 
-const toSamples = (bytes) => new Int16Array(new Uint8Array(bytes).buffer, 0, bytes.length >> 1);
+export const toSamples = (bytes) => new Int16Array(new Uint8Array(bytes).buffer, 0, bytes.length >> 1);
 
 /** Made-up words at a wandering pitch, so that no stretch of the speech resembles another. */
 function madeUpSentences(seconds, random) {

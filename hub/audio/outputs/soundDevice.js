@@ -4,8 +4,8 @@ import { AudioContext, mediaDevices } from 'node-web-audio-api';
 import { SAMPLE_RATE } from '../../../core/audioFormat.js';
 import { Output, RING_SAMPLES } from './output.js';
 
-/** The card's own buffer. The library rounds it up to a power of two. */
-const CARD_BUFFER_SAMPLES = Number(process.env.CARD_BUF ?? 256);
+/** The card's own buffer, which must be a power of two. Half of this runs dry whenever the machine is busy. */
+const CARD_BUFFER_SAMPLES = 512;
 
 /** The library renders in blocks of this many samples, and copies exactly only from a block's start. */
 const RENDER_BLOCK = 128;

@@ -1,7 +1,7 @@
 import { constants, open, rename } from 'node:fs/promises';
 import { samplesIn, toWholeSamples } from '../../../core/audioFormat.js';
 import { Output } from './output.js';
-import { BYTES_PER_SAMPLE, WAV_HEADER_BYTES, wavHeader } from './wavHeader.js';
+import { BYTES_PER_SAMPLE, WAV_HEADER_BYTES, wavHeader } from '../../../core/wavHeader.js';
 
 /** A WAV file cannot pass 4 GB, and many readers stop at 2. This is a little over three hours. */
 const MOST_DATA_BYTES = 2 ** 30;

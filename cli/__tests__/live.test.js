@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, before, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FRAME_MS, FrameCutter, SAMPLE_RATE } from '../../core/audioFormat.js';
+import { CLI } from '../../e2e/support/processes.js';
+import { makeSpeech, readWav, shareHeard, toBytes } from '../../e2e/support/speech.js';
+import { startStack } from '../../e2e/support/stack.js';
+import { waitFor } from '../../e2e/support/wait.js';
+
+let stack;
+before(async () => (stack = await startStack()));
+after(() => stack.close());
+
+/** A gap on a busy machine splits a window or two, but the first and last words must be there. */
+function assertHeard(speech) {
+  const heard = readWav(stack.speakerFile);
+  for (const part of [speech.subarray(0, SAMPLE_RATE), speech.subarray(-SAMPLE_RATE)]) {
+    assert.ok(shareHeard(part, heard) > 0.6);
+  }
+}
+
+test('a recording piped in all at once is paced, and heard from its first word to its last', async () => {
+  const speech = makeSpeech({ seconds: 12, seed: 21 });
+  const live = stack.startLive();
+  live.child.stdin.end(toBytes(speech));
+  assert.equal(await live.exited, 0, live.output);
+  assertHeard(speech);
+  assert.equal((await stack.waitForLog('live_stop', 'ok')).facts.droppedMs, 0);
+});
+
+test('what a microphone hears while connecting is broadcast too, and Ctrl-C plays out the rest', async () => {
+  const speech = makeSpeech({ seconds: 3, seed: 22 });
+  const live = stack.startLive();
+  for (const frame of new FrameCutter(Int16Array).push(speech)) {
+    // In two pieces, the first ending in the middle of a sample.
+    for (const piece of [toBytes(frame).subarray(0, 333), toBytes(frame).subarray(333)])
+      live.child.stdin.write(piece);
+    await sleep(FRAME_MS);
+  }
+  await live.printed(/(On air)/);
+  await waitFor('the pipe to empty', () => live.child.stdin.writableLength === 0);
+  assert.equal(await live.stop('SIGINT'), 0, live.output);
+  assertHeard(speech);
+});
+
+test('it signs in on the terminal, without showing the password', async () => {
+  const speech = makeSpeech({ seconds: 1, seed: 23 });
+  const path = join(stack.dir, 'speech.raw');
+  writeFileSync(path, toBytes(speech));
+  const command = `"${process.execPath}" "${CLI}" live --server ${stack.url} < "${path}"`;
+  const terminal = spawn('script', ['--quiet', '--return', '--command', command, '/dev/null']);
+  const exited = once(terminal, 'close');
+  let screen = '';
+  terminal.stdout.on('data', (text) => (screen += text));
+  for (const [prompt, answer] of [
+    ['E-mail: ', stack.admin.email],
+    ['Password: ', stack.admin.password],
+  ]) {
+    await waitFor(prompt, () => screen.includes(prompt));
+    terminal.stdin.write(`${answer}\r`);
+  }
+  assert.equal((await exited)[0], 0, screen);
+  assert.ok(!screen.includes(stack.admin.password));
+  assertHeard(speech);
+});
+
+test('it fails with the cause', async () => {
+  async function assertFails(live, cause) {
+    assert.equal(await live.exited, 1);
+    await waitFor(`${cause} in ${live.output}`, () => cause.test(live.output));
+  }
+  await assertFails(stack.startLive({ token: 'wrong' }), /sign in/i);
+  await assertFails(stack.startLive(await stack.addMember(['play'])), /permission/i);
+
+  const empty = stack.startLive();
+  empty.child.stdin.end();
+  await assertFails(empty, /no sound|before it made any sound/);
+  await stack.admin.hub.acknowledge().catch(() => {});
+
+  const live = stack.startLive();
+  await live.printed(/(On air)/);
+  await stack.server.stop('SIGKILL');
+  await assertFails(live, /No connection/);
+});
