@@ -145,6 +145,9 @@ test('a channel cannot be used twice, and leaving an edit asks first', async () 
   await fillIn(page, { name: 'Fans', relayChannel: '1' });
   await byId(page, 'save').click();
   await byText(page, 'Another device already uses this channel').waitFor();
+  const asking = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asking).dismiss();
   await byId(page, 'back').click();
   await byId(page, 'dialog-confirm').click();
   assert.equal((await stack.admin.api.listDevices(stack.mosque.id)).length, 1);

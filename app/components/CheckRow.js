@@ -4,6 +4,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Toggle from './Toggle';
 import Touchable from './Touchable';
+import UserText from './UserText';
 
 const MARKS = { checkbox: ['square', 'check-square'], radio: ['circle', 'check-circle'] };
 
@@ -33,9 +34,9 @@ export default function CheckRow({
         <Icon name={MARKS[role][Number(isOn)]} size={24} tone={isOn && !disabled ? 'accent' : 'muted'} />
       )}
       <View style={styles.words}>
-        <Text tone={disabled ? 'muted' : 'plain'} bold={role === 'switch'}>
+        <UserText tone={disabled ? 'muted' : 'plain'} bold={role === 'switch'}>
           {label}
-        </Text>
+        </UserText>
         {hint ? (
           <Text variant="caption" tone="muted">
             {hint}

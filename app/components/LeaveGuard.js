@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useCloseWarning } from '../hooks/useCloseWarning';
 import { useTranslation } from '../hooks/useTranslation';
 import DiscardDialog from './DiscardDialog';
 
@@ -8,6 +9,7 @@ export default function LeaveGuard({ when }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
+  useCloseWarning(when);
   usePreventRemove(when, ({ data }) => setHeldAction(data.action));
 
   function leave() {

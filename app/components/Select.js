@@ -11,6 +11,7 @@ import Icon from './Icon';
 import Input from './Input';
 import Text from './Text';
 import Touchable from './Touchable';
+import UserText from './UserText';
 
 const MAX_LISTED = 7;
 
@@ -75,9 +76,9 @@ export default function Select({ label, options, value, onChange, errorText, tes
           { backgroundColor: colors.background, borderColor: errorText ? colors.warning : colors.outline },
         ]}
       >
-        <Text tone={chosen ? 'plain' : 'muted'} style={styles.value}>
+        <UserText tone={chosen ? 'plain' : 'muted'} style={styles.value}>
           {shown}
-        </Text>
+        </UserText>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>
       {errorText ? <FieldError>{errorText}</FieldError> : null}

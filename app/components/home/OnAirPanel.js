@@ -8,6 +8,7 @@ import { elapsedSec } from '../../utils/hubStatus';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
+import UserText from '../UserText';
 
 const KIND_ICONS = { live: 'mic', recording: 'play', adhan: 'volume-2', test: 'bell' };
 
@@ -68,9 +69,9 @@ export default function OnAirPanel({ hub, receivedAtMs, children }) {
         </Text>
       </Row>
       <View>
-        <Text variant="heading" color={ink}>
+        <UserText variant="heading" color={ink}>
           {what}
-        </Text>
+        </UserText>
         <Text color={ink}>{who}</Text>
         {hasFallenBack && <Text color={ink}>{t('home.fellBack')}</Text>}
       </View>

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
+import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { useTranslation } from '../../hooks/useTranslation';
 import DiscardDialog from '../DiscardDialog';
 
@@ -9,6 +10,7 @@ export default function UnsavedReminder() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { dirty, resetForm } = useFormikContext();
+  useCloseWarning(dirty);
   return (
     <DiscardDialog
       visible={dirty && !isFocused}
