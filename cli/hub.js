@@ -1,22 +1,15 @@
 import { Command } from 'commander';
 import { serverUrl } from '../core/serverAddress.js';
-import { addHubTools } from './hubTools.js';
+import { addHubTools, checkRadioFlags, requireFlags } from './hubTools.js';
 import { flag, insecureFlag, logLevelFlag, numberBetween, serverFlag } from './options.js';
 import { startWatchdog } from './watchdog.js';
 
 const percent = numberBetween(1, 100);
 const milliseconds = numberBetween(0, 5000, { whole: true });
 
-// Not commander's own mandatory options, which the installer's subcommands would then need too.
-function requireFlags(options, names) {
-  const missing = names.filter((name) => options[name] === undefined);
-  if (missing.length > 0) throw new Error(`Also give ${missing.map((name) => `--${name}`).join(' and ')}`);
-}
-
 async function runHub(options) {
   requireFlags(options, ['server', 'data', 'speaker']);
-  if (options.radio || options.ptt || options.frequency) requireFlags(options, ['radio', 'ptt', 'frequency']);
-  if (options.radio === options.speaker) throw new Error('--radio and --speaker must be different outputs');
+  checkRadioFlags(options);
   const server = serverUrl(options.server, { allowInsecure: options.insecureHttp });
 
   const [{ startHub }, { pino }] = await Promise.all([import('../hub/start.js'), import('pino')]);

@@ -19,6 +19,8 @@ export function createHubClient(api, mosqueId, { WebSocket = globalThis.WebSocke
       return sender.onAir;
     },
 
+    hasLiveSocket: () => Boolean(sender?.isOpen),
+
     sendFrames: (packets) => sender?.send(packets),
 
     /** Ends this client's live broadcast as an error, when its microphone fails. */
