@@ -6,6 +6,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = path.join(ROOT, 'app');
@@ -54,6 +55,20 @@ function sourceFiles(folder) {
     });
 }
 
+/** The server sends these as they are, so that no visitor's download takes time from live sound. */
+function precompress(folder) {
+  for (const name of fs.readdirSync(folder, { recursive: true })) {
+    if (!/\.(js|css|html|json|ttf)$/.test(name)) continue;
+    const file = path.join(folder, name);
+    const bytes = fs.readFileSync(file);
+    fs.writeFileSync(`${file}.gz`, gzipSync(bytes));
+    fs.writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
 export function buildWebApp() {
   const inputs = ['app', 'client', 'core'].flatMap((part) => sourceFiles(path.join(ROOT, part)));
   return whenChanged(`${WEB_BUILD}.built`, inputs, async () => {
@@ -64,7 +79,18 @@ export function buildWebApp() {
       cwd: APP,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     });
+    precompress(fresh);
     fs.rmSync(WEB_BUILD, { recursive: true, force: true });
     fs.renameSync(fresh, WEB_BUILD);
   });
+}
+
+/** Ends a command with its reason alone, since a stack trace tells a new user nothing. */
+export async function runCommand(main) {
+  try {
+    await main();
+  } catch (error) {
+    console.error(`\n${error.message}`);
+    process.exit(1);
+  }
 }
