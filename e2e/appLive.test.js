@@ -3,10 +3,14 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
 import { SAMPLE_RATE } from '../core/audioFormat.js';
+import { nextPrayer } from '../core/prayerTimes.js';
 import { byId, byText, launchBrowser, openApp } from './support/browser.js';
 import { makeSpeech, readWav, shareHeard, toWav } from './support/speech.js';
 import { startStack } from './support/stack.js';
 import { waitFor } from './support/wait.js';
+
+const CAIRO = { lat: 30.04, lng: 31.24, timezone: 'Africa/Cairo' };
+const DAY_MS = 24 * 60 * 60_000;
 
 // Chromium plays it in a loop, so a few seconds on air hold all of it.
 const speech = makeSpeech({ seconds: 3, seed: 6 });
@@ -157,4 +161,28 @@ test('the speaker is warned before the 90th minute, and told when it ends the br
   await stack.skipHubTime(5 * 60_000);
   await untilProblem('limit of 90 minutes');
   await stack.waitForStatus({ broadcastState: 'idle' });
+});
+
+test('an adhan that falls due waits, and Stop offers to skip it', async () => {
+  const { api } = stack.admin;
+  const { id: recordingId } = await stack.upload(toWav(speech), { category: 'adhan' });
+  const saved = await api.getMosque(stack.mosque.id);
+  const schedule = saved.schedule.map((row) => ({ ...row, autoPlay: true, recordingId }));
+  const { prayer, atMs } = nextPrayer({ ...saved, ...CAIRO }, Date.now() + DAY_MS);
+  await stack.setHubClock(atMs - 10 * 60_000);
+  const { revision } = await api.saveSettings(saved.id, { ...saved, ...CAIRO, schedule });
+
+  await tapGoLive();
+  await untilOnAir();
+  await stack.waitForStatus((hub) => hub.dayTable?.revision === revision);
+  await stack.setHubClock(atMs - 500);
+  await byId(page, 'live-adhan').getByText('adhan is waiting').waitFor();
+  await byId(page, 'live-stop').click();
+  await byId(page, 'stop-and-skip').click();
+  await stack.waitForLog(
+    'play',
+    'failed',
+    ({ facts }) => facts.note === 'skipped' && facts.prayer === prayer,
+  );
+  await stack.waitForStatus({ broadcastState: 'idle', waitingAdhan: null });
 });

@@ -30,7 +30,7 @@ export default function StopButton() {
         testID="live-stop"
         large
         kind={isStarting ? 'outlined' : 'onAir'}
-        icon={isStarting ? 'x' : 'square'}
+        icon={isStarting ? 'x' : 'stop-circle'}
         label={t(isStarting ? 'common.cancel' : 'live.stop')}
         loading={phase === 'stopping'}
         onPress={() => (adhanWouldFollow ? setIsAsking(true) : stopLive(store))}

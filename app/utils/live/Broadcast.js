@@ -25,8 +25,6 @@ export class Broadcast {
   #hub;
   #onEvent;
   #phase = 'connecting';
-  /** Without an open socket, the hub client's `stop` would end whatever someone else has on air. */
-  #hasSocket = false;
   #signal = new SignalWatch();
   #link = new LinkWatch();
   #hubPeak = 0;
@@ -50,7 +48,7 @@ export class Broadcast {
     } catch (error) {
       if (this.#isOver) return;
       // Nothing was on air, so a microphone that did not open is no error of the hub's.
-      if (this.#hasSocket) this.#hub.stop();
+      this.#stopOverSocket();
       this.#end(error instanceof Refusal ? error : CaptureError.from(error));
     }
   }
@@ -60,7 +58,7 @@ export class Broadcast {
     const wasOnAir = this.#phase === 'onAir';
     this.#enter('stopping');
     if (wasOnAir) await this.#capture.stop();
-    const { error } = this.#hasSocket ? await this.#hub.stop({ skipAdhan }) : {};
+    const { error } = await this.#stopOverSocket({ skipAdhan });
     this.#end(wasOnAir ? error : null);
   }
 
@@ -68,22 +66,20 @@ export class Broadcast {
     return this.#phase === 'stopping' || this.#phase === 'ended';
   }
 
-  async #openSocket(senderOptions) {
-    this.#hasSocket = true;
-    try {
-      return await this.#hub.goLive({
-        ...senderOptions,
-        onReport: (report) => this.#takeReport(report),
-        onEnd: ({ error, reason }) => {
-          this.#hasSocket = false;
-          const wasAskedFor = this.#phase === 'stopping' && !error;
-          this.#end(wasAskedFor ? null : (error ?? new Refusal(reason)));
-        },
-      });
-    } catch (refusal) {
-      this.#hasSocket = false;
-      throw refusal;
-    }
+  #openSocket(senderOptions) {
+    return this.#hub.goLive({
+      ...senderOptions,
+      onReport: (report) => this.#takeReport(report),
+      onEnd: ({ error, reason }) => {
+        const wasAskedFor = this.#phase === 'stopping' && !error;
+        this.#end(wasAskedFor ? null : (error ?? new Refusal(reason)));
+      },
+    });
+  }
+
+  /** Without an open socket, the hub client's `stop` would end whatever someone else has on air. */
+  #stopOverSocket(options) {
+    return this.#hub.hasLiveSocket() ? this.#hub.stop(options) : {};
   }
 
   #openMicrophone() {
@@ -98,7 +94,7 @@ export class Broadcast {
   #interrupt(error) {
     if (this.#isOver) return;
     if (this.#phase === 'onAir') this.#hub.interrupt();
-    else if (this.#hasSocket) this.#hub.stop();
+    else this.#stopOverSocket();
     this.#end(CaptureError.from(error));
   }
 

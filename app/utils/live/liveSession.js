@@ -1,5 +1,4 @@
 // The app's one live broadcast. It lives here and not in a screen, so that leaving Live neither ends nor orphans it.
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { TRANSLATORS } from '../../locales/i18n';
 import {
   liveCleared,
@@ -9,23 +8,15 @@ import {
   liveStatusChanged,
 } from '../../redux/liveSlice';
 import { selectLanguage } from '../../redux/selectors';
+import { keepScreenAwake } from '../keepAwake';
 import { QUERY_KEYS } from '../queryClient';
 import { alertOffAir, alertOnStatus } from './alerts';
 import { METERS } from './meters';
 import { startBroadcast } from './startBroadcast';
 
-const KEEP_AWAKE_TAG = 'live';
-
 /** The running broadcast's `{ stop }`, or null. */
 let current = null;
 let stopWatchingAccount = () => {};
-
-/** Returns the function that lets the screen sleep again. A browser may refuse, which harms no broadcast. */
-function keepScreenAwake() {
-  const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-  activation.catch(() => {});
-  return () => activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => {});
-}
 
 /** Neither a broadcast nor its error outlives the account or the mosque that it belongs to. */
 function watchAccount(store) {
@@ -85,7 +76,7 @@ export function goLive({ store, queryClient, api, mosque, acknowledge = false })
     },
   });
   current = broadcast;
-  const letScreenSleep = keepScreenAwake();
+  const letScreenSleep = keepScreenAwake('live');
   for (const meter of Object.values(METERS)) meter.reset();
   store.dispatch(liveStarted({ acknowledge }));
   watchAccount(store);
