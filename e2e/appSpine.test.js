@@ -111,7 +111,7 @@ describe('Home', () => {
     await stack.waitForStatus({ broadcastState: 'error' });
     const page = await openHome(t);
 
-    await byText(page, 'The connection to the speaker was lost').waitFor();
+    await byText(page, "The connection to the broadcaster's phone was lost").waitFor();
     await waitUntilDisabled(byId(page, 'play-recording'));
     await byId(page, 'acknowledge').click();
     await waitUntilEnabled(byId(page, 'play-recording'));

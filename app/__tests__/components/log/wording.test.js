@@ -23,7 +23,7 @@ test.each([
       result: 'failed',
       facts: { kind: 'adhan', prayer: 'asr', note: 'skipped', cause: 'called_live' },
     },
-    'Asr adhan | Automation | Failed | Skipped: The speaker called the adhan live',
+    'Asr adhan | Automation | Failed | Skipped: The adhan was called live',
   ],
   [
     {
