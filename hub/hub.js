@@ -125,6 +125,11 @@ export function createHub(given) {
       Object.assign(state, unpairedState());
       store.save();
       applyConfig();
+      // The next mosque is not to inherit an error.
+      controller.ended.then(() => {
+        state.adhanAlerts = [];
+        if (controller.state === 'error') controller.acknowledge();
+      });
     },
 
     liveStopped({ broadcastId, skipAdhan }) {

@@ -35,6 +35,7 @@ export const BROADCAST_REFUSALS = {
   // Why a scheduled adhan did not sound.
   not_due: [409, "The adhan's time changed"],
   hub_not_ready: [409, 'The hub was off, or did not know the time'],
+  clock_was_wrong: [409, "The hub's clock was fast, and the adhan was called before its time"],
   live_ran_over: [409, "A live broadcast lasted past the prayer's time"],
   adhan_already_playing: [409, 'An adhan was already playing'],
   called_live: [409, 'The adhan was called live'],

@@ -32,12 +32,12 @@ test('it sounds once, whatever restarts and offsets follow', async () => {
   await hub.restart();
   await hub.configure({ settings: withOffset(5) });
   await hub.advance(HOUR);
-  await hub.setClock({ errorMs: -2 * HOUR });
-  await hub.advance(3 * HOUR);
-  assert.deepEqual(startTimes(hub), [DHUHR]);
   assert.deepEqual(hub.status.adhanAlerts, [
     { date: DATE, prayer: 'dhuhr', outcome: 'failed', cause: 'hub_restarted' },
   ]);
+  await hub.setClock({ errorMs: -2 * HOUR });
+  await hub.advance(3 * HOUR);
+  assert.deepEqual(startTimes(hub), [DHUHR]);
 });
 
 test('a restart, a new offset or a clock set back in its last second does not lose it or make it early', async () => {

@@ -164,3 +164,12 @@ test('the amplifier is warm before the sound, cannot be switched off during it, 
   hub.break('board');
   assert.equal(await hub.command('imam', 'soundTest'), 'amplifier_failed');
 });
+
+test('a disk that hangs refuses a mode switch, and leaves the hub able to broadcast', async () => {
+  const hub = await SimulatedHub.start();
+  hub.world.latencyMs.disk = 60 * MINUTE;
+  const switching = hub.send('imam', 'setMode', { mode: 'radio' });
+  await hub.advance(4 * SECOND);
+  assert.deepEqual([switching.answer, hub.status.mode], ['hub_disk_failed', 'internet']);
+  assert.equal(await hub.command('imam', 'soundTest'), 'ok');
+});

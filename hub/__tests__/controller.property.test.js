@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { createWorld } from './support/hardware.js';
 import * as simulation from './support/simulatedHub.js';
 
 const { autoPlay, device, MEMBERS, MINUTE, recording, SECOND, SimulatedHub, timeOf } = simulation;
@@ -10,6 +11,7 @@ const DHUHR = timeOf('dhuhr');
 const SCHEDULED = recording('scheduled', 'adhan', 20);
 const BY_HAND = [recording('talk', 'sermon', 40), recording('call', 'adhan', 15)];
 const PARTS = ['speaker', 'radio', 'rigctld', 'board', 'disk', 'download'];
+const EXCUSES = ['stopped', 'called_live', 'adhan_already_playing', 'output_lost', 'hub_restarted'];
 
 const step = (name, ...parameters) => fc.tuple(fc.constant(name), ...parameters);
 const anyUser = fc.constantFrom('admin', 'imam', 'imam', 'imam', 'muezzin', 'player', 'listener', 'stranger');
@@ -32,6 +34,7 @@ const anyStep = fc.oneof(
   { weight: 8, arbitrary: step('speak', fc.constantFrom(1, 15, 45, 300, 700, 2000, 6000)) },
   step('pause', fc.constantFrom(5000, 11_000)),
   { weight: 2, arbitrary: step('break', fc.constantFrom(...PARTS), fc.boolean()) },
+  step('slow', fc.constantFrom('board', 'disk', 'download'), fc.constantFrom(900, 8000)),
   step('repeat'),
   step('senderStops', fc.boolean()),
   step('senderLost'),
@@ -52,8 +55,12 @@ const STEPS = {
   speak: (hub, run, forMs) => hub.speak(forMs),
   pause: (hub, run, forMs) => hub.advance(forMs),
   break(hub, run, part, isBroken) {
-    run.hadFullDisk ||= part === 'disk';
+    run.hadBadDisk ||= part === 'disk';
     hub.break(part, isBroken);
+  },
+  slow(hub, run, part, latencyMs) {
+    run.hadBadDisk ||= part === 'disk';
+    hub.world.latencyMs[part] = latencyMs;
   },
   senderStops: (hub, run, skipAdhan) =>
     hub.hub.liveStopped({ broadcastId: hub.status.broadcast?.id, skipAdhan }),
@@ -67,8 +74,7 @@ const STEPS = {
   },
   async freeze(hub, run, forMs) {
     run.hadFreeze = true;
-    hub.process.frozenUntilMs = hub.clock.uptimeMs + forMs;
-    await hub.advance(forMs);
+    await hub.freeze(forMs);
   },
 };
 
@@ -82,8 +88,11 @@ function checkAlways(hub, run) {
     assert.equal(broadcastState, source.kind === 'live' ? 'live' : 'playing');
     assert.equal(output, broadcast.output);
     if (broadcast.kind !== 'adhan') assert.equal(output, mode === 'radio' ? 'radio' : 'speaker');
-    if (mode === 'internet' && !run.hadFullDisk) assert.equal(output, 'speaker');
+    if (mode === 'internet' && !run.hadBadDisk) assert.equal(output, 'speaker');
   }
+
+  if (playing.some(({ output }) => output === 'speaker') && broadcast.kind !== 'adhan')
+    assert.ok(hub.world.relays[1], 'the amplifier is off');
 
   const isKeyedForNothing = hub.world.isKeyed && broadcast?.output !== 'radio' && !hub.world.broken.rigctld;
   run.keyedSinceMs = isKeyedForNothing ? (run.keyedSinceMs ?? hub.clock.uptimeMs) : null;
@@ -93,6 +102,7 @@ function checkAlways(hub, run) {
 
 async function checkAtRest(hub, run) {
   for (const part of PARTS) hub.break(part, false);
+  hub.world.latencyMs = createWorld().latencyMs;
   await hub.configure({ members: MEMBERS });
   await hub.advanceTo(Math.max(hub.clock.trueNowMs, DHUHR) + 3 * MINUTE);
   assert.ok(['idle', 'error'].includes(hub.status.broadcastState), 'stuck');
@@ -110,7 +120,7 @@ async function checkAtRest(hub, run) {
     'early',
   );
   const isHandOver = adhans.length === 2 && adhans[0].output === 'radio' && adhans[1].output === 'speaker';
-  assert.ok(adhans.length <= 1 || isHandOver || (run.hadFullDisk && run.hadPowerCut), 'doubled');
+  assert.ok(adhans.length <= 1 || isHandOver || (run.hadBadDisk && run.hadPowerCut), 'doubled');
 
   const log = await hub.log();
   const firstSounds = log.filter(
@@ -120,11 +130,16 @@ async function checkAtRest(hub, run) {
   const broadcastsHeard = hub.world.heard.length - Number(isHandOver);
   assert.ok(firstSounds.length <= broadcastsHeard, 'a silent broadcast was logged as ok');
   if (!run.hadPowerCut) assert.equal(firstSounds.length, broadcastsHeard);
-  if (!run.hadFullDisk)
+  if (!(run.hadBadDisk && run.hadPowerCut))
     assert.ok(
       log.some(({ facts }) => facts.kind === 'adhan'),
       'the adhan went missing silently',
     );
+
+  // Short of a dead output, a dead disk or a person's choice, nothing here keeps it from being heard.
+  const isExcused = ({ facts }) => facts.kind === 'adhan' && EXCUSES.includes(facts.cause);
+  if (!(run.hadBadDisk && run.hadPowerCut))
+    assert.ok(adhans.length > 0 || log.some(isExcused), 'the adhan could have sounded');
 
   await hub.command('admin', 'acknowledge');
   assert.equal(await hub.command('admin', 'soundTest'), 'ok');

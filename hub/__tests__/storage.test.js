@@ -14,6 +14,7 @@ import { loadSecret } from '../storage/store.js';
 import { openStorage, QUIET, temporaryFolder } from './support/storage.js';
 
 const WRITER = fileURLToPath(new URL('./support/writer.js', import.meta.url));
+const FILLER = fileURLToPath(new URL('./support/filler.js', import.meta.url));
 
 test('100 kills during writes lose nothing that was saved, and log each event under one id', async (t) => {
   const path = await temporaryFolder(t);
@@ -41,6 +42,16 @@ test('100 kills during writes lose nothing that was saved, and log each event un
     Array.from({ length: store.state.count }, (_, index) => index + 1),
   );
   assert.equal(counts.length, store.state.count);
+  assert.deepEqual(await readdir(path), ['state.json']);
+});
+
+test('a disk that fills part-way through a write keeps the state from before', async (t) => {
+  const path = await temporaryFolder(t);
+  // A limit on file size cuts a write short as a full disk does.
+  const writer = spawn('sh', ['-c', 'ulimit -f 16 && exec "$@"', 'sh', process.execPath, FILLER, path]);
+  await once(writer, 'close');
+  const { store } = await openStorage(path, { ...QUIET, error: () => assert.fail('The state is damaged') });
+  assert.ok(store.state.filling.length > 0);
   assert.deepEqual(await readdir(path), ['state.json']);
 });
 

@@ -1,7 +1,9 @@
-import { CONNECT_TIMEOUT_MS, LIVE_LIMIT_MS, STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
+import { CONNECT_TIMEOUT_MS, STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
 import { Refusal } from '../../core/refusal.js';
-import { framePacket, frameSequence } from '../../core/wire.js';
-import { sleep } from '../time/clock.js';
+import { framePacket } from '../../core/wire.js';
+import { sleep, within } from '../time/clock.js';
+import { LiveFeed } from './liveFeed.js';
+import { Transmission } from './transmission.js';
 
 /** How often the key is read back and the time limits are checked. */
 export const WATCH_MS = 1000;
@@ -9,7 +11,9 @@ export const WATCH_MS = 1000;
 const FROZEN_MS = 4000;
 /** Allows for the radio's answer, so that the lead-in is over when an adhan is due. */
 const KEYING_MS = 400;
-const DUE_STEP_MS = 100;
+/** The least that an adhan waits for the disk and for the amplifier's relay. Neither may hold it up for longer. */
+const PATIENCE_MS = 1500;
+const DUE_STEP_MS = 250;
 /** The longest that playing out a full buffer can take. */
 const DRAIN_MS = STALL_TIMEOUT_MS + 1000;
 
@@ -25,21 +29,23 @@ export class Airing {
   #plan;
   #parts;
   #events;
+  #transmission;
   #sound = null;
+  #feed = null;
+
   #cause = null;
   #failure = null;
   #sounded = false;
   #isCut = false;
   #signalCut;
   #cutSignal = new Promise((resolve) => (this.#signalCut = resolve));
-  #startedMs;
+
+  // Moments, as uptimes.
+  #connectingSinceMs;
   #onAirMs = null;
   #endingMs = null;
-  #lastFrameMs;
   #lastWatchMs;
-  #received = 0;
-  #wasKeyed = false;
-  #isKeyed = false;
+  #lastThawMs = -Infinity;
   #timer;
 
   /**
@@ -51,12 +57,13 @@ export class Airing {
     this.#plan = plan;
     this.#parts = parts;
     this.#events = events;
-    this.#startedMs = this.#lastWatchMs = parts.clock.uptime();
+    this.#transmission = new Transmission(parts, (cause) => this.#cutBlamingFreeze(cause));
+    this.#connectingSinceMs = this.#lastWatchMs = this.#nowMs;
     this.done = this.#run();
   }
 
   get elapsedMs() {
-    return this.#onAirMs === null ? null : Math.round(this.#parts.clock.uptime() - this.#onAirMs);
+    return this.#onAirMs === null ? null : Math.round(this.#nowMs - this.#onAirMs);
   }
 
   get isEnding() {
@@ -64,23 +71,18 @@ export class Airing {
   }
 
   push(frame) {
-    if (this.#onAirMs === null || this.isEnding) return;
-    if (frameSequence(frame) !== this.#received) {
-      // Until frame 0, it is one of the broadcast before that was still on its way.
-      if (this.#received > 0) this.finish('bad_frame');
-      return;
-    }
-    this.#received += 1;
-    this.#lastFrameMs = this.#parts.clock.uptime();
-    this.#sound.push(framePacket(frame));
+    if (!this.#feed || this.isEnding) return;
+    if (this.#feed.accept(frame)) this.#sound.push(framePacket(frame));
+    // Until frame 0, it is one of the broadcast before that was still on its way.
+    else if (this.#feed.received > 0) this.finish('bad_frame');
   }
 
   /** Ends after playing out the live sound that has arrived. */
   finish(cause) {
     if (this.isEnding) return;
-    if (this.#plan.kind !== 'live' || this.#onAirMs === null) return this.cut(cause);
+    if (!this.#feed) return this.cut(cause);
     this.#cause = cause;
-    this.#endingMs = this.#parts.clock.uptime();
+    this.#endingMs = this.#nowMs;
     this.#sound.finish();
   }
 
@@ -89,9 +91,13 @@ export class Airing {
     if (this.#isCut) return;
     this.#isCut = true;
     this.#cause = cause;
-    this.#endingMs ??= this.#parts.clock.uptime();
+    this.#endingMs ??= this.#nowMs;
     this.#sound?.cut();
     this.#signalCut();
+  }
+
+  get #nowMs() {
+    return this.#parts.clock.uptime();
   }
 
   async #run() {
@@ -100,66 +106,46 @@ export class Airing {
     this.#timer = clock.setTimeout(() => this.#watch(), WATCH_MS);
     try {
       await this.#connect(hold);
-      this.#throwIfCut();
-      this.#onAirMs = this.#lastFrameMs = clock.uptime();
-      this.#sound.begin();
-      this.#events.onAir();
+      this.#begin();
     } catch (error) {
       if (!(error instanceof Refusal)) logger.error({ err: error }, 'A broadcast could not start');
       this.cut(Refusal.from(error).code);
     }
-    const { failure: soundFailure, ...figures } = (await this.#sound?.done) ?? NO_SOUND;
-    if (soundFailure === 'file_unreadable') this.#parts.cache.verify(this.#plan.recording);
-    // Settles the cause, so that nothing which happens during the tail changes it.
-    this.cut(soundFailure ?? this.#cause);
+    const outcome = await this.#untilSilent();
     clock.clearTimeout(this.#timer);
-    const outcome = { ...figures, cause: this.#cause, sounded: this.#sounded };
     this.#events.onSilent(outcome);
-    await this.#unkey();
+    if (!(await this.#transmission.unkey({ withTail: this.#sounded }))) this.#failure = 'radio_not_unkeyed';
     hold?.release();
     return { ...outcome, failure: this.#failure };
   }
 
   async #connect(hold) {
     const { adhan, output } = this.#plan;
-    const { audio, clock, keyer, leadInMs } = this.#parts;
-    if (output === 'radio' && !keyer) throw new Refusal('no_transmitter');
+    if (output === 'radio' && !this.#parts.keyer) throw new Refusal('no_transmitter');
+    await Promise.all([
+      this.#prepareSound().then(() => (hold ? this.#warmUp(hold) : this.#keyUp())),
+      adhan && this.#commitAdhan(),
+    ]);
+    await this.#untilDue(0);
+  }
 
+  async #prepareSound() {
     const source = await this.#unlessCut(this.#source());
     this.#throwIfCut();
-    this.#sound = audio.prepare({
-      output,
+    this.#sound = this.#parts.audio.prepare({
+      output: this.#plan.output,
       source,
       onSounding: () => {
         this.#sounded = true;
         this.#events.onSounding();
       },
-      onReport: (report) =>
-        this.#events.onReport({
-          ...report,
-          received: this.#received,
-          remainingMs: Math.max(0, LIVE_LIMIT_MS - this.elapsedMs),
-        }),
+      onReport: (report) => {
+        const feed = this.#feed;
+        if (feed)
+          this.#events.onReport({ ...report, received: feed.received, remainingMs: feed.remainingMs });
+      },
     });
     await this.#unlessCut(this.#sound.ready);
-
-    if (output === 'radio') {
-      await this.#untilDue(leadInMs + KEYING_MS);
-      this.#wasKeyed = true;
-      await this.#unlessCut(keyer.key());
-      this.#isKeyed = true;
-      await this.#unlessCut(sleep(clock, leadInMs));
-    } else if (!(await this.#unlessCut(hold.isWarm))) {
-      // Someone may have switched the amplifier on by hand, so an adhan is still worth sounding.
-      if (!adhan) throw new Refusal('amplifier_failed');
-      this.#failure = 'amplifier_failed';
-    }
-
-    if (adhan) await this.#unlessCut(adhan.claimed);
-    await this.#untilDue(0);
-    if (output === 'radio' && clock.uptime() - this.#lastWatchMs > FROZEN_MS)
-      throw new Refusal('hub_stalled');
-    if (this.#isConnectingTooLong()) throw new Refusal('connect_timeout');
   }
 
   async #source() {
@@ -171,15 +157,65 @@ export class Airing {
     return { kind: 'file', path, startSec: recording.trimStartSec + skipSec, endSec };
   }
 
+  async #keyUp() {
+    const { clock, keyer, leadInMs } = this.#parts;
+    // Found out now, a dead radio leaves the speaker output time to warm up.
+    if (this.#msUntilDue() > leadInMs + KEYING_MS) await this.#unlessCut(keyer.check());
+    await this.#untilDue(leadInMs + KEYING_MS);
+    this.#throwIfCut();
+    await this.#unlessCut(this.#transmission.key());
+    await this.#unlessCut(sleep(clock, leadInMs));
+  }
+
+  async #warmUp({ isOn, isWarm }) {
+    const { adhan } = this.#plan;
+    const answer = adhan ? within(this.#parts.clock, Math.max(PATIENCE_MS, this.#msUntilDue()), isOn) : isOn;
+    if (await this.#unlessCut(answer)) return this.#unlessCut(isWarm);
+    // Someone may have switched the amplifier on by hand, so an adhan is still worth sounding.
+    if (!adhan) throw new Refusal('amplifier_failed');
+    this.#failure = 'amplifier_failed';
+  }
+
+  /** As late as can be, since a power cut from here on leaves nobody knowing whether it sounded. */
+  async #commitAdhan() {
+    await this.#untilDue(PATIENCE_MS);
+    this.#throwIfCut();
+    await this.#unlessCut(within(this.#parts.clock, PATIENCE_MS, this.#plan.adhan.commit()));
+  }
+
+  #begin() {
+    this.#throwIfCut();
+    if (this.#hasFrozenWhileKeyed()) throw new Refusal('hub_stalled');
+    if (this.#isConnectingTooLong()) throw new Refusal('connect_timeout');
+    this.#onAirMs = this.#nowMs;
+    if (this.#plan.kind === 'live') this.#feed = new LiveFeed(this.#parts.clock);
+    this.#sound.begin();
+    this.#events.onAir();
+  }
+
+  async #untilSilent() {
+    const { failure, ...figures } = (await this.#sound?.done) ?? NO_SOUND;
+    if (failure === 'file_unreadable') this.#parts.cache.verify(this.#plan.recording);
+    // A recording plays on through a freeze, perhaps to its end, into a transmitter that the guard has unkeyed.
+    if (!this.#isCut && this.#hasFrozenWhileKeyed()) await this.#transmission.readBack();
+    // Settles the cause, so that nothing which happens during the tail changes it.
+    this.cut(failure ?? this.#cause);
+    return { ...figures, cause: this.#cause, sounded: this.#sounded };
+  }
+
+  #msUntilDue() {
+    const waitMs = this.#plan.adhan?.msUntilDue() ?? 0;
+    if (waitMs === Infinity) throw new Refusal('not_due');
+    return waitMs;
+  }
+
   /** Asks again at every step, since the clock or the settings may move the adhan meanwhile. */
   async #untilDue(earlyByMs) {
-    for (;;) {
-      this.#throwIfCut();
-      const waitMs = this.#plan.adhan ? this.#plan.adhan.msUntilDue() - earlyByMs : 0;
-      if (waitMs === Infinity) throw new Refusal('not_due');
+    while (!this.#isCut) {
+      const waitMs = this.#msUntilDue() - earlyByMs;
       if (waitMs <= 0) return;
       await sleep(this.#parts.clock, Math.min(waitMs, DUE_STEP_MS));
-      this.#startedMs = this.#parts.clock.uptime();
+      this.#connectingSinceMs = this.#nowMs;
     }
   }
 
@@ -194,45 +230,39 @@ export class Airing {
     if (this.#isCut) throw new Refusal(this.#cause);
   }
 
-  #isConnectingTooLong() {
-    return this.#onAirMs === null && this.#parts.clock.uptime() - this.#startedMs >= CONNECT_TIMEOUT_MS;
-  }
-
   #watch() {
-    const { clock } = this.#parts;
-    const nowMs = clock.uptime();
-    const hasFrozen = nowMs - this.#lastWatchMs > FROZEN_MS;
-    const blame = (cause) => (hasFrozen ? 'hub_stalled' : cause);
+    const nowMs = this.#nowMs;
+    if (this.#hasFrozenSince(nowMs)) this.#lastThawMs = nowMs;
     this.#lastWatchMs = nowMs;
-    let nextWatchMs = WATCH_MS;
 
-    if (this.#isConnectingTooLong()) this.cut(blame('connect_timeout'));
-    if (this.#plan.kind === 'live' && this.#onAirMs !== null) {
-      const untilStallMs = this.#lastFrameMs + STALL_TIMEOUT_MS - nowMs;
-      if (this.elapsedMs >= LIVE_LIMIT_MS) this.finish('time_limit');
-      if (this.isEnding && nowMs - this.#endingMs >= DRAIN_MS) this.cut(this.#cause);
-      if (!this.isEnding && untilStallMs <= 0) this.cut(blame('sender_stalled'));
-      if (untilStallMs > 0) nextWatchMs = Math.min(WATCH_MS, Math.ceil(untilStallMs));
-    }
-    if (this.#isKeyed) this.#readKeyBack(blame);
-    this.#timer = clock.setTimeout(() => this.#watch(), nextWatchMs);
+    if (this.#isConnectingTooLong()) this.#cutBlamingFreeze('connect_timeout');
+    if (this.#feed) this.#watchFeed();
+    this.#transmission.readBack();
+    const untilStalledMs = this.#feed?.msUntilStalled > 0 ? Math.ceil(this.#feed.msUntilStalled) : Infinity;
+    this.#timer = this.#parts.clock.setTimeout(() => this.#watch(), Math.min(WATCH_MS, untilStalledMs));
   }
 
-  async #readKeyBack(blame) {
-    this.#isKeyed = false; // Until the answer, so that a slow radio is not asked twice at once.
-    try {
-      this.#isKeyed = await this.#parts.keyer.isKeyed();
-      if (!this.#isKeyed) this.cut(blame('radio_dropped'));
-    } catch (error) {
-      this.cut(blame(Refusal.from(error).code));
-    }
+  #watchFeed() {
+    if (this.#feed.remainingMs === 0) this.finish('time_limit');
+    if (this.isEnding && this.#nowMs - this.#endingMs >= DRAIN_MS) this.cut(this.#cause);
+    if (!this.isEnding && this.#feed.msUntilStalled <= 0) this.#cutBlamingFreeze('sender_stalled');
   }
 
-  async #unkey() {
-    const { clock, keyer, tailMs } = this.#parts;
-    if (!this.#wasKeyed) return;
-    if (this.#sounded) await sleep(clock, tailMs);
-    // The keyer goes on trying by itself.
-    await keyer.unkey().catch(() => (this.#failure = 'radio_not_unkeyed'));
+  #isConnectingTooLong() {
+    return this.#onAirMs === null && this.#nowMs - this.#connectingSinceMs >= CONNECT_TIMEOUT_MS;
+  }
+
+  /** On waking, any timer may run before the watch does, so an overdue watch counts too. */
+  #hasFrozenSince(sinceMs) {
+    return this.#lastThawMs > sinceMs || this.#nowMs - this.#lastWatchMs > FROZEN_MS;
+  }
+
+  #hasFrozenWhileKeyed() {
+    const { keyedAtMs } = this.#transmission;
+    return keyedAtMs !== null && this.#hasFrozenSince(keyedAtMs);
+  }
+
+  #cutBlamingFreeze(cause) {
+    this.cut(this.#hasFrozenSince(this.#nowMs - FROZEN_MS) ? 'hub_stalled' : cause);
   }
 }

@@ -8,7 +8,7 @@ import { endEntry, failureEntry, isFailure, soundingEntry } from './broadcastLog
  * Owns the broadcast state, and moves it only by the table in core/broadcastState.js. Callers check first that
  * they may: hub/commands.js for people, the scheduler for the adhan.
  *
- * Emits `change`, `live` with a message for the live sender, and `adhanEnded` with { date, prayer, cause, failure }.
+ * Emits `change`, `live` with a message for the live sender, and `adhanEnded` with its record, `cause` and `failure`.
  */
 export class BroadcastController extends EventEmitter {
   #store;
@@ -39,10 +39,11 @@ export class BroadcastController extends EventEmitter {
   recover() {
     const record = this.#record;
     if (!record) return;
-    // The first sound may have come just before the cut, so an adhan is not tried again once its time has come.
-    const isStillAhead = record.dueMs > this.#time.now() && this.#time.isTrusted && !record.hasSounded;
+    // Once an adhan is committed and its time has come, its first sound may have come just before the cut.
+    const isStillAhead = record.dueMs > this.#time.now() && this.#time.isTrusted;
+    const cannotHaveSounded = !record.hasSounded && (record.isCommitted === false || isStillAhead);
     this.state = 'connecting';
-    this.#close({ cause: isStillAhead ? 'not_due' : 'hub_restarted' });
+    this.#close({ cause: cannotHaveSounded ? 'not_due' : 'hub_restarted' });
   }
 
   /**
@@ -95,6 +96,12 @@ export class BroadcastController extends EventEmitter {
     });
     this.emit('change');
     return Promise.race([sounding, this.ended]);
+  }
+
+  /** Notes on disk that the adhan is about to sound. Resolves as the store's `save` does. */
+  commitAdhan() {
+    this.#record.isCommitted = true;
+    return this.#store.save();
   }
 
   /** Lets live sound that has arrived play out. */

@@ -1,51 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '../../core/prayerTimes.js';
 import { PRAYERS } from '../../core/records.js';
-import { within } from '../time/clock.js';
+import { adhansOf, DAY_MS, keyOf } from './adhanTimes.js';
+import { DueAdhan } from './dueAdhan.js';
 
-/** An adhan that could not start within this is missed, unless it was waiting for a live broadcast. */
-export const LATE_LIMIT_MS = 2 * 60_000;
 /** Time to end a recording, start the decoder and note the adhan on disk. Lead-in and warm-up come on top. */
 const PREPARE_MS = 2000;
-/** A slow disk must not hold up the adhan. */
-const CLAIM_WAIT_MS = 1500;
+/** The longest that a radio takes to prove dead. */
+const RADIO_CHECK_MS = 3000;
+const FETCH_AGAIN_MS = 5000;
 const LONGEST_SLEEP_MS = 10 * 60_000;
 const CATCH_UP_DAYS = 30;
-const DAY_MS = 24 * 60 * 60_000;
 
-/** A prayer's time is over at the next one's, and Fajr's at sunrise. */
-function adhansOf(days) {
-  return days.flatMap((day, index) => {
-    const nextDay = days[index + 1]?.date === addDays(day.date, 1) ? days[index + 1] : null;
-    const nextFajrMs = nextDay ? Date.parse(nextDay.fajr) : Date.parse(day.fajr) + DAY_MS;
-    const overMs = [...[day.sunrise, day.asr, day.maghrib, day.isha].map(Date.parse), nextFajrMs];
-    return PRAYERS.map((prayer, at) => ({
-      date: day.date,
-      prayer,
-      atMs: Date.parse(day[prayer]),
-      overMs: overMs[at],
-    }));
-  });
-}
-
-const isSame = (a, b) => a?.date === b.date && a.prayer === b.prayer;
+const isAdhanByHand = (plan) => plan?.kind === 'recording' && plan.recording.category === 'adhan';
+const outranksAdhan = (plan) => plan?.kind === 'live' || plan?.kind === 'adhan' || isAdhanByHand(plan);
 
 /** Starts each scheduled adhan on time, or logs why it did not. Call `update` whenever anything changes. */
 export class AdhanScheduler {
   #parts;
-  #memo = {};
+  #memo = { adhans: [] };
+  /** A DueAdhan for each adhan whose turn has come, by key. */
+  #due = new Map();
   #waiting = null;
   #startedUptimeMs;
+  #lastBootMs = null;
   #timer;
 
-  /** @param parts { store, ledger, timetable, controller, amplifier, time, clock, leadInMs, onChange } */
+  /** @param parts { store, ledger, timetable, controller, amplifier, cache, time, clock, leadInMs, onChange } */
   constructor(parts) {
     this.#parts = parts;
     this.#startedUptimeMs = parts.clock.uptime();
-    parts.controller.on('adhanEnded', (adhan) => {
-      if (adhan.cause === 'not_due') parts.ledger.release(adhan);
-      else if (adhan.failure) parts.ledger.alert(adhan, 'failed', adhan.failure);
-    });
+    parts.controller.on('adhanEnded', (ended) => this.#onEnded(ended));
   }
 
   /** The prayer whose adhan is due and waits for a broadcast to end. */
@@ -63,35 +48,66 @@ export class AdhanScheduler {
   }
 
   update() {
-    const { clock, time, timetable, onChange } = this.#parts;
+    const { clock, time, onChange } = this.#parts;
     this.stop();
     if (!time.isTrusted) return;
     const nowMs = time.now();
     this.#arm(nowMs);
-    const around = timetable.around(nowMs);
-    if (around) this.#catchUp(around.today, nowMs);
+    this.#reconsider(nowMs);
+    this.#catchUp(nowMs);
 
-    const wasWaiting = this.#waiting;
+    const waited = this.#waiting;
     this.#waiting = null;
-    let wakeMs = nowMs + LONGEST_SLEEP_MS;
-    for (const adhan of this.#adhans(nowMs)) {
-      if (this.#isOpen(adhan))
-        wakeMs = Math.min(wakeMs, this.#attend(adhan, nowMs, isSame(wasWaiting, adhan)));
-    }
-    if (this.#waiting?.prayer !== wasWaiting?.prayer) onChange();
+    if (waited) this.#dueFor(waited).heldUntil(nowMs);
+    const open = this.#adhans(nowMs).filter((adhan) => this.#isOpen(adhan, nowMs));
+    const wakeMs = Math.min(nowMs + LONGEST_SLEEP_MS, ...open.map((adhan) => this.#attend(adhan, nowMs)));
+    this.#forgetAllBut([...open, this.#calling]);
+    if (this.#waiting?.prayer !== waited?.prayer) onChange();
     this.#timer = clock.setTimeout(() => this.update(), wakeMs - nowMs);
+  }
+
+  /** The adhan that is connecting or playing, if any. */
+  get #calling() {
+    return this.#parts.controller.current?.plan.adhan;
+  }
+
+  get #leadMs() {
+    const { store, amplifier, leadInMs } = this.#parts;
+    if (store.state.mode !== 'radio') return PREPARE_MS + amplifier.warmUpMs;
+    return PREPARE_MS + Math.max(leadInMs, RADIO_CHECK_MS + amplifier.warmUpMs);
   }
 
   #adhans(nowMs) {
     const around = this.#parts.timetable.around(nowMs);
-    if (this.#memo.around !== around) this.#memo = { around, adhans: adhansOf(around?.days ?? []) };
-    return this.#memo.adhans;
+    if (this.#memo.around === around) return this.#memo.adhans;
+    const wereAhead = this.#memo.adhans.filter(({ atMs }) => atMs > nowMs).map(keyOf);
+    const adhans = adhansOf(around?.days ?? []);
+    for (const adhan of adhans) adhan.wasMovedToPast = adhan.atMs < nowMs && wereAhead.includes(keyOf(adhan));
+    this.#memo = { around, adhans };
+    return adhans;
   }
 
   #recordingFor(prayer) {
     const { store, timetable } = this.#parts;
     const row = timetable.settings && store.state.config.schedule.find((other) => other.prayer === prayer);
     return row?.autoPlay ? row.recording : null;
+  }
+
+  #dueFor(adhan) {
+    if (!this.#due.has(keyOf(adhan))) this.#due.set(keyOf(adhan), new DueAdhan());
+    return this.#due.get(keyOf(adhan));
+  }
+
+  #forgetAllBut(adhans) {
+    for (const key of this.#due.keys())
+      if (!adhans.some((adhan) => adhan && keyOf(adhan) === key)) this.#due.delete(key);
+  }
+
+  #isOpen(adhan, nowMs) {
+    const { store, ledger } = this.#parts;
+    const armedSinceMs = store.state.armedSinceMs[adhan.prayer];
+    const isArmed = armedSinceMs !== undefined && (adhan.atMs >= armedSinceMs || adhan.wasMovedToPast);
+    return isArmed && ledger.isOpen(adhan, nowMs);
   }
 
   /** Switching auto-play on in the afternoon neither calls the morning's adhans nor reports them missed. */
@@ -106,56 +122,69 @@ export class AdhanScheduler {
     }
   }
 
-  /** A missed adhan is open again if its time proves to be still ahead, as when the clock was wrong. */
-  #isOpen(adhan) {
-    const { store, ledger, time } = this.#parts;
-    if (!(adhan.atMs >= store.state.armedSinceMs[adhan.prayer])) return false;
-    const outcome = ledger.outcomeOf(adhan);
-    if (outcome !== 'missed' || adhan.atMs <= time.now()) return outcome === undefined;
-    ledger.release(adhan);
-    return true;
+  /** Undoes what a fast clock settled too soon. */
+  #reconsider(nowMs) {
+    const { clock, controller, ledger } = this.#parts;
+    const bootMs = nowMs - clock.uptime();
+    const setBackMs = (this.#lastBootMs ?? bootMs) - bootMs;
+    this.#lastBootMs = bootMs;
+    // One that is still connecting finds out by itself that it is no longer due.
+    const connectingKey = this.#calling && !controller.hasSounded && keyOf(this.#calling);
+    for (const adhan of this.#adhans(nowMs))
+      if (adhan.atMs > nowMs && keyOf(adhan) !== connectingKey) ledger.reconsider(adhan, nowMs, setBackMs);
   }
 
-  /** Logs the adhans of the days when the hub was off. */
-  #catchUp(today, nowMs) {
+  /** Logs the adhans of the days when the hub was off, up to where the timetable's own days begin. */
+  #catchUp(nowMs) {
     const { store, ledger, timetable } = this.#parts;
-    const { settledDate } = store.state;
-    if (settledDate === today) return;
-    const daysOff = settledDate
-      ? Math.min(CATCH_UP_DAYS, (Date.parse(today) - Date.parse(settledDate)) / DAY_MS)
-      : 0;
-    for (const adhan of daysOff > 1 ? adhansOf(timetable.days(addDays(today, -daysOff - 1), daysOff)) : []) {
-      if (adhan.overMs < nowMs && this.#isOpen(adhan)) ledger.miss(adhan, 'hub_not_ready');
-    }
+    const today = timetable.around(nowMs)?.today;
+    const settledDate = store.state.settledDate ?? today;
+    if (!today || store.state.settledDate === today) return;
+    const daysOff = Math.min(CATCH_UP_DAYS, (Date.parse(today) - Date.parse(settledDate)) / DAY_MS);
+    const days = daysOff > 1 ? timetable.days(addDays(today, -daysOff - 1), daysOff - 1) : [];
+    for (const adhan of adhansOf(days))
+      if (this.#isOpen(adhan, nowMs)) ledger.logMissed(adhan, 'hub_not_ready');
     store.state.settledDate = today;
     store.save();
   }
 
-  /** Does what one adhan needs now, and returns when to look at it again. */
-  #attend(adhan, nowMs, wasWaiting) {
-    const { controller, ledger, onChange } = this.#parts;
-    const prepareAtMs = adhan.atMs - this.#leadMs();
-    if (nowMs < prepareAtMs) return prepareAtMs;
+  /** Does what one adhan needs now, and returns when to look at it again. A change always brings us back. */
+  #attend(adhan, nowMs) {
+    const { cache, controller, ledger, onChange } = this.#parts;
+    const prepareAtMs = adhan.atMs - this.#leadMs;
+    if (nowMs < prepareAtMs) {
+      this.#due.delete(keyOf(adhan));
+      return prepareAtMs;
+    }
 
-    if (nowMs >= (wasWaiting ? adhan.overMs : adhan.atMs + LATE_LIMIT_MS + 1)) {
-      ledger.miss(adhan, wasWaiting ? 'live_ran_over' : 'hub_not_ready');
+    // One that a wrong clock had settled is from here on like any other, and may wait or be missed.
+    ledger.release(adhan);
+    const due = this.#dueFor(adhan);
+    if (nowMs >= due.tooLateMs(adhan)) {
+      ledger.miss(adhan, adhan.wasMovedToPast ? 'not_due' : due.obstacle);
       onChange();
       return Infinity;
     }
+    if (outranksAdhan(controller.current?.plan)) return this.#giveWay(adhan, nowMs);
+    if (nowMs < due.notBeforeMs) return due.notBeforeMs;
 
-    const plan = controller.current?.plan;
-    if (!plan) {
-      this.#call(adhan, wasWaiting && nowMs > adhan.atMs);
-      return Infinity;
+    const recording = this.#recordingFor(adhan.prayer);
+    if (!cache.has(recording)) {
+      // The hub stays free meanwhile, so that someone can call it live.
+      due.obstacle = 'download_failed';
+      cache.fetch(recording).then(onChange, () => {});
+      return Math.min(nowMs + FETCH_AGAIN_MS, due.tooLateMs(adhan));
     }
+    if (controller.current) controller.cut('gave_way_to_adhan');
+    else this.#call(adhan, recording, due);
+    return Infinity;
+  }
 
-    const isAdhanByHand = plan.kind === 'recording' && plan.recording.category === 'adhan';
-    if (plan.kind !== 'live' && plan.kind !== 'adhan' && !isAdhanByHand) {
-      controller.cut('gave_way_to_adhan');
-      return Infinity; // Its end is a change, which brings us back.
-    }
+  #giveWay(adhan, nowMs) {
+    const { controller, ledger } = this.#parts;
     if (nowMs < adhan.atMs) return adhan.atMs;
-    if (isAdhanByHand && controller.hasSounded) {
+    const { plan, status } = controller.current;
+    if (isAdhanByHand(plan) && controller.hasSounded && !status.ending) {
       ledger.skip(adhan, 'adhan_already_playing');
       return Infinity;
     }
@@ -163,43 +192,49 @@ export class AdhanScheduler {
     return adhan.overMs;
   }
 
-  #leadMs() {
-    const { store, amplifier, leadInMs } = this.#parts;
-    return PREPARE_MS + (store.state.mode === 'radio' ? leadInMs : amplifier.warmUpMs);
-  }
-
-  #call(adhan, isDelayed) {
+  #call(adhan, recording, due) {
     const { clock, controller, ledger, time } = this.#parts;
     const { date, prayer, atMs } = adhan;
     const wasDueBeforeStart = time.now() - atMs > clock.uptime() - this.#startedUptimeMs;
-    const claimed = within(clock, CLAIM_WAIT_MS, ledger.claim(adhan)).then((isSaved) => {
+
+    async function commit() {
       // With a disk that takes no writes, the hub may have called this one before it restarted.
-      if (isSaved === false && wasDueBeforeStart) controller.cut('hub_disk_failed');
-    });
+      if ((await controller.commitAdhan()) === false && wasDueBeforeStart) controller.cut('hub_disk_failed');
+    }
 
-    const msUntilDue = () => {
-      if (controller.hasSounded) return 0;
-      const nowMs = time.now();
-      const latest = this.#recordingFor(prayer) && this.#adhans(nowMs).find((other) => isSame(other, adhan));
-      const isDue =
-        latest &&
-        latest.atMs - nowMs <= this.#leadMs() &&
-        nowMs <= (isDelayed ? latest.overMs : latest.atMs + LATE_LIMIT_MS);
-      return isDue ? latest.atMs - nowMs : Infinity;
-    };
-
+    ledger.claim(adhan);
     controller.start({
       id: randomUUID(),
       kind: 'adhan',
       userId: null,
       userName: null,
-      recording: this.#recordingFor(prayer),
+      recording,
       adhan: {
+        date,
         prayer,
-        claimed,
-        msUntilDue,
-        record: { date, prayer, dueMs: atMs, note: isDelayed ? 'delayed' : null },
+        commit,
+        msUntilDue: () => this.#msUntilDue(adhan, due),
+        record: { date, prayer, dueMs: atMs, note: due.isDelayed ? 'delayed' : null, isCommitted: false },
       },
     });
+  }
+
+  /** By the latest clock and settings. Infinity if they no longer have it due. */
+  #msUntilDue(adhan, due) {
+    const { controller, time } = this.#parts;
+    if (controller.hasSounded) return 0;
+    const nowMs = time.now();
+    const latest = this.#adhans(nowMs).find((other) => keyOf(other) === keyOf(adhan));
+    if (!latest || !this.#recordingFor(adhan.prayer)) return Infinity;
+    const isDue = nowMs >= latest.atMs - this.#leadMs && nowMs < due.tooLateMs(latest);
+    return isDue ? latest.atMs - nowMs : Infinity;
+  }
+
+  #onEnded({ date, prayer, dueMs, hasSounded, cause, failure }) {
+    const { ledger, time } = this.#parts;
+    const adhan = { date, prayer, atMs: dueMs };
+    if (cause === 'not_due') return ledger.release(adhan);
+    if (!hasSounded && this.#dueFor(adhan).retryAfter(cause, time.now())) ledger.release(adhan);
+    if (failure) ledger.alert(adhan, 'failed', failure);
   }
 }

@@ -27,14 +27,18 @@ export class Amplifier {
     return this.#holds > 0 && this.#devices.some(({ relayChannel }) => relayChannel === channel);
   }
 
-  /** `isWarm` resolves once sound may start, to false if a relay did not switch. Call `release` after the sound. */
+  /**
+   * `isOn` resolves to whether every relay switched, and `isWarm` once sound may start.
+   * Call `release` after the sound.
+   */
   hold() {
     this.#holds += 1;
     this.#clock.clearTimeout(this.#timer);
+    const devices = this.#devices;
+    const relays = devices.map((device) => this.#automation.holdOn(device));
     return {
-      isWarm: Promise.all(this.#devices.map((device) => this.#warmUp(device))).then((all) =>
-        all.every(Boolean),
-      ),
+      isOn: Promise.all(relays).then((all) => all.every(Boolean)),
+      isWarm: Promise.all(devices.map(async (device, at) => this.#warmUp(device, await relays[at]))),
       release: () => {
         this.#holds -= 1;
         if (this.#holds === 0)
@@ -47,10 +51,8 @@ export class Amplifier {
     this.#clock.clearTimeout(this.#timer);
   }
 
-  async #warmUp(device) {
-    const relay = await this.#automation.holdOn(device);
+  async #warmUp(device, relay) {
     const leftMs = relay ? relay.onSinceMs + device.warmUpSec * 1000 - this.#clock.uptime() : 0;
     if (leftMs > 0) await sleep(this.#clock, leftMs);
-    return relay !== null;
   }
 }

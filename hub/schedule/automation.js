@@ -1,6 +1,7 @@
 import { Refusal } from '../../core/refusal.js';
 import { lastRuleEvent, nextRuleEvent, ruleWindows } from '../../core/ruleWindows.js';
 import { Relay } from './relay.js';
+import { restingMemory, updatedMemory } from './relayMemory.js';
 
 /** Finds a board that lost power and came back with every relay off. */
 const READ_BACK_MS = 60_000;
@@ -8,15 +9,16 @@ const RETRY_MS = 5000;
 
 /**
  * Keeps each relay in the state that is due now. That state is worked out from the rules and what
- * `store.state.relays` remembers of each channel, `{ deviceName, on, byHand, atMs, prayer }`, and never from
- * events seen, so a restart, an outage or a jump of the clock needs no special case.
+ * `store.state.relays` remembers of each channel, and never from events seen, so a restart, an outage or a jump
+ * of the clock needs no special case.
  */
 export class Automation {
   #parts;
   #relays = new Map();
-  #memo = {};
+  #events = new WeakMap();
   #heldOn = new Set();
   #timer;
+  #retryTimer;
   #isStopped = false;
 
   /** @param parts { board, store, outbox, timetable, time, clock, onChange } */
@@ -36,15 +38,14 @@ export class Automation {
   stop() {
     this.#isStopped = true;
     this.#parts.clock.clearTimeout(this.#timer);
+    this.#parts.clock.clearTimeout(this.#retryTimer);
   }
 
-  async update() {
+  update() {
     if (!this.#parts.board || this.#isStopped) return;
     const remembered = Object.keys(this.#parts.store.state.relays).map(Number);
-    const channels = new Set([...this.devices.map(({ relayChannel }) => relayChannel), ...remembered]);
-    this.#sleep(READ_BACK_MS);
-    await Promise.all([...channels].map((channel) => this.#align(channel)));
-    if ([...channels].some((channel) => this.#relay(channel).isStuck)) this.#sleep(RETRY_MS);
+    this.#sleepUntilNextEvent();
+    this.#alignAll([...new Set([...this.devices.map(({ relayChannel }) => relayChannel), ...remembered])]);
   }
 
   /** Keeps a device on whatever its rules say. Resolves to its Relay once on, or to null if it is not. */
@@ -65,21 +66,21 @@ export class Automation {
     const { store, time } = this.#parts;
     const device = this.#deviceOn(channel);
     if (!device) throw new Refusal('not_found');
-    this.#heldOn.delete(channel);
+    if (!on) this.#heldOn.delete(channel);
     const relay = this.#relay(channel);
-    const before = store.state.relays[channel];
+    let undo = () => {};
 
     const refusal = await relay.align(() => {
       if (isOverdue()) return null;
+      const before = store.state.relays[channel];
+      undo = () => this.#remember(channel, before);
       const atMs = time.isTrusted ? time.now() : null;
       store.state.relays[channel] = { deviceName: device.name, on, byHand: true, atMs };
       return { on, userId, facts: { deviceName: device.name } };
     });
     const failure = refusal ?? (relay.isOn === on ? null : new Refusal('relay_no_answer'));
     if (!failure && (await store.save())) return;
-    if (before) store.state.relays[channel] = before;
-    else delete store.state.relays[channel];
-    store.save();
+    undo();
     this.update();
     throw failure ?? new Refusal('hub_disk_failed');
   }
@@ -93,69 +94,80 @@ export class Automation {
     return this.devices.find(({ relayChannel }) => relayChannel === channel);
   }
 
-  async #align(channel) {
+  #remember(channel, memory) {
     const { store } = this.#parts;
+    if (memory === store.state.relays[channel]) return;
+    if (memory) store.state.relays[channel] = memory;
+    else delete store.state.relays[channel];
+    store.save();
+  }
+
+  /** Only the stuck ones are tried again: behind all the others on a slow board, they would never get a turn. */
+  async #alignAll(channels) {
+    const { clock } = this.#parts;
+    await Promise.all(channels.map((channel) => this.#align(channel)));
+    const stuck = [...this.#relays.values()].filter(({ isStuck }) => isStuck).map(({ channel }) => channel);
+    clock.clearTimeout(this.#retryTimer);
+    if (stuck.length > 0 && !this.#isStopped)
+      this.#retryTimer = clock.setTimeout(() => this.#alignAll(stuck), RETRY_MS);
+  }
+
+  async #align(channel) {
     const refusal = await this.#relay(channel).align(() => this.#wanted(channel));
     const isSettled = !refusal || refusal.code === 'no_such_channel';
-    if (isSettled && !this.#deviceOn(channel) && store.state.relays[channel]) {
-      delete store.state.relays[channel];
-      store.save();
-    }
+    if (isSettled && !this.#deviceOn(channel) && !this.#heldOn.has(channel))
+      this.#remember(channel, undefined);
     return refusal;
   }
 
+  /** What `Relay.align` should do with a channel now. */
   #wanted(channel) {
-    const { store } = this.#parts;
+    const { store, time } = this.#parts;
     const device = this.#deviceOn(channel);
+    if (device) this.#remember(channel, this.#currentMemory(device));
     const memory = store.state.relays[channel];
+    if (!memory) return null;
+
+    const facts = { deviceName: device?.name ?? memory.deviceName };
+    const isHeld = this.#heldOn.has(channel);
     // Nobody could switch a removed device off from the app.
-    if (!device) return memory ? { on: false, facts: { deviceName: memory.deviceName } } : null;
+    if (!device) return { on: isHeld, facts };
+    // Without the time, nobody knows whether the rule still holds.
+    const isInDoubt = memory.on && !memory.byHand && !time.isTrusted;
+    if (isHeld && (!memory.on || isInDoubt)) return { on: true, facts };
+    if (isInDoubt) return null;
+    if (memory.byHand) return { on: memory.on, facts };
+    return { on: memory.on, action: 'rule_fire', facts: { ...facts, prayer: memory.prayer } };
+  }
 
-    const facts = { deviceName: device.name };
-    const due = this.#due(device, memory);
-    if (due !== memory) {
-      store.state.relays[channel] = due;
-      store.save();
+  #currentMemory(device) {
+    const { store, time } = this.#parts;
+    const { name: deviceName, relayChannel } = device;
+    let memory = store.state.relays[relayChannel];
+    if (time.isTrusted) {
+      const nowMs = time.now();
+      const event = this.#eventsAround(device, nowMs).last;
+      memory = updatedMemory(memory, { deviceName, event, nowMs });
     }
-    if (this.#heldOn.has(channel) && !due?.on) return { on: true, facts };
-    if (!due || (!due.byHand && !this.#parts.time.isTrusted && due.on)) return null;
-    return due.prayer
-      ? { on: due.on, action: 'rule_fire', facts: { ...facts, prayer: due.prayer } }
-      : { on: due.on, facts };
+    return memory ?? restingMemory(deviceName, this.#relay(relayChannel).isOn ?? false);
   }
 
-  /** The channel's memory brought up to date: the same object if nothing has changed. */
-  #due(device, memory) {
-    const { time } = this.#parts;
-    const deviceName = device.name;
-    const asFound = { deviceName, on: this.#relay(device.relayChannel).isOn ?? false, byHand: true, atMs: 0 };
-    if (!time.isTrusted) return memory ?? asFound;
-
-    const nowMs = time.now();
-    const event = lastRuleEvent(this.#windows(device, nowMs), nowMs);
-    if (memory?.byHand && (memory.atMs === null || memory.atMs > nowMs)) return { ...memory, atMs: nowMs };
-    if (memory?.byHand && !(event?.atMs > memory.atMs)) return memory;
-    if (!event) return memory ? { ...asFound, on: false } : asFound;
-    const isKnown = memory?.atMs === event.atMs && memory.on === event.on;
-    return isKnown ? memory : { deviceName, ...event, byHand: false };
-  }
-
-  #windows(device, nowMs) {
+  /** The device's `last` and `next` rule events, either of which may be null. */
+  #eventsAround(device, nowMs) {
     const around = this.#parts.timetable.around(nowMs);
-    if (this.#memo.around !== around) this.#memo = { around, windows: new WeakMap() };
-    const { windows } = this.#memo;
-    if (!windows.has(device)) windows.set(device, ruleWindows(around?.days ?? [], device.rules));
-    return windows.get(device);
+    const known = this.#events.get(device);
+    if (known?.around === around && known.last?.atMs <= nowMs && nowMs < known.next?.atMs) return known;
+    const windows = ruleWindows(around?.days ?? [], device.rules);
+    const events = { around, last: lastRuleEvent(windows, nowMs), next: nextRuleEvent(windows, nowMs) };
+    this.#events.set(device, events);
+    return events;
   }
 
-  #sleep(longestMs) {
+  #sleepUntilNextEvent() {
     const { clock, time } = this.#parts;
     const nowMs = time.now();
-    const eventsMs = this.devices.map(
-      (device) => nextRuleEvent(this.#windows(device, nowMs), nowMs)?.atMs ?? Infinity,
-    );
+    const eventsMs = this.devices.map((device) => this.#eventsAround(device, nowMs).next?.atMs ?? Infinity);
     clock.clearTimeout(this.#timer);
-    if (!this.#isStopped)
-      this.#timer = clock.setTimeout(() => this.update(), Math.min(nowMs + longestMs, ...eventsMs) - nowMs);
+    this.#timer = clock.setTimeout(() => this.update(), Math.min(nowMs + READ_BACK_MS, ...eventsMs) - nowMs);
   }
 }

@@ -52,7 +52,10 @@ export class Relay {
     } catch (error) {
       const refusal = Refusal.from(error);
       wanted ??= decide();
-      if (!wanted || (wanted.on === this.isOn && !wanted.userId)) return refusal;
+      if (!wanted || (wanted.on === this.isOn && !wanted.userId)) {
+        this.#failedToBe = null;
+        return refusal;
+      }
       // The retries of one failure are not logged again.
       if (wanted.userId || this.#failedToBe !== wanted.on) log('failed', { cause: refusal.code });
       if (!wanted.userId) this.#failedToBe = wanted.on;

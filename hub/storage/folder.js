@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 
 /** A rename survives a power cut only once its folder is synced. */
 export async function syncFolder(path) {
@@ -28,7 +27,7 @@ export async function lockFolder(path) {
 export async function openFolder(path) {
   await fs.mkdir(path, { recursive: true, mode: 0o700 });
   const remove = (name) => fs.rm(join(path, name), { force: true });
-  const halfWritten = (await fs.readdir(path)).filter((name) => /\.json\.\d+$/.test(name));
+  const halfWritten = (await fs.readdir(path)).filter((name) => name.endsWith('.part'));
   await Promise.all(halfWritten.map(remove));
 
   return {
@@ -39,8 +38,16 @@ export async function openFolder(path) {
         if (error.code !== 'ENOENT') throw error;
         return null;
       }),
+    /** One at a time for each name. The write-file-atomic package takes a write that a full disk cut short for a whole one. */
     async write(name, text) {
-      await writeFileAtomic(join(path, name), text, { mode: 0o600 });
+      const part = `${name}.part`;
+      try {
+        await fs.writeFile(join(path, part), text, { mode: 0o600, flush: true });
+        await fs.rename(join(path, part), join(path, name));
+      } catch (error) {
+        await remove(part).catch(() => {});
+        throw error;
+      }
       await syncFolder(path);
     },
   };

@@ -16,6 +16,7 @@ export class Outbox extends EventEmitter {
   #time;
   #logger;
   #batches = [];
+  #lastNumber = 0;
   #unsaved = new Set();
   #moving = null;
 
@@ -30,6 +31,7 @@ export class Outbox extends EventEmitter {
   async load() {
     const matches = (await this.#folder.list()).map((name) => BATCH_FILE.exec(name)).filter(Boolean);
     this.#batches = matches.map((match) => Number(match[1])).sort((a, b) => a - b);
+    this.#lastNumber = this.#batches.at(-1) ?? 0;
   }
 
   add({ action, result, userId = null, facts, atMs = this.#time.now() }) {
@@ -91,7 +93,7 @@ export class Outbox extends EventEmitter {
     try {
       while (this.#store.state.log.length >= LOG_BATCH_ENTRIES) {
         const entries = this.#store.state.log.slice(0, LOG_BATCH_ENTRIES);
-        const number = (this.#batches.at(-1) ?? 0) + 1;
+        const number = (this.#lastNumber += 1);
         await this.#folder.write(batchFile(number), JSON.stringify(entries));
         this.#batches.push(number);
         await this.#forget(entries.map(({ id }) => id));

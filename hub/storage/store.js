@@ -1,8 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { systemClock, within } from '../time/clock.js';
 
 const FORMAT = 1;
 const STATE_FILE = 'state.json';
 const IDENTITY_FILE = 'identity.json';
+/** Nobody waits for the disk for longer than this, which leaves time to answer a command. */
+const SAVE_WAIT_MS = 3000;
 
 /** What a hub keeps for the mosque it is paired with. */
 export const unpairedState = () => ({
@@ -11,7 +14,6 @@ export const unpairedState = () => ({
   armedSinceMs: {},
   settledDate: null,
   adhanAlerts: [],
-  relays: {},
 });
 
 const freshState = () => ({
@@ -20,6 +22,7 @@ const freshState = () => ({
   error: null,
   onAir: null,
   adhans: {},
+  relays: {},
   log: [],
   serverTime: null,
   ...unpairedState(),
@@ -56,9 +59,10 @@ async function loadState(folder, logger) {
 
 /**
  * All that the hub remembers, in one file, so that a change and its log entry reach the disk together.
- * Change `state`, then call `save()`. It resolves to whether the disk took it, and never rejects.
+ * Change `state`, then call `save()`. It resolves to whether the disk took it, or to null if the disk is still
+ * busy with it after 3 s, and never rejects.
  */
-export async function openStore(folder, logger) {
+export async function openStore(folder, logger, clock = systemClock) {
   const state = await loadState(folder, logger);
   let writing = Promise.resolve(true);
   let queued = null;
@@ -75,8 +79,9 @@ export async function openStore(folder, logger) {
   }
 
   function save() {
-    if (!queued) writing = queued = writing.then(write);
-    return queued;
+    if (queued) return queued;
+    writing = writing.then(write);
+    return (queued = within(clock, SAVE_WAIT_MS, writing, () => null));
   }
 
   return { state, save };

@@ -15,6 +15,7 @@ export function createWorld() {
     isKeyed: false,
     relays: {},
     broken: { speaker: false, radio: false, rigctld: false, board: false, disk: false, download: false },
+    latencyMs: { board: 0, disk: 20, download: 700 },
   };
 }
 
@@ -24,7 +25,7 @@ export function memoryFolder(world, clock) {
     read: async (name) => world.files.get(name) ?? null,
     remove: async (name) => world.files.delete(name),
     async write(name, text) {
-      await sleep(clock, 20);
+      await sleep(clock, world.latencyMs.disk);
       if (world.broken.disk) throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
       world.files.set(name, text);
     },
@@ -42,7 +43,7 @@ export function memoryCache(world, clock) {
     cancelDownloads() {},
     async fetch(recording) {
       if (has(recording)) return recording;
-      await sleep(clock, 700);
+      await sleep(clock, world.latencyMs.download);
       if (world.broken.download) throw new Refusal('download_failed');
       world.cached.add(recording.sha256);
       return recording;
@@ -97,14 +98,16 @@ export function memoryAudio(world, clock, trueNow) {
   return { check, prepare };
 }
 
-/** Runs calls in order, as the real drivers do. */
-function driverCalls(clock, isBroken, code) {
+/** Runs calls in order, with a time limit that includes the wait, as the real drivers do. */
+function driverCalls(clock, isBroken, code, latencyMs = () => 10) {
   let queue = Promise.resolve();
   return (act) => {
     const limitMs = clock.uptime() + DRIVER_TIMEOUT_MS;
     const call = queue.then(async () => {
-      await sleep(clock, isBroken() ? limitMs - clock.uptime() : 10);
-      if (isBroken()) throw new Refusal(code);
+      const leftMs = limitMs - clock.uptime();
+      const neededMs = isBroken() ? leftMs : latencyMs();
+      if (Math.min(neededMs, leftMs) > 0) await sleep(clock, Math.min(neededMs, leftMs));
+      if (isBroken() || neededMs > leftMs) throw new Refusal(code);
       return act();
     });
     queue = call.catch(() => {});
@@ -133,11 +136,13 @@ export function memoryKeyer(world, clock) {
   };
 }
 
-export function memoryBoard(world) {
-  const call = async (act) => {
-    if (world.broken.board) throw new Refusal('relay_no_answer');
-    return act();
-  };
+export function memoryBoard(world, clock) {
+  const call = driverCalls(
+    clock,
+    () => world.broken.board,
+    'relay_no_answer',
+    () => world.latencyMs.board,
+  );
   return {
     read: (channel) => call(() => world.relays[channel] ?? false),
     set: (channel, on) => call(() => (world.relays[channel] = on)),

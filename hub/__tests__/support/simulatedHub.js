@@ -88,7 +88,7 @@ export class SimulatedHub {
     const error = ({ err }) => err?.code !== 'ENOSPC' && faults.push(err);
     const logger = { info() {}, warn() {}, error };
     const folder = memoryFolder(world, clock);
-    const store = await openStore(folder, logger);
+    const store = await openStore(folder, logger, clock);
     this.time = Object.defineProperties(new EventEmitter(), {
       now: { value: clock.now },
       isTrusted: { get: () => this.isClockTrusted },
@@ -100,7 +100,7 @@ export class SimulatedHub {
       cache: memoryCache(world, clock),
       audio: memoryAudio(world, clock, () => this.clock.trueNowMs),
       keyer: this.hasRadio ? memoryKeyer(world, clock) : null,
-      board: memoryBoard(world),
+      board: memoryBoard(world, clock),
       hardware: { speaker: 'simulated', radio: this.hasRadio ? 'simulated' : 'none', relays: 'simulated' },
     });
     this.hub.on('live', (message) => {
@@ -120,6 +120,12 @@ export class SimulatedHub {
     this.kill();
     await this.advance(offMs);
     await this.boot();
+  }
+
+  /** The hub's process stands still, and then runs everything that fell due meanwhile. */
+  freeze(forMs) {
+    this.process.frozenUntilMs = this.clock.uptimeMs + forMs;
+    return this.advance(forMs);
   }
 
   advance(byMs) {
