@@ -1,10 +1,8 @@
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { BlockList, isIPv6 } from 'node:net';
-import { fileURLToPath } from 'node:url';
 import { buildServer } from './app.js';
 import { openStorage } from './storage.js';
 
-const WEB_APP = fileURLToPath(new URL('../app/dist/web', import.meta.url));
 /** Long enough for a command to pass its deadline. An upload that takes longer is cut, and its sender told. */
 const SHUTDOWN_GRACE_MS = 6000;
 /** A city's hubs all dial at once after a restart. */
@@ -70,8 +68,7 @@ export async function startServer(options) {
   }
 
   try {
-    const webDir = options.webDir ?? (existsSync(WEB_APP) ? WEB_APP : undefined);
-    app = await buildServer({ ...options, db, redis, https, webDir, trustProxy: proxy ?? false });
+    app = await buildServer({ ...options, db, redis, https, trustProxy: proxy ?? false });
     // Sockets, and as many again for HTTP. Past that a connection is closed before it costs anything.
     app.server.maxConnections = 2 * app.hubs.limits.sockets;
     await app.listen({ port, host, backlog: LISTEN_BACKLOG });

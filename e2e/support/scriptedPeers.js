@@ -156,3 +156,9 @@ export class ScriptedSender extends ScriptedPeer {
     for (let index = 0; index < count; index++) this.send(encodeFrame(this.#nextSequence++, packet));
   }
 }
+
+/** A log entry as a hub sends it. */
+export function logEntry(id, mosque, changes) {
+  const at = new Date().toISOString();
+  return { id, mosqueId: mosque.id, at, userId: null, action: 'play', result: 'ok', detail: id, ...changes };
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { COMMAND_DEADLINE_MS, HUB_PATH } from '../../core/wire.js';
-import { IDLE_STATUS, ScriptedHub, ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
+import { IDLE_STATUS, logEntry, ScriptedHub, ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
 import { countRows } from '../database/countRows.js';
 import { upload, wav } from './support/audio.js';
@@ -11,16 +11,6 @@ import { startFrontAndBack } from './support/twoServers.js';
 
 const { front, back, newMosque } = await startFrontAndBack();
 const refusalOf = async (hub) => (await hub.next('refused')).error.code;
-const entry = (id, mosque, changes) => ({
-  id,
-  mosqueId: mosque.id,
-  at: new Date().toISOString(),
-  userId: null,
-  action: 'play',
-  result: 'ok',
-  detail: id,
-  ...changes,
-});
 
 describe('the hub link', { concurrency: true }, () => {
   test('a bad greeting is refused by name', async () => {
@@ -167,11 +157,11 @@ describe('the hub link', { concurrency: true }, () => {
   test('log entries are stored once, and bad ones neither block the queue nor reach another mosque', async () => {
     const [mosque, other] = [await newMosque(), await newMosque()];
     const entries = [
-      entry('a', mosque),
-      entry('b', other),
-      entry('c', mosque, { action: 'x' }),
+      logEntry('a', mosque),
+      logEntry('b', other),
+      logEntry('c', mosque, { action: 'x' }),
       null,
-      entry('d', mosque),
+      logEntry('d', mosque),
     ];
     // Right behind the greeting, as a hub with a backlog sends it.
     const hub = await mosque.redial();
