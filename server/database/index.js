@@ -13,6 +13,11 @@ async function migrate(db, engine) {
     db,
     provider: { getMigrations: () => migrations },
   }).migrateToLatest();
+  if (/executed migration .* is missing/.test(error?.message)) {
+    throw new Error('This database was written by a later version. Update mosque-broadcast', {
+      cause: error,
+    });
+  }
   if (error) throw error;
 }
 
