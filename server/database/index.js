@@ -27,7 +27,7 @@ async function migrate(db, engine) {
  */
 export async function openDatabase({ url, file = ':memory:', logger } = {}) {
   const engine = url ? await import('./postgres.js') : await import('./sqlite.js');
-  const db = new Kysely({ dialect: engine.createDialect({ url, file, logger }) });
+  const db = new Kysely({ dialect: await engine.createDialect({ url, file, logger }) });
   try {
     await migrate(db, engine);
   } catch (error) {

@@ -1,9 +1,12 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
 const CACHED_STATEMENTS = 500;
+const WAL_TRIES = 50;
+const WAL_RETRY_MS = 100;
 
 /** Takes the write lock at once, so that a transaction waits for another process instead of failing midway. */
 class ImmediateDriver extends SqliteDriver {
@@ -30,13 +33,26 @@ function cacheStatements(database) {
   };
 }
 
-function open(file) {
-  if (file !== ':memory:') {
+/** When two processes switch a new file at once, SQLite refuses one of them instead of making it wait. */
+async function useWriteAheadLog(database) {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (error.code !== 'SQLITE_BUSY' || tries === WAL_TRIES) throw error;
+      await sleep(WAL_RETRY_MS);
+    }
+  }
+}
+
+async function open(file) {
+  // Only a new file: closing any handle on one that is open would drop this process's locks on it.
+  if (file !== ':memory:' && !existsSync(file)) {
     mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
     closeSync(openSync(file, 'a', 0o600));
   }
   const database = new Database(file);
-  database.pragma('journal_mode = WAL');
+  await useWriteAheadLog(database);
   // In WAL mode anything less than FULL can lose an acknowledged commit to a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -44,8 +60,8 @@ function open(file) {
   return database;
 }
 
-export function createDialect({ file }) {
-  const config = { database: open(file) };
+export async function createDialect({ file }) {
+  const config = { database: await open(file) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new TransactionalAdapter(),
