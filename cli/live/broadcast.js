@@ -3,6 +3,7 @@ import { createApi } from '../../client/api.js';
 import { createHubClient } from '../../client/hub.js';
 import { FRAME_MS, FRAME_SAMPLES, peakOf } from '../../core/audioFormat.js';
 import { Refusal } from '../../core/refusal.js';
+import { raisePriority } from '../../hub/audio/priority.js';
 import { openEncoder } from './encoder.js';
 import { SoundInput } from './input.js';
 import { askCredentials } from './signIn.js';
@@ -74,6 +75,7 @@ async function stream(hub, input, { acknowledge }) {
 /** Broadcasts standard input until it ends. Throws with the cause if the broadcast fails. */
 export async function broadcastInput({ server, mosque, insecureHttp, acknowledge = false }) {
   if (process.stdin.isTTY) throw new Error('Pipe sound into this command. Its --help has examples.');
+  raisePriority();
   const connect = (token) => createApi({ server, token, allowInsecure: insecureHttp });
   const givenToken = process.env.MOSQUE_BROADCAST_TOKEN?.trim();
   let api = connect(givenToken);

@@ -1,7 +1,7 @@
 // The playout process. It owns the outputs, so that nothing the hub does can hold up the sound, and so that
 // a sound driver that crashes or hangs cannot take the hub with it. playoutProcess.js is its other end.
-import { constants, setPriority } from 'node:os';
 import { OutputSlot } from './outputs/outputSlot.js';
+import { raisePriority } from './priority.js';
 import { Sound } from './sound.js';
 
 /** Live frames are written as they arrive, so this pace adds no delay. */
@@ -67,11 +67,7 @@ function beat() {
   for (const [id, { summary }] of sounds) send({ type: 'progress', id, summary });
 }
 
-try {
-  setPriority(constants.priority.PRIORITY_HIGH);
-} catch {
-  // Only some accounts may. The sound then shares the CPU like any other program.
-}
+raisePriority();
 
 // Ctrl-C and service managers signal the whole group; the hub ends the sound first, then this process.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

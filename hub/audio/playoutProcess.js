@@ -3,8 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 const ENTRY = fileURLToPath(new URL('./playout.js', import.meta.url));
 
-/** A small young heap keeps both the memory and each collection's pause small. */
-const NODE_FLAGS = ['--max-semi-space-size=1'];
+/** Collections stay short on a small young heap, and wait for no other thread. One helper thread saves 5 MB. */
+const NODE_FLAGS = ['--max-semi-space-size=1', '--single-threaded-gc', '--v8-pool-size=1'];
 
 /** Silence is counted in looks, not by the clock, so that a hub that was itself frozen blames nobody. */
 const LOOK_MS = 1000;

@@ -135,9 +135,9 @@ test('the buffer grows to cover jitter, and no further', () => {
 });
 
 test('a stall that keeps coming back stops making gaps', () => {
-  const stalls = [5, 15, 25, 35].map((second) => ({ atMs: second * 1000, lengthMs: 300 }));
-  const { course } = simulatePlayout(speech, { link: { stalls }, seconds: 40, listen: false });
-  assert.equal(course.at(-1).concealedMs, course[20].concealedMs);
+  const stalls = [5, 15, 25, 35, 45].map((second) => ({ atMs: second * 1000, lengthMs: 300 }));
+  const { course } = simulatePlayout(speech, { link: { stalls }, seconds: 50, listen: false });
+  assert.equal(course.at(-1).concealedMs, course[30].concealedMs);
 });
 
 for (const driftPpm of [200, -200]) {

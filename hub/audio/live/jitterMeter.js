@@ -1,11 +1,14 @@
 import { samplesIn } from '../../../core/audioFormat.js';
 import { descending, Extremes } from './extremes.js';
 
-/** Long enough to see a stall that comes every 10 s twice. */
-const MEMORY_SECONDS = 25;
+/** Lateness in one or two seconds is chance, and is not worth delay. In this many, it is how the link is. */
+const RECURRING_SECONDS = 3;
+
+/** Long enough to see that in a stall that comes every 10 s. */
+const MEMORY_SECONDS = 35;
 
 /** Kept in hand beyond the lateness that was measured. */
-const MARGIN_SAMPLES = samplesIn(4);
+const MARGIN_SAMPLES = samplesIn(5);
 
 /** Lateness that keeps coming back is waited for up to this; a longer stall is better heard as a pause. */
 const MOST_JITTER_SAMPLES = samplesIn(500);
@@ -21,11 +24,14 @@ export class JitterMeter {
     this.#transits.note(position, transit);
   }
 
-  /** The transit that playout should allow for: the worst of just now, or the worst that came twice. */
+  /** The transit that playout should allow for: the worst of just now, or the worst that recurs. */
   get allowance() {
     const { highs } = this.#transits;
     const justNow = Math.max(...highs.slice(-2));
-    const recurring = Math.min(descending(highs)[1] ?? justNow, justNow + MOST_JITTER_SAMPLES);
+    const recurring = Math.min(
+      descending(highs)[RECURRING_SECONDS - 1] ?? justNow,
+      justNow + MOST_JITTER_SAMPLES,
+    );
     return Math.max(justNow, recurring) + MARGIN_SAMPLES;
   }
 
