@@ -46,6 +46,7 @@ export const TO_TEST = [
 
 export const TO_BENCHMARK = [
   ...TO_HEAR,
+  onPath('curl'),
   onPath('mumble'),
   onPath('sqlite3'),
   onPath('openssl'),

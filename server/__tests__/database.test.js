@@ -45,6 +45,9 @@ test('the server outlives a crash of PostgreSQL, and signs nobody out', { skip: 
   assert.equal((await server.call(null, 'GET', '/health')).code, 'unhealthy');
   assert.equal((await server.call(admin, 'GET', '/mosques')).code, 'internal');
   await services.postgres.resume();
-  await waitFor(async () => (await server.call(null, 'GET', '/health')).status === 200);
+  await waitFor(
+    'the health to change',
+    async () => (await server.call(null, 'GET', '/health')).status === 200,
+  );
   assert.deepEqual(await ok(server.call(admin, 'GET', '/mosques')), [mosque]);
 });

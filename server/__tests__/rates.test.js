@@ -89,9 +89,15 @@ test(
     assert.deepEqual(tally(await times(6, ask)), { ok: 3, rate_limited: 3 });
 
     await services.redis.pause();
-    await waitFor(async () => (await first.call(null, 'GET', '/health')).code === 'unhealthy');
+    await waitFor(
+      'the health to change',
+      async () => (await first.call(null, 'GET', '/health')).code === 'unhealthy',
+    );
     assert.deepEqual(tally(await times(4, () => ask(0))), { ok: 3, rate_limited: 1 });
     await services.redis.resume();
-    await waitFor(async () => (await first.call(null, 'GET', '/health')).status === 200);
+    await waitFor(
+      'the health to change',
+      async () => (await first.call(null, 'GET', '/health')).status === 200,
+    );
   },
 );
