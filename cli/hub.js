@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { serverUrl } from '../core/serverAddress.js';
+import { raisePriority } from '../hub/audio/priority.js';
 import { addHubTools, checkRadioFlags, requireFlags } from './hubTools.js';
 import { flag, insecureFlag, logLevelFlag, numberBetween, serverFlag } from './options.js';
 import { startWatchdog } from './watchdog.js';
@@ -21,6 +22,8 @@ async function runHub(options) {
     onPaired: () => console.log('Paired'),
   });
   startWatchdog();
+  // Live frames pass through this thread on their way to the playout process.
+  raisePriority();
 
   await new Promise((resolve) =>
     ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, resolve)),
