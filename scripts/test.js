@@ -6,6 +6,8 @@ import { prepare } from './prepare.js';
 import { APP, ROOT, run, runCommand } from './setup.js';
 import { TO_TEST, TO_TEST_NATIVE } from './systemPackages.js';
 
+const HUNG_FILE_MS = 10 * 60_000;
+
 function testFiles(folder) {
   const names = fs.readdirSync(path.join(ROOT, folder), { recursive: true });
   return names.filter((name) => name.endsWith('.test.js')).map((name) => path.join(folder, name));
@@ -13,7 +15,12 @@ function testFiles(folder) {
 
 /** Much of a test's time is spent listening in real time, so one more than there are cores fits. */
 function nodeTests(files, env) {
-  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism() + 1}`];
+  const flags = [
+    '--test',
+    '--test-reporter=spec',
+    `--test-timeout=${HUNG_FILE_MS}`,
+    `--test-concurrency=${availableParallelism() + 1}`,
+  ];
   return run(process.execPath, [...flags, ...files], { env });
 }
 

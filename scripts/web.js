@@ -1,4 +1,4 @@
-// `npm run web`: builds the web app that the server serves.
-import { buildWebApp } from './setup.js';
+// `npm run web`: builds the web app that the server serves and the tarball includes.
+import { APP, buildWebApp, installNodePackages, runCommand } from './setup.js';
 
-await buildWebApp();
+await runCommand(() => installNodePackages(APP).then(buildWebApp));
