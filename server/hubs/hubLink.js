@@ -71,6 +71,11 @@ export class HubLink {
     this.noteSighting();
   });
 
+  /** A routine check waits for another turn rather than risk a broadcast on a database that is away. */
+  syncUnlessLive() {
+    if (this.#lines.size === 0) this.sync();
+  }
+
   record() {
     return toHubRecord(this.hubId, true, this.#sighting(performance.now()));
   }

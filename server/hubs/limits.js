@@ -18,8 +18,8 @@ const SIZES_AND_TIMES = {
   greetingMs: 10_000,
   linkSilenceMs: LINK_TIMEOUT_MS,
   pairingCodeMs: 30 * 60_000,
-  /** How often a live sender's session and permission are read again, in case word of a change was lost. */
-  accessCheckMs: 2000,
+  /** A live sender's session and permission are read again within this, in case word of a change was lost. */
+  accessCheckMs: 5000,
 
   hubMessages: { perSecond: 200, burst: 1000 },
   /** A tenth over real time allows for a fast clock, and the burst for the longest stall that is ridden out. */

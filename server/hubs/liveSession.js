@@ -52,7 +52,8 @@ export class LiveSession {
     this.#tooLateToStart = tooLateToStart;
     this.#heardHubAtMs = performance.now();
     this.#line = link.openLive(command, (message) => this.#fromHub(message));
-    const timer = setInterval(() => this.#inspect(), limits.accessCheckMs);
+    // Broadcasts that began together must not all be checked in the same instant.
+    const timer = setInterval(() => this.#inspect(), limits.accessCheckMs * (0.5 + Math.random() / 2));
     this.#peer.onClose((refusal) => {
       clearInterval(timer);
       this.#line.lose(refusal?.code ?? 'sender_lost');

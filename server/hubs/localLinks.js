@@ -7,7 +7,9 @@ import { findHubBySecret, forgetHubsExpiredBefore, insertHub } from './store.js'
 const SECRET = /^[\x21-\x7e]{20,200}$/;
 const TICK_MS = 1000;
 /** Bounds how old "last seen" can be after the server itself is killed. */
-const SIGHTING_EVERY_TICKS = 120;
+const SIGHTING_EVERY_TICKS = 300;
+/** Hubs take that turn in groups, since each save waits for the disk. */
+const SIGHTING_GROUP_TICKS = 5;
 /** Catches a change whose word was lost, such as when the server that made it died at that moment. */
 const SYNC_EVERY_TICKS = 600;
 
@@ -76,8 +78,8 @@ export class LocalLinks extends EventEmitter {
     this.#ticks++;
     for (const { link, order } of this.#links.values()) {
       link.inspect(nowMs);
-      if ((this.#ticks + order) % SIGHTING_EVERY_TICKS === 0) link.noteSighting();
-      if ((this.#ticks + order) % SYNC_EVERY_TICKS === 0) link.sync();
+      if ((this.#ticks + order * SIGHTING_GROUP_TICKS) % SIGHTING_EVERY_TICKS === 0) link.noteSighting();
+      if ((this.#ticks + order) % SYNC_EVERY_TICKS === 0) link.syncUnlessLive();
     }
     if (this.#ticks % SYNC_EVERY_TICKS === 0) this.#forgetExpiredHubs();
   }

@@ -2,6 +2,8 @@ import { Refusal } from '../../core/refusal.js';
 import { parseMessage, PROTOCOL_VERSION } from '../../core/wire.js';
 import { Allowance } from './allowance.js';
 
+const uncork = (connection) => connection.uncork();
+
 /**
  * The far end of a WebSocket, held to the limits on what it sends and on what it leaves unread.
  *
@@ -12,6 +14,7 @@ export class Peer {
   isOpen = true;
   heardAtMs = performance.now();
   #socket;
+  #connection;
   #kind;
   #limits;
   #logger;
@@ -20,9 +23,11 @@ export class Peer {
   #early = [];
   #closeListeners = [];
 
-  constructor(socket, { kind, address, limits, logger }) {
+  /** `connection` is the TCP or TLS socket beneath. */
+  constructor(socket, { connection, kind, address, limits, logger }) {
     this.address = address;
     this.#socket = socket;
+    this.#connection = connection;
     this.#kind = kind;
     this.#limits = limits;
     this.#logger = logger;
@@ -77,8 +82,13 @@ export class Peer {
   /** Sends bytes as they are, and anything else as JSON. */
   send(message) {
     if (!this.isOpen) return;
-    if (this.unsentBytes > this.#limits.unsentBytes) this.drop();
-    else this.#socket.send(message instanceof Uint8Array ? message : JSON.stringify(message));
+    if (this.unsentBytes > this.#limits.unsentBytes) return this.drop();
+    // Frames that were read together leave in one write, so a server that has fallen behind catches up.
+    if (this.#connection.writableCorked === 0) {
+      this.#connection.cork();
+      process.nextTick(uncork, this.#connection);
+    }
+    this.#socket.send(message instanceof Uint8Array ? message : JSON.stringify(message));
   }
 
   /** For what the next message makes needless. */

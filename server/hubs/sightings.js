@@ -3,7 +3,7 @@ import { coalesce } from './coalesce.js';
 import { UNKNOWN_STATUS } from './hubMessages.js';
 import { readSighting, writeSighting } from './store.js';
 
-const SAVE_DELAY_MS = 250;
+const SAVE_DELAY_MS = 1000;
 const RETRY_DELAY_MS = 10_000;
 /** SQLite writes on the thread that relays live sound, so a transaction is kept to a few milliseconds. */
 const HUBS_PER_TRANSACTION = 50;

@@ -35,7 +35,7 @@ export async function serveSockets(app, limits, { onHub, onSender }) {
 
   async function admit(kind, socket, request) {
     const address = normalizeIP(request.ip ?? '');
-    const peer = new Peer(socket, { kind, address, limits, logger: app.log });
+    const peer = new Peer(socket, { connection: request.socket, kind, address, limits, logger: app.log });
     peers.set(peer, kind);
     peer.onClose(() => peers.delete(peer));
     let becomeKnown;
