@@ -3,6 +3,8 @@ import { Refusal } from '../../core/refusal.js';
 
 /** Counted from the call, waiting included, and chosen so that every call settles within 3 s. */
 const CALL_LIMIT_MS = 2800;
+/** A call that started with less than this left could act just as its caller is told that it failed. */
+const LAST_START_MS = CALL_LIMIT_MS - 300;
 
 /** A refusal for users, with the detail that an installer needs as its cause. */
 export function refusalFor(code, detail) {
@@ -29,8 +31,9 @@ export function createCallQueue(failureCode) {
   return async (task) => {
     const limit = new AbortController();
     const timer = setTimeout(() => limit.abort(new Error('No answer in time')), CALL_LIMIT_MS);
+    const calledAtMs = performance.now();
     const result = previous.then(() => {
-      limit.signal.throwIfAborted();
+      if (performance.now() - calledAtMs > LAST_START_MS) throw new Error('No answer in time');
       return task(limit.signal);
     });
     previous = result.catch(() => {});
