@@ -9,7 +9,7 @@ export const API_REFUSALS = {
   too_large: [413, 'The request is too large'],
   rate_limited: [429, 'Too many attempts. Wait a few minutes and try again'],
   server_busy: [503, 'The server is full. Try again later'],
-  unhealthy: [503, 'The server cannot reach its %{service}'],
+  unhealthy: [503, 'The server cannot reach its database'],
   disk_full: [507, "The server's disk is full. Tell its operator"],
   not_found: [404, 'Not found'],
   web_app_missing: [404, 'This server has no web app. Its operator can build one with: npm run web'],

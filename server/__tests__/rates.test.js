@@ -91,13 +91,13 @@ test(
     await services.redis.pause();
     await waitFor(
       'the health to change',
-      async () => (await first.call(null, 'GET', '/health')).code === 'unhealthy',
+      async () => (await first.call(null, 'GET', '/health')).body.status === 'degraded',
     );
     assert.deepEqual(tally(await times(4, () => ask(0))), { ok: 3, rate_limited: 1 });
     await services.redis.resume();
     await waitFor(
       'the health to change',
-      async () => (await first.call(null, 'GET', '/health')).status === 200,
+      async () => (await first.call(null, 'GET', '/health')).body.status === 'ok',
     );
   },
 );

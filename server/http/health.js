@@ -7,15 +7,17 @@ export async function healthRoute(app) {
   route(app, {
     method: 'GET',
     url: '/health',
-    summary: 'Answer 200 while the database and Redis are reachable, and 503 otherwise',
+    summary:
+      'Answer 200 while the database is reachable, and 503 otherwise. Without Redis the status is degraded',
     access: 'public',
     reply: 'Health',
     async handler() {
       await sql`select 1`.execute(app.db).catch((cause) => {
-        throw Object.assign(new Refusal('unhealthy', { service: 'database' }), { cause });
+        throw Object.assign(new Refusal('unhealthy'), { cause });
       });
-      if (app.redis && app.redis.status !== 'ready') throw new Refusal('unhealthy', { service: 'Redis' });
-      return { status: 'ok', protocolVersion: PROTOCOL_VERSION };
+      // Not 503: each server still serves its own hubs, and a load balancer would drop every one of them at once.
+      const isRedisAway = app.redis && app.redis.status !== 'ready';
+      return { status: isRedisAway ? 'degraded' : 'ok', protocolVersion: PROTOCOL_VERSION };
     },
   });
 }

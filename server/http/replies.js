@@ -21,7 +21,7 @@ export const REPLIES = {
     ...record({ code: text, message: text, params: { type: 'object' } }),
     required: ['code', 'message'],
   },
-  Health: record({ status: oneOf(['ok']), protocolVersion: whole }),
+  Health: record({ status: oneOf(['ok', 'degraded']), protocolVersion: whole }),
   OpenApi: { type: 'object' },
   Session: record({ token: text, user: record({ id: text, email: text, displayName: text }) }),
   ResetRequest: record({ mailEnabled: flag }),
