@@ -111,6 +111,17 @@ test('a power cut during the warm-up does not lose it', async () => {
   assert.deepEqual(await plays(hub), ['play ok']);
 });
 
+test('a freeze does not use up the time that the disk has to note it', async () => {
+  const hub = await start();
+  await hub.advanceTo(DHUHR - 5 * SECOND);
+  await hub.freeze(10 * SECOND);
+  await hub.freeze(2 * SECOND);
+  await hub.advance(5);
+  await hub.restart();
+  await hub.advance(HOUR);
+  assertSoundedOnce(hub, 10 * SECOND);
+});
+
 test('a shutdown leaves one that has not begun for the next start, and does not repeat one that has', async () => {
   for (const [sinceDueMs, log] of [
     [-300, ['play ok']],
@@ -160,6 +171,14 @@ test('it follows a live broadcast that was still connecting, and came to nothing
   await hub.advance(HOUR);
   assertSoundedOnce(hub, 10 * SECOND);
   assert.deepEqual(await plays(hub), ['play ok delayed']);
+});
+
+test('a mode switch under way gives way to it', async () => {
+  const hub = await start();
+  await hub.advanceTo(DHUHR - 2020);
+  assert.equal(await hub.command('imam', 'setMode', { mode: 'radio' }), 'busy');
+  await hub.advance(HOUR);
+  assert.deepEqual([heard(hub), hub.status.mode], [[['speaker', 0]], 'internet']);
 });
 
 test('a disk that hangs neither holds it up nor keeps its log from the server', async () => {
@@ -212,6 +231,18 @@ test('one that a fast clock skipped over still waits for a live broadcast', asyn
   await hub.command('imam', 'stop');
   await hub.advance(MINUTE);
   assert.equal((await plays(hub)).at(-1), 'play ok delayed');
+});
+
+test('a clock that jumps a day and back does not repeat one whose offset has moved it ahead', async () => {
+  for (const errorMs of [30 * HOUR, -30 * HOUR]) {
+    const hub = await start();
+    await hub.advanceTo(DHUHR + 3 * MINUTE);
+    await hub.configure({ settings: { ...CAIRO, revision: 2, offsets: { ...CAIRO.offsets, dhuhr: 10 } } });
+    await hub.setClock({ errorMs });
+    await hub.setClock({ errorMs: 0 });
+    await hub.advance(HOUR);
+    assertSoundedOnce(hub, 0);
+  }
 });
 
 test('a clock that is months fast for a moment does not make the hub forget that it was called', async () => {

@@ -66,8 +66,10 @@ const STEPS = {
     hub.hub.liveStopped({ broadcastId: hub.status.broadcast?.id, skipAdhan }),
   senderLost: (hub) => hub.hub.liveLost({ cause: 'sender_lost' }),
   radioDrops: (hub) => (hub.world.isKeyed = false),
-  withdraw: (hub, run, userId) =>
-    hub.configure({ members: MEMBERS.filter((member) => member.userId !== userId) }),
+  async withdraw(hub, run, userId) {
+    await hub.configure({ members: MEMBERS.filter((member) => member.userId !== userId) });
+    assert.ok(hub.world.playing.size === 0 || hub.status.broadcast.userId !== userId, 'on air without leave');
+  },
   async powerCut(hub, run) {
     run.hadPowerCut = true;
     await hub.restart();
@@ -94,10 +96,15 @@ function checkAlways(hub, run) {
   if (playing.some(({ output }) => output === 'speaker') && broadcast.kind !== 'adhan')
     assert.ok(hub.world.relays[1], 'the amplifier is off');
 
-  const isKeyedForNothing = hub.world.isKeyed && broadcast?.output !== 'radio' && !hub.world.broken.rigctld;
-  run.keyedSinceMs = isKeyedForNothing ? (run.keyedSinceMs ?? hub.clock.uptimeMs) : null;
-  if (isKeyedForNothing && !run.hadFreeze)
-    assert.ok(hub.clock.uptimeMs - run.keyedSinceMs < 12 * SECOND, 'left keyed');
+  const forHowLong = (name, isSo) => {
+    run.sinceMs[name] = isSo && !run.hadFreeze ? (run.sinceMs[name] ?? hub.clock.uptimeMs) : null;
+    return hub.clock.uptimeMs - (run.sinceMs[name] ?? Infinity);
+  };
+  const { isKeyed, broken } = hub.world;
+  const isKeyedForNothing = isKeyed && broadcast?.output !== 'radio' && !broken.rigctld;
+  assert.ok(forHowLong('keyed', isKeyedForNothing) < 12 * SECOND, 'left keyed');
+  const isUnheard = !isKeyed && playing.some(({ output }) => output === 'radio');
+  assert.ok(forHowLong('unheard', isUnheard) < 5 * SECOND, 'on air with the key up');
 }
 
 async function checkAtRest(hub, run) {
@@ -158,7 +165,7 @@ test('3,000 random sequences of commands and faults hold the bar', async () => {
         schedule: autoPlay(['dhuhr'], SCHEDULED),
         devices: [device('Amplifier', 1, [], { isAmplifier: true, warmUpSec: 1 })],
       });
-      const run = { sent: [] };
+      const run = { sent: [], sinceMs: {} };
       hub.clock.afterEachTimer = () => {
         checkAlways(hub, run);
         statesSeen.add(`${hub.status.broadcastState} ${hub.status.mode}`);

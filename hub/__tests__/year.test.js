@@ -78,7 +78,9 @@ test('every adhan that could sound does so once and on time, and the rest are lo
       const isWellAhead = hub.clock.trueNowMs < roughlyMs - 30 * MINUTE;
       // Without the server, the hub hears of no change and can fetch nothing.
       if (random() < 0.05) hub.break('download', !hub.world.broken.download);
-      if (isWellAhead && !hub.world.broken.download && random() < 0.06) {
+      // A new offset could put an adhan that was only just missed ahead again, and it would then rightly sound.
+      const hasJustMissed = hub.clock.trueNowMs < expected.missed.at(-1)?.atMs + 30 * MINUTE;
+      if (isWellAhead && !hasJustMissed && !hub.world.broken.download && random() < 0.06) {
         const offsets = Object.fromEntries(PRAYERS.map((name) => [name, below(21) - 10]));
         settings = { ...settings, offsets, revision: settings.revision + 1 };
         const schedule = autoPlay(PRAYERS, recording(`adhan-${settings.revision}`, 'adhan', 8));
@@ -91,7 +93,7 @@ test('every adhan that could sound does so once and on time, and the rest are lo
       const days = computeDays(settings, addDays(date, -1), 3);
       const atMs = Date.parse(days[1][prayer]);
 
-      if (isWellAhead && random() < 0.12) {
+      if (isWellAhead && dayNumber < 363 && random() < 0.12) {
         await hub.advanceTo(atMs - 5 * SECOND - below(8 * MINUTE));
         await cutPower(hub, random, 2 * (1 + below([MINUTE, 4 * MINUTE, HOUR, DAY][below(4)])));
       }

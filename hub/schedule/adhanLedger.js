@@ -6,27 +6,33 @@ const ALERT_MS = DAY_MS;
 
 /**
  * What became of each day's adhans. It is what makes an adhan sound at most once, across restarts. An outcome is
- * `called`, `skipped` or `missed`. For one that a clock settled before it was set back, that becomes `reopened`
- * (it was missed), `doubted` (it was called, but on another day) or `early` (it was called earlier today).
+ * `called`, `skipped` or `missed`. Once a fast clock is set back, `missed` can become `reopened`, and `called`
+ * can become `early`.
  */
 export class AdhanLedger {
   #store;
   #outbox;
   #time;
+  #clock;
+  #startedUptimeMs;
+  /** When this run of the hub settled each adhan: { uptimeMs, nowMs }, by key. */
+  #settledAt = new Map();
 
-  constructor({ store, outbox, time }) {
+  constructor({ store, outbox, time, clock }) {
     this.#store = store;
     this.#outbox = outbox;
     this.#time = time;
+    this.#clock = clock;
+    this.#startedUptimeMs = clock.uptime();
   }
 
   /** Whether it has yet to be called or logged. */
   isOpen(adhan, nowMs) {
     const outcome = this.#outcomeOf(adhan);
-    // The clock may have been right the first time, so these two are not logged again, nor a called one repeated.
+    if (outcome === undefined) return true;
+    // Past these limits it is not logged again: the clock may have been right the first time.
     if (outcome === 'reopened') return nowMs <= adhan.atMs + LATE_LIMIT_MS;
-    if (outcome === 'doubted') return nowMs <= adhan.atMs;
-    return outcome === undefined;
+    return nowMs <= adhan.atMs && this.#wasAnotherDay(adhan, nowMs);
   }
 
   claim(adhan) {
@@ -37,7 +43,7 @@ export class AdhanLedger {
 
   release(adhan) {
     if (this.#outcomeOf(adhan) === undefined) return;
-    delete this.#store.state.adhans[keyOf(adhan)];
+    this.#forget(keyOf(adhan));
     this.#store.save();
   }
 
@@ -58,14 +64,13 @@ export class AdhanLedger {
   }
 
   /** For an adhan whose time is ahead. If it is settled already, its offset has changed or the clock was fast. */
-  reconsider(adhan, nowMs, setBackMs) {
+  reconsider(adhan, nowMs) {
     const outcome = this.#outcomeOf(adhan);
     if (outcome === 'missed') return this.#mark(adhan, 'reopened');
-    const aheadMs = adhan.atMs - nowMs;
-    const wasAnotherDay = Math.max(aheadMs, setBackMs) > DAY_MS / 2;
-    if (wasAnotherDay && ['called', 'skipped', 'early'].includes(outcome))
-      return this.#mark(adhan, 'doubted');
-    if (outcome !== 'called' || aheadMs > setBackMs || setBackMs <= LATE_LIMIT_MS) return;
+    const settled = this.#settledAt.get(keyOf(adhan));
+    if (outcome !== 'called' || !settled || this.#wasAnotherDay(adhan, nowMs)) return;
+    const wasFastByMs = settled.nowMs + this.#msSinceSettled(adhan) - nowMs;
+    if (wasFastByMs <= LATE_LIMIT_MS) return;
     this.#mark(adhan, 'early');
     this.#log(adhan, { cause: 'clock_was_wrong' });
     this.alert(adhan, 'failed', 'clock_was_wrong');
@@ -89,10 +94,27 @@ export class AdhanLedger {
     return this.#store.state.adhans[keyOf(adhan)];
   }
 
+  /** Real time, which no jump of the clock changes. For an earlier run's adhan, the least that it can be. */
+  #msSinceSettled(adhan) {
+    return this.#clock.uptime() - (this.#settledAt.get(keyOf(adhan))?.uptimeMs ?? this.#startedUptimeMs);
+  }
+
+  /** Whether calling it at its time would come over half a day after it was settled. */
+  #wasAnotherDay(adhan, nowMs) {
+    return this.#msSinceSettled(adhan) + adhan.atMs - nowMs > DAY_MS / 2;
+  }
+
+  #forget(key) {
+    delete this.#store.state.adhans[key];
+    this.#settledAt.delete(key);
+  }
+
   #mark(adhan, outcome) {
     const { adhans } = this.#store.state;
+    if (adhans[keyOf(adhan)] === undefined)
+      this.#settledAt.set(keyOf(adhan), { uptimeMs: this.#clock.uptime(), nowMs: this.#time.now() });
     adhans[keyOf(adhan)] = outcome;
-    for (const key of Object.keys(adhans).slice(0, -KEPT_ADHANS)) delete adhans[key];
+    for (const key of Object.keys(adhans).slice(0, -KEPT_ADHANS)) this.#forget(key);
     this.#store.save();
   }
 

@@ -23,7 +23,6 @@ export class AdhanScheduler {
   #due = new Map();
   #waiting = null;
   #startedUptimeMs;
-  #lastBootMs = null;
   #timer;
 
   /** @param parts { store, ledger, timetable, controller, amplifier, cache, time, clock, leadInMs, onChange } */
@@ -124,14 +123,11 @@ export class AdhanScheduler {
 
   /** Undoes what a fast clock settled too soon. */
   #reconsider(nowMs) {
-    const { clock, controller, ledger } = this.#parts;
-    const bootMs = nowMs - clock.uptime();
-    const setBackMs = (this.#lastBootMs ?? bootMs) - bootMs;
-    this.#lastBootMs = bootMs;
+    const { controller, ledger } = this.#parts;
     // One that is still connecting finds out by itself that it is no longer due.
     const connectingKey = this.#calling && !controller.hasSounded && keyOf(this.#calling);
     for (const adhan of this.#adhans(nowMs))
-      if (adhan.atMs > nowMs && keyOf(adhan) !== connectingKey) ledger.reconsider(adhan, nowMs, setBackMs);
+      if (adhan.atMs > nowMs && keyOf(adhan) !== connectingKey) ledger.reconsider(adhan, nowMs);
   }
 
   /** Logs the adhans of the days when the hub was off, up to where the timetable's own days begin. */

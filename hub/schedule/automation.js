@@ -79,10 +79,11 @@ export class Automation {
       return { on, userId, facts: { deviceName: device.name } };
     });
     const failure = refusal ?? (relay.isOn === on ? null : new Refusal('relay_no_answer'));
-    if (!failure && (await store.save())) return;
+    // The relay has switched, so a disk that fails only keeps the override from outlasting a restart.
+    if (!failure) return void (await store.save());
     undo();
     this.update();
-    throw failure ?? new Refusal('hub_disk_failed');
+    throw failure;
   }
 
   #relay(channel) {

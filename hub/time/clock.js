@@ -11,9 +11,19 @@ export function sleep(clock, delayMs) {
   return new Promise((resolve) => clock.setTimeout(resolve, delayMs));
 }
 
+/** A timer this late means that the process stood still, and so did whatever it was waiting for. */
+const STALLED_MS = 100;
+const GRACE_MS = 500;
+
 /** Settles as `promise` does, or else after `limitMs` with whatever `onLate` returns or throws. */
 export function within(clock, limitMs, promise, onLate = () => {}) {
+  const stalledFromMs = clock.uptime() + limitMs + STALLED_MS;
   let timer;
-  const late = new Promise((resolve) => (timer = clock.setTimeout(resolve, limitMs))).then(onLate);
+  const late = new Promise((resolve) => {
+    timer = clock.setTimeout(() => {
+      if (clock.uptime() < stalledFromMs) resolve();
+      else timer = clock.setTimeout(resolve, GRACE_MS);
+    }, limitMs);
+  }).then(onLate);
   return Promise.race([promise, late]).finally(() => clock.clearTimeout(timer));
 }
