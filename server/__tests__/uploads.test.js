@@ -77,6 +77,25 @@ test('three uploads may run at once, and dropped ones leave nothing behind', asy
   await hasFiles(0);
 });
 
+test('uploads that are dropped before the server starts to read them give their places back', async () => {
+  const editor = await mosque.newMember(['editRecordings']);
+  // SQLite has one connection, so this keeps each request waiting at its sign-in check.
+  await server.db.transaction().execute(async () => {
+    for (let count = 0; count < 3; count += 1) {
+      const { outgoing } = beginUpload({ who: editor });
+      const [incoming] = await once(server.app.server, 'request');
+      outgoing.destroy();
+      await new Promise((resolve) => incoming.on('close', resolve));
+    }
+  });
+  await upload(server, mosque, wav(1), { title: '' }, editor);
+  await waitFor(
+    'a free place',
+    async () => (await upload(server, mosque, Buffer.from('no'), {}, editor)).status === 415,
+  );
+  await hasFiles(0);
+});
+
 test('a permission withdrawn during the upload stops it', async () => {
   const editor = await mosque.newMember(['editRecordings']);
   const { code, finish } = beginUpload({ who: editor });

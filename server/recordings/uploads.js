@@ -28,6 +28,10 @@ async function* fromSender(start) {
   }
 }
 
+function requireSender(request) {
+  if (request.raw.socket.destroyed) throw new Refusal('malformed');
+}
+
 /** Turns multipart forms into judged files in `folder`, and leaves nothing behind of those that fail. */
 export function createUploads(app, folder) {
   const { db, limits } = app;
@@ -61,10 +65,12 @@ export function createUploads(app, folder) {
     if (declaredBytes > MAX_UPLOAD_BYTES + MAX_FORM_BYTES)
       throw new Refusal('file_too_large', { field: 'file' });
     await requireFreeSpace(folder, declaredBytes + limits.freeBytesKept);
+    // The parser would wait for ever on a request that has already been dropped.
+    requireSender(request);
     const { fields, written } = await readForm(request, upload, precheck);
     const probed = await probeInTurn(() => probeAudio(join(folder, upload.fileKey)));
     // Someone who gave up waiting will send it again, and would then have it twice.
-    if (request.raw.socket.destroyed) throw new Refusal('malformed');
+    requireSender(request);
     return save(fields, { fileKey: upload.fileKey, ...written, ...probed });
   }
 
