@@ -2,14 +2,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { accept, app, live, MOSQUE, settle } from './harness';
+import { accept, app, live, MOSQUE, settle } from '../live/harness';
 import Button from '../../components/Button';
 import Providers from '../../components/Providers';
 import Screen from '../../components/Screen';
 import { useLiveOpener } from '../../hooks/useLiveSession';
 import { MosqueContext } from '../../hooks/useMosque';
 import LiveScreen from '../../screens/LiveScreen';
-import { phone } from './fakePhone';
+import { phone } from '../live/fakePhone';
 
 jest.mock('../../utils/defaultServer', () => ({ defaultServerUrl: () => 'https://mosque.test' }));
 
