@@ -1,5 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { Command, InvalidArgumentError } from 'commander';
+import { raisePriority } from '../hub/audio/priority.js';
 import { flag, logLevelFlag, numberBetween } from './options.js';
 import { addServerTools } from './serverTools.js';
 import { startWatchdog } from './watchdog.js';
@@ -72,6 +73,7 @@ async function serve(flags) {
   }
   // Under systemd a reload sends this, with or without a certificate.
   if (options.tls || process.env.NOTIFY_SOCKET) process.on('SIGHUP', () => reloadCertificate(server, logger));
+  raisePriority();
   console.log(`Listening on ${server.url}`);
   startWatchdog();
 }

@@ -9,9 +9,10 @@ const running = new Set();
 process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
 /** Runs a Node script, by default `mosque-broadcast`, and keeps what it prints. */
-export function startProcess(args, { script = CLI, env, stdin = 'ignore', ipc = false } = {}) {
+export function startProcess(args, { script = CLI, env, stdin = 'ignore', ipc = false, detached } = {}) {
   const child = spawn(process.execPath, [script, ...args], {
     env: { ...process.env, ...env },
+    detached,
     stdio: [stdin, 'pipe', 'pipe', ...(ipc ? ['ipc'] : [])],
   });
   running.add(child);

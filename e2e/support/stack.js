@@ -38,10 +38,19 @@ export async function uploadRecording({ api }, mosqueId, bytes, fields = {}) {
 
 /**
  * @param options.radio a keyer for `--ptt`, such as `simulated` or a rigctld's url
+ * @param options.detached gives each process a session, and so a share of the CPU, of its own, as a service has
  * @param options.pair false leaves the hub unpaired, with its code in `pairingCode`; otherwise `admin` has added
  *   "Test Mosque", which is `mosque`
  */
-export async function startStack({ hubArgs = [], serverArgs = [], env, radio, speaker, pair = true } = {}) {
+export async function startStack({
+  hubArgs = [],
+  serverArgs = [],
+  env,
+  radio,
+  speaker,
+  pair = true,
+  detached,
+} = {}) {
   const dir = await mkdtemp(join(tmpdir(), 'mosque-'));
   const [speakerFile, radioFile] = [join(dir, 'speaker.wav'), join(dir, 'radio.wav')];
   const radioArgs = radio ? ['--radio', `file:${radioFile}`, '--ptt', radio, '--frequency', '454.1'] : [];
@@ -67,6 +76,7 @@ export async function startStack({ hubArgs = [], serverArgs = [], env, radio, sp
     async startServer() {
       stack.server = startProcess(['server', '--port', port, '--data', join(dir, 'server'), ...serverArgs], {
         env,
+        detached,
       });
       stack.url = await stack.server.printed(/Listening on (\S+)\n/);
       port = new URL(stack.url).port;
@@ -86,6 +96,7 @@ export async function startStack({ hubArgs = [], serverArgs = [], env, radio, sp
         script: CLI_WITH_CLOCK,
         env: { ...env, TEST_CLOCK_OFFSET_MS: String(clockOffsetMs) },
         ipc: true,
+        detached,
       });
       await stack.hub.printed(/(Connected to the server|cannot be reached)/);
     },

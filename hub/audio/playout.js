@@ -67,7 +67,8 @@ function beat() {
   for (const [id, { summary }] of sounds) send({ type: 'progress', id, summary });
 }
 
-raisePriority();
+// The sound card is fed by a thread that the library starts.
+raisePriority({ inherit: true });
 
 // Ctrl-C and service managers signal the whole group; the hub ends the sound first, then this process.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
