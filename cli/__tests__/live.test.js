@@ -4,8 +4,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { FRAME_MS, FrameCutter, SAMPLE_RATE } from '../../core/audioFormat.js';
+import { SAMPLE_RATE } from '../../core/audioFormat.js';
 import { CLI } from '../../e2e/support/processes.js';
 import { makeSpeech, readWav, shareHeard, toBytes } from '../../e2e/support/speech.js';
 import { startStack } from '../../e2e/support/stack.js';
@@ -33,14 +32,11 @@ test('a recording piped in all at once is paced, and heard from its first word t
 });
 
 test('what a microphone hears while connecting is broadcast too, and Ctrl-C plays out the rest', async () => {
-  const speech = makeSpeech({ seconds: 3, seed: 22 });
+  const speech = makeSpeech({ seconds: 2, seed: 22 });
   const live = stack.startLive();
-  for (const frame of new FrameCutter(Int16Array).push(speech)) {
-    // In two pieces, the first ending in the middle of a sample.
-    for (const piece of [toBytes(frame).subarray(0, 333), toBytes(frame).subarray(333)])
-      live.child.stdin.write(piece);
-    await sleep(FRAME_MS);
-  }
+  // In two pieces, the first ending in the middle of a sample. The input stays open, as a microphone's does.
+  for (const piece of [toBytes(speech).subarray(0, 333), toBytes(speech).subarray(333)])
+    live.child.stdin.write(piece);
   await live.printed(/(On air)/);
   await waitFor('the pipe to empty', () => live.child.stdin.writableLength === 0);
   assert.equal(await live.stop('SIGINT'), 0, live.output);
