@@ -3,6 +3,7 @@ import { serverUrl } from '../core/serverAddress.js';
 import { raisePriority } from '../hub/audio/priority.js';
 import { addHubTools, checkRadioFlags, requireFlags } from './hubTools.js';
 import { flag, insecureFlag, logLevelFlag, numberBetween, serverFlag } from './options.js';
+import { saveMemory } from './saveMemory.js';
 import { startWatchdog } from './watchdog.js';
 
 const percent = numberBetween(1, 100);
@@ -13,6 +14,7 @@ async function runHub(options) {
   checkRadioFlags(options);
   const server = serverUrl(options.server, { allowInsecure: options.insecureHttp });
 
+  saveMemory();
   const [{ startHub }, { pino }] = await Promise.all([import('../hub/start.js'), import('pino')]);
   const hub = await startHub({
     ...options,

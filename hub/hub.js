@@ -96,7 +96,7 @@ export function createHub(given) {
   controller.on('live', (message) =>
     hub.emit(
       'live',
-      message.type === 'report' ? { ...message, waitingAdhan: scheduler.waitingPrayer } : message,
+      message.type === 'report' ? { waitingAdhan: scheduler.waitingPrayer, ...message } : message,
     ),
   );
   time.on('change', refresh);

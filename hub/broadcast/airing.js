@@ -142,7 +142,7 @@ export class Airing {
       onReport: (report) => {
         const feed = this.#feed;
         if (feed)
-          this.#events.onReport({ ...report, received: feed.received, remainingMs: feed.remainingMs });
+          this.#events.onReport({ received: feed.received, remainingMs: feed.remainingMs, ...report });
       },
     });
     await this.#unlessCut(this.#sound.ready);

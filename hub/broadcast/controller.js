@@ -68,7 +68,7 @@ export class BroadcastController extends EventEmitter {
     let signalSounding;
     const sounding = new Promise((resolve) => (signalSounding = resolve));
     const tellSender = (message) =>
-      kind === 'live' && this.emit('live', { ...message, broadcastId: request.id });
+      kind === 'live' && this.emit('live', { broadcastId: request.id, ...message });
     let radioFailure = null;
     const plan = { ...request, output: state.mode === 'radio' ? 'radio' : 'speaker' };
     const broadcast = new Broadcast(plan, this.#parts, {

@@ -16,8 +16,11 @@ export class Extremes {
     const second = Math.floor(at / SAMPLE_RATE);
     if (second !== this.#currentSecond) {
       this.#currentSecond = second;
-      this.lows = [...this.lows.slice(1 - this.#seconds), value];
-      this.highs = [...this.highs.slice(1 - this.#seconds), value];
+      // In place: an array that lasts a second outlives the quick collections, and piles up.
+      for (const readings of [this.lows, this.highs]) {
+        if (readings.length < this.#seconds) readings.push(value);
+        else readings.copyWithin(0, 1).fill(value, -1);
+      }
     }
     const last = this.lows.length - 1;
     this.lows[last] = Math.min(this.lows[last], value);
