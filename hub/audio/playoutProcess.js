@@ -3,8 +3,17 @@ import { fileURLToPath } from 'node:url';
 
 const ENTRY = fileURLToPath(new URL('./playout.js', import.meta.url));
 
-/** Collections stay short on a small young heap, and wait for no other thread. One helper thread saves 5 MB. */
-const NODE_FLAGS = ['--max-semi-space-size=1', '--single-threaded-gc', '--v8-pool-size=1'];
+const NODE_FLAGS = [
+  // Collections stay short on a small young heap, and wait for no other thread.
+  '--max-semi-space-size=1',
+  '--single-threaded-gc',
+  // A full collection is long enough to make a gap, and V8 would start two in the first minutes of a broadcast.
+  // The decoder's 20 MB count towards this size.
+  '--initial-old-space-size=32',
+  '--no-memory-reducer',
+  // One helper thread saves 5 MB.
+  '--v8-pool-size=1',
+];
 
 /** Silence is counted in looks, not by the clock, so that a hub that was itself frozen blames nobody. */
 const LOOK_MS = 1000;
@@ -25,7 +34,6 @@ export class PlayoutProcess {
     this.#logger = logger;
     this.#child = fork(ENTRY, {
       execArgv: NODE_FLAGS,
-      serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
     let lastWords = '';

@@ -52,7 +52,8 @@ export function remoteSound(startingPlayout, { output, source, onSounding, onRep
     ready,
     done,
     begin: () => send('begin'),
-    push: (packet) => send('push', packet),
+    // As text, because JSON crosses to the other process for less CPU than Node's binary form.
+    push: (packet) => send('push', Buffer.from(packet).toString('base64')),
     finish: () => send('finish'),
     cut: () => send('cut'),
   };

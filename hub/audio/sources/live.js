@@ -7,7 +7,7 @@ export async function openLive({ output, feeder }) {
   return {
     buffer,
     decoder,
-    push: (packet) => buffer.push(decoder.decode(packet)),
+    push: (packet) => buffer.push(decoder.decode(Buffer.from(packet, 'base64'))),
     close: decoder.close,
   };
 }

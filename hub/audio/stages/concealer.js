@@ -1,4 +1,5 @@
 import { peakOf, samplesIn } from '../../../core/audioFormat.js';
+import { fadeOut } from './crossfade.js';
 import { RecentSound } from './recentSound.js';
 
 /** A repeated period passes for the voice this long; then it fades, before it turns into a buzz. */
@@ -27,12 +28,13 @@ export class Concealer {
     const cycle = samples.subarray(-period);
     const step = samples.at(-1) - samples.at(-1 - period);
     const limit = peakOf(samples);
-    for (let index = 0; index < continuation.length; index++) {
-      const phase = index % period;
-      const sample = cycle[phase] + step * Math.max(0, 1 - phase / SEAM_SAMPLES);
-      const gain = Math.min(1, (continuation.length - index) / FADE_SAMPLES);
-      continuation[index] = gain * Math.max(-limit, Math.min(limit, sample));
+    for (let index = 0; index < period; index++) {
+      const sample = cycle[index] + step * Math.max(0, 1 - index / SEAM_SAMPLES);
+      continuation[index] = Math.max(-limit, Math.min(limit, sample));
     }
+    for (let filled = period; filled < continuation.length; filled *= 2)
+      continuation.copyWithin(filled, 0, filled);
+    fadeOut(continuation.subarray(HOLD_SAMPLES), FADE_SAMPLES);
     this.#period = period;
   }
 
