@@ -38,6 +38,7 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
   const played = [];
   const course = [];
   let tickAtMs = 0;
+  let mostLead = 0;
 
   function runUntil(timeMs) {
     for (; tickAtMs <= timeMs; tickAtMs += TICK_MS) {
@@ -56,6 +57,7 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
     const at = ((frame - 1) % soundFrames) * FRAME_SAMPLES;
     runUntil(arrivalOf(sentAtMs));
     buffer.push(toFloatSamples(sound.subarray(at, at + FRAME_SAMPLES)));
+    mostLead = Math.max(mostLead, feeder.lead);
     if ((frame * FRAME_MS) % 1000 > 0) continue;
     const delayMs = msOf(card.position() + feeder.lead) - sentAtMs;
     course.push({ delayMs, bufferMs: msOf(feeder.lead), concealedMs: msOf(feeder.gapSamples) });
@@ -64,5 +66,11 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
   while (card.position() < (feeder.endsAt ?? Infinity)) runUntil(tickAtMs);
 
   const heard = new Int16Array(new Uint8Array(Buffer.concat(played)).buffer);
-  return { heard, course, concealedMs: msOf(feeder.gapSamples), droppedMs: buffer.droppedMs };
+  return {
+    heard,
+    course,
+    mostBufferMs: msOf(mostLead),
+    concealedMs: msOf(feeder.gapSamples),
+    droppedMs: buffer.droppedMs,
+  };
 }

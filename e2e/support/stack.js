@@ -47,13 +47,16 @@ export async function startStack({
   serverArgs = [],
   env,
   radio,
+  radioOutput,
   speaker,
   pair = true,
   detached,
 } = {}) {
   const dir = await mkdtemp(join(tmpdir(), 'mosque-'));
   const [speakerFile, radioFile] = [join(dir, 'speaker.wav'), join(dir, 'radio.wav')];
-  const radioArgs = radio ? ['--radio', `file:${radioFile}`, '--ptt', radio, '--frequency', '454.1'] : [];
+  const radioArgs = radio
+    ? ['--radio', radioOutput ?? `file:${radioFile}`, '--ptt', radio, '--frequency', '454.1']
+    : [];
   const senders = [];
   let port = '0';
   let clockOffsetMs = 0;

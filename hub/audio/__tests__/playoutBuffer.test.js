@@ -129,9 +129,15 @@ test('speech in a noisy room sheds the delay of a stall', () => {
 });
 
 test('the buffer grows to cover jitter, and no further', () => {
-  const { course } = simulatePlayout(speech, { link: { delayMs: 40, jitterMs: 60 }, listen: false });
-  assert.equal(course.at(-1).concealedMs, course[4].concealedMs);
-  assert.ok(course.every(({ bufferMs }) => bufferMs <= 90));
+  fc.assert(
+    fc.property(fc.constantFrom(speech, inRoom(makeChant({ seconds: 20 }))), fc.nat(), (sound, seed) => {
+      const link = { delayMs: 40, jitterMs: 60, seed };
+      const { course, mostBufferMs } = simulatePlayout(sound, { link, listen: false });
+      assert.equal(course.at(-1).concealedMs, course[4].concealedMs);
+      assert.ok(mostBufferMs <= 90);
+    }),
+    { seed: 9, numRuns: 6 },
+  );
 });
 
 test('a stall that keeps coming back stops making gaps', () => {
