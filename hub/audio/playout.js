@@ -67,6 +67,9 @@ function beat() {
   for (const [id, { summary }] of sounds) send({ type: 'progress', id, summary });
 }
 
+// Slabs that packets share would outlive the quick garbage collections, and pile up.
+Buffer.poolSize = 0;
+
 // The sound card is fed by a thread that the library starts.
 raisePriority({ inherit: true });
 
