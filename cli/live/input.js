@@ -73,8 +73,8 @@ export class SoundInput {
 
   #skipQuietStart() {
     const detector = new PauseDetector();
-    const firstVoice = this.#waiting.findIndex((frame) => !detector.isPause(frame));
-    this.#waiting.splice(0, (firstVoice < 0 ? this.#waiting.length : firstVoice) - RUN_UP_FRAMES);
+    const firstSound = this.#waiting.findIndex((frame) => detector.kindOf(frame) !== 'silence');
+    this.#waiting.splice(0, (firstSound < 0 ? this.#waiting.length : firstSound) - RUN_UP_FRAMES);
   }
 
   #deliver() {
