@@ -156,7 +156,7 @@ test('a command sent twice acts once, and one that reaches a frozen hub late doe
   await sendTest();
   const heard = stack.listen();
 
-  stack.hub.freeze();
+  await stack.hub.freeze();
   await assert.rejects(stack.admin.hub.play(recording.id), { status: 503, message: 'Hub unreachable' });
   stack.hub.thaw();
   await waitFor('the hub to answer', () => stack.admin.hub.setMode('internet'));

@@ -17,11 +17,11 @@ const FAULTS = {
   'the hub is frozen': {
     live: /hub_stalled|server_lost|sender_lost/,
     playing: /hub_stalled/,
-    strike: ({ stack }) => stack.hub.freeze() && (() => stack.hub.thaw()),
+    strike: ({ stack }) => stack.hub.freeze().then(() => stack.hub.thaw),
   },
   'the sender is frozen with its socket open': {
     live: /sender_stalled/,
-    strike: ({ sender }) => void sender.freeze(),
+    strike: ({ sender }) => sender.freeze(),
   },
   'the sender is killed': { live: /sender_lost/, strike: ({ sender }) => void sender.stop('SIGKILL') },
   'the server is killed': {

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { freeze } from './freeze.js';
 import { waitFor } from './wait.js';
 
 export const CLI = fileURLToPath(new URL('../../cli/main.js', import.meta.url));
@@ -34,7 +35,7 @@ export function startProcess(args, { script = CLI, env, stdin = 'ignore', ipc = 
       return latest()[1];
     },
 
-    freeze: () => child.kill('SIGSTOP'),
+    freeze: () => freeze(child),
     thaw: () => child.kill('SIGCONT'),
     stop(signal = 'SIGTERM') {
       child.kill(signal);

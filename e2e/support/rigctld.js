@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { freeze } from './freeze.js';
 import { freePort } from './services.js';
 import { waitFor } from './wait.js';
 
@@ -44,7 +45,7 @@ export async function startRigctld({ port, pttType = 'RIG' } = {}) {
     setFrequencyHz: (hz) => ask(port, `F ${hz}`),
     isKeyed: async () => (await ask(port, 't')) === '1',
     setKeyed: (on) => ask(port, `T ${on ? 1 : 0}`),
-    freeze: () => child.kill('SIGSTOP'),
+    freeze: () => freeze(child),
     thaw: () => child.kill('SIGCONT'),
     async kill() {
       child.kill('SIGKILL');

@@ -63,7 +63,7 @@ describe("the transmitter's guard", { concurrency: 3 }, () => {
 
   it('keeps trying a radio that was out of reach when the hub died', async (t) => {
     const { radio, owner } = await onAir(t);
-    radio.freeze();
+    await radio.freeze();
     owner.signalGroup('SIGKILL');
     await sleep(3500);
     await radio.kill();

@@ -93,7 +93,7 @@ describe("a keyer on Hamlib's rigctld", { concurrency: 3 }, () => {
   it('gives up on a frozen rigctld, and unkeys it when it wakes', async (t) => {
     const { radio, keyer } = await openWithRigctld(t);
     await keyer.key();
-    radio.freeze();
+    await radio.freeze();
     const calls = [keyer.isKeyed(), keyer.check(), keyer.unkey()];
     await Promise.all(calls.map((call) => assert.rejects(call, { code: 'radio_no_answer' })));
     radio.thaw();

@@ -41,10 +41,10 @@ describe('relays on pymodbus', { concurrency: 2 }, () => {
       });
 
       await t.test('give up on a frozen board, and never send what was still waiting', async () => {
-        server.signal('SIGSTOP');
+        await server.freeze();
         const calls = [board.read(1), board.read(2), board.set(3, true)];
         await Promise.all(calls.map((call) => assert.rejects(call, { code: 'relay_no_answer' })));
-        server.signal('SIGCONT');
+        server.thaw();
         await answers(board);
         assert.ok(!server.writes().includes('2=1'));
       });

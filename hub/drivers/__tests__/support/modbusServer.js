@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { freeze } from '../../../../e2e/support/freeze.js';
 import { waitFor } from '../../../../e2e/support/wait.js';
 
 const SERVER = `
@@ -37,7 +38,8 @@ export function startModbusServer(t, where) {
   return {
     /** As 'coil=value', in order. */
     writes: () => output.split('\n').filter(Boolean),
-    signal: (signal) => child.kill(signal),
+    freeze: () => freeze(child),
+    thaw: () => child.kill('SIGCONT'),
     kill,
   };
 }
