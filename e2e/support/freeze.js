@@ -1,7 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { statOf, threadsOf } from '../../hub/processFiles.js';
 import { waitFor } from './wait.js';
-
-const isStopped = (thread) => /^State:\s+T/m.test(readFileSync(`${thread}/status`, 'utf8'));
 
 /**
  * Resolves once every thread of `child` has stopped. The signal alone is not enough: Linux hands it to one thread,
@@ -9,7 +7,7 @@ const isStopped = (thread) => /^State:\s+T/m.test(readFileSync(`${thread}/status
  */
 export async function freeze(child) {
   child.kill('SIGSTOP');
-  const threads = `/proc/${child.pid}/task`;
-  const allStopped = () => readdirSync(threads).every((id) => isStopped(`${threads}/${id}`));
+  const allStopped = () =>
+    threadsOf(child.pid).every((id) => statOf(`${child.pid}/task/${id}`).state === 'T');
   await waitFor(`process ${child.pid} to stop`, allStopped, { everyMs: 5 });
 }

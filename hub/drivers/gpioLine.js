@@ -2,9 +2,10 @@
 // `gpioset` of its own. Those outlive a crashed hub, and are found again by their command lines: that is
 // how a relay rides out a restart, and how another process can take over a keyed transmitter's line.
 import { execFile, spawn } from 'node:child_process';
-import { readFileSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { readProcess, statOf } from '../processFiles.js';
 
 const POLL_MS = 20;
 /** gpioset says nothing on success. One that stays asleep this many polls is holding its line. */
@@ -12,20 +13,7 @@ const POLLS_TO_SETTLE = 5;
 
 const run = promisify(execFile);
 
-/** Empty for a process that has gone. These files are in memory, so reading them does not wait. */
-function readProcess(pid, name) {
-  try {
-    return readFileSync(`/proc/${pid}/${name}`, 'utf8');
-  } catch {
-    return '';
-  }
-}
-
-/** R running, S sleeping, Z ended, and so on; undefined for no such process. */
-function stateOf(pid) {
-  return /\) (\S) [^)]*$/.exec(readProcess(pid, 'stat'))?.[1];
-}
-
+const stateOf = (pid) => statOf(pid)?.state;
 const isRunning = (pid) => ![undefined, 'Z'].includes(stateOf(pid));
 
 async function runTool(tool, args, signal) {

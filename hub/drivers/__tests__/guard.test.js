@@ -9,10 +9,10 @@ const unkeyed = (radio) => waitFor('the key to lift', async () => !(await radio.
 
 async function onAir(t) {
   const radio = await startRigctld();
+  t.after(radio.kill);
   const owner = await startOwner(t, radio.url);
   const guardPid = owner.guardPid();
   t.after(() => endGuard(guardPid));
-  t.after(radio.kill);
   assert.equal(await radio.isKeyed(), true);
   return { radio, owner, guardPid };
 }

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { readProcess } from '../../../processFiles.js';
 
 export function readOrEmpty(path) {
   try {
@@ -10,12 +11,12 @@ export function readOrEmpty(path) {
   }
 }
 
-export const commandLineOf = (pid) => readOrEmpty(`/proc/${pid}/cmdline`);
+export const commandLineOf = (pid) => readProcess(pid, 'cmdline');
 const isGuard = (pid) => commandLineOf(pid).includes('guardProcess.js');
 export const hasEnded = (pid) => commandLineOf(pid) === '';
 
 export const guardsOf = (parentPid) =>
-  readOrEmpty(`/proc/${parentPid}/task/${parentPid}/children`).split(' ').map(Number).filter(isGuard);
+  readProcess(parentPid, `task/${parentPid}/children`).split(' ').map(Number).filter(isGuard);
 
 /** An armed guard whose radio has gone would outlive the tests. */
 export function endGuard(pid) {
@@ -35,7 +36,8 @@ export async function startOwner(t, spec) {
     guardsOf(owner.pid).forEach(endGuard);
     owner.kill('SIGKILL');
   });
-  await once(owner, 'message');
+  const [first] = await Promise.race([once(owner, 'message'), once(owner, 'exit')]);
+  if (first !== 'keyed') throw new Error(`The process ended without keying ${spec}`);
   return {
     signalGroup: (signal) => process.kill(-owner.pid, signal),
     guardPid: () => guardsOf(owner.pid)[0],
