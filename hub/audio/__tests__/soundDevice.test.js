@@ -1,17 +1,30 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
+import { appendFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { childrenOf } from '../../../e2e/support/children.js';
 import { soundCardEnv, startSoundCard } from '../../../e2e/support/soundCard.js';
 import { makeSpeech, peak, shareHeard, toWav } from '../../../e2e/support/speech.js';
 import { waitFor } from '../../../e2e/support/wait.js';
+import { readProcess, statOf, threadsOf } from '../../processFiles.js';
 import { hasSoundCard, listSoundDevices, openAudio } from '../index.js';
 import { play, startSounding, temporaryFolder } from './support.js';
+
+const ORDINARY_PRIORITY = 20;
 
 const speech = makeSpeech({ seconds: 2, seed: 12 });
 
 /** On a busy machine the virtual card itself runs dry now and then. */
 const isIn = (output) => shareHeard(speech, output) > 0.6;
+
+/** A card that can be unplugged apart from the one in `folder`, whose programs know it as `second`. */
+async function addSecondCard(t, folder) {
+  const card = await startSoundCard(temporaryFolder(t));
+  t.after(card.stop);
+  const device = `pcm.second { type pulse; server "${card.env.PULSE_SERVER}"; hint.description "Second" }`;
+  appendFileSync(join(folder, '.asoundrc'), device);
+  return card;
+}
 
 async function setUp(t, radioTarget) {
   const folder = temporaryFolder(t);
@@ -24,6 +37,7 @@ async function setUp(t, radioTarget) {
     return card;
   };
   const card = await plugIn();
+  const secondCard = radioTarget === 'second' && (await addSecondCard(t, folder));
   const warnings = [];
   const logger = { warn: (fields) => warnings.push(fields), error: assert.fail };
   const audio = await openAudio({
@@ -31,7 +45,8 @@ async function setUp(t, radioTarget) {
     logger,
   });
   t.after(audio.close);
-  return { audio, card, plugIn, warnings, recording: { kind: 'file', path, startSec: 0, endSec: null } };
+  const recording = { kind: 'file', path, startSec: 0, endSec: null };
+  return { audio, card, secondCard, plugIn, warnings, recording };
 }
 
 test('a named device and the default one each get their own sound and no other', async (t) => {
@@ -73,4 +88,28 @@ test('a device that was unplugged and plugged in again while idle plays the next
   const cardAgain = await plugIn();
   assert.equal((await play(audio, recording)).failure, null);
   await waitFor('the speech', () => isIn(cardAgain.read().right));
+});
+
+test("a lost device's thread stops going ahead of other programs, while the other device plays on", async (t) => {
+  const { audio, card, secondCard, warnings, recording } = await setUp(t, 'second');
+  // A sound that is waiting keeps the playout process from being replaced.
+  const sound = audio.prepare({ output: 'speaker', source: recording });
+  await sound.ready;
+  const playout = childrenOf(process.pid).find((pid) => readProcess(pid, 'cmdline').includes('playout.js'));
+  const cardPriorities = () =>
+    threadsOf(playout)
+      .map((id) => `${playout}/task/${id}`)
+      .filter((thread) => readProcess(thread, 'comm') === 'cpal_alsa_out\n')
+      .map((thread) => statOf(thread).priority)
+      .sort((first, second) => first - second);
+  const { priority } = statOf(playout);
+  if (priority >= ORDINARY_PRIORITY) return t.skip('This account may not raise priorities');
+  assert.deepEqual(cardPriorities(), [priority, priority]);
+
+  await secondCard.stop();
+  await waitFor('the loss to be logged', () => warnings.some(({ output }) => output === 'radio'));
+  assert.deepEqual(cardPriorities(), [priority, ORDINARY_PRIORITY]);
+  sound.begin();
+  assert.equal((await sound.done).failure, null);
+  await waitFor('the speech', () => isIn(card.read().right));
 });

@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AudioContext, mediaDevices } from 'node-web-audio-api';
 import { SAMPLE_RATE } from '../../../core/audioFormat.js';
+import { threadsOf } from '../../processFiles.js';
 import { Output, RING_SAMPLES } from './output.js';
+import { watchForSpinning } from './spinWatch.js';
 
 /** The card's own buffer, which must be a power of two. Half of this runs dry whenever the machine is busy. */
 const CARD_BUFFER_SAMPLES = 512;
@@ -60,25 +62,30 @@ function startLoop(context, buffer) {
 export class SoundDevice extends Output {
   #context;
   #playing;
+  #lookForSpinning;
   #lastTime = 0;
   #lookedAtMs = performance.now();
   #stoppedMs = 0;
 
   static async open(name) {
+    const sinkId = await sinkIdOf(name);
+    const otherThreads = threadsOf(process.pid);
     const context = new AudioContext({
-      sinkId: await sinkIdOf(name),
+      sinkId,
       sampleRate: SAMPLE_RATE,
       latencyHint: CARD_BUFFER_SAMPLES / SAMPLE_RATE,
     });
-    const device = new SoundDevice(context, context.createBuffer(1, RING_SAMPLES, SAMPLE_RATE));
+    const threads = threadsOf(process.pid).filter((thread) => !otherThreads.includes(thread));
+    const device = new SoundDevice(context, context.createBuffer(1, RING_SAMPLES, SAMPLE_RATE), threads);
     if (wasUnplugged(name)) device.failure = new Error(`The sound device "${name}" was unplugged`);
     return device;
   }
 
-  constructor(context, buffer) {
+  constructor(context, buffer, threads) {
     super(buffer.getChannelData(0));
     this.#context = context;
     this.#playing = startLoop(context, buffer);
+    this.#lookForSpinning = watchForSpinning(threads);
   }
 
   /** A dead card cannot be closed, and its thread spins: only ending the process frees it. */
@@ -93,6 +100,7 @@ export class SoundDevice extends Output {
     const waitedMs = Math.min(nowMs - this.#lookedAtMs, LONGEST_LOOK_MS);
     this.#stoppedMs = time === this.#lastTime ? this.#stoppedMs + waitedMs : 0;
     [this.#lastTime, this.#lookedAtMs] = [time, nowMs];
+    this.#lookForSpinning(this.#stoppedMs > 0);
     if (this.#stoppedMs > STOPPED_MS) this.failure ??= new Error('The sound device stopped playing');
     return super.collect();
   }
