@@ -3,7 +3,9 @@ import { describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startRigctld } from '../../../e2e/support/rigctld.js';
 import { waitFor } from '../../../e2e/support/wait.js';
+import { openKeyer } from '../index.js';
 import { endGuard, hasEnded, startOwner } from './support/owners.js';
+import { startScriptedRadio } from './support/scriptedRadio.js';
 
 const unkeyed = (radio) => waitFor('the key to lift', async () => !(await radio.isKeyed()));
 
@@ -88,5 +90,36 @@ describe("the transmitter's guard", { concurrency: 3 }, () => {
     restarted.signalGroup('SIGKILL');
     await unkeyed(radio);
     await waitFor('the guard to leave', () => hasEnded(newGuardPid));
+  });
+
+  it('finishes an unkey that is under way before a restarted hub keys', async (t) => {
+    let isKeyed = false;
+    let onUnkeying;
+    // As on rigctld, a slow unkey can be overtaken from another connection.
+    const { url } = await startScriptedRadio({
+      t: () => `PTT: ${Number(isKeyed)}\nRPRT 0`,
+      'T 1'() {
+        isKeyed = true;
+        return 'RPRT 0';
+      },
+      async 'T 0'() {
+        onUnkeying?.();
+        await sleep(300);
+        isKeyed = false;
+        return 'RPRT 0';
+      },
+    });
+    const restarted = openKeyer(url);
+    t.after(restarted.close);
+    await restarted.check();
+    const owner = await startOwner(t, url);
+    const guardPid = owner.guardPid();
+    t.after(() => endGuard(guardPid));
+
+    owner.signalGroup('SIGKILL');
+    await new Promise((resolve) => (onUnkeying = resolve));
+    await restarted.key();
+    await waitFor('the guard to leave', () => hasEnded(guardPid));
+    assert.equal(isKeyed, true);
   });
 });

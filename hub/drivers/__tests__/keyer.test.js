@@ -1,7 +1,4 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { createInterface } from 'node:readline';
 import { after, describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startRigctld } from '../../../e2e/support/rigctld.js';
@@ -9,6 +6,7 @@ import { freePort } from '../../../e2e/support/services.js';
 import { waitFor } from '../../../e2e/support/wait.js';
 import { openKeyer } from '../index.js';
 import { endGuard, guardsOf } from './support/owners.js';
+import { startScriptedRadio } from './support/scriptedRadio.js';
 
 const FREQUENCY_MHZ = 454.00625;
 
@@ -111,21 +109,9 @@ describe("a keyer on Hamlib's rigctld", { concurrency: 3 }, () => {
   });
 });
 
-/** Hamlib's dummy radio can do everything, so lesser radios are scripted: `replies` by command letter. */
 async function openWithScript(t, replies) {
-  const heard = [];
-  const server = createServer((socket) => {
-    socket.on('error', () => {});
-    const lines = createInterface(socket).on('error', () => {});
-    lines.on('line', async (line) => {
-      const command = line.slice(1);
-      heard.push(command);
-      const reply = replies[command] ?? replies[command[0]] ?? 'RPRT 0';
-      socket.write(`${typeof reply === 'function' ? await reply() : reply}\n`);
-    });
-  });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  return { heard, keyer: open(t, `rigctld://127.0.0.1:${server.address().port}`) };
+  const { heard, url } = await startScriptedRadio(replies);
+  return { heard, keyer: open(t, url) };
 }
 
 describe('a keyer on a lesser radio', { concurrency: 2 }, () => {

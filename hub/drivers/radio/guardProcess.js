@@ -21,14 +21,14 @@ let keying = null;
 let hasTripped = false;
 let silentTicks = 0;
 let isLeaving = false;
+let earlierUnkeys = null;
 
 const tellHub = (message) => process.connected && process.send(message, () => {});
 
 const unkey = () =>
   call(async (signal) => {
-    if (!hasTripped || claim.isSuperseded()) return;
     // An unkey that waits in a stalled rigctld cannot be recalled; at worst it ends a broadcast as an error.
-    await radio.unkey(signal);
+    if (hasTripped) await claim.unlessSuperseded(() => radio.unkey(signal));
   });
 
 const retries = createUnkeyRetries({ unkey, onUnkeyed: () => isLeaving && exit() });
@@ -53,16 +53,19 @@ function leave() {
   setTimeout(exit, GIVE_UP_MS);
 }
 
-process.on('message', (message) => {
+process.on('message', async (message) => {
   silentTicks = 0;
   if (message.keying !== keying && !isLeaving) {
     keying = message.keying;
     hasTripped = false;
     retries.stop();
     if (keying === null) claim.withdraw();
-    else claim.sign();
+    // The empty call waits behind an unkey of this guard's own.
+    else earlierUnkeys = Promise.allSettled([claim.sign(), call(() => {})]);
   }
-  tellHub({ guarding: keying });
+  const answer = { guarding: keying };
+  await earlierUnkeys;
+  tellHub(answer);
 });
 
 setInterval(() => {
