@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { createInterface } from 'node:readline';
 import { freeze } from './freeze.js';
 import { freePort } from './services.js';
 import { waitFor } from './wait.js';
@@ -11,17 +12,30 @@ const HOST = '127.0.0.1';
 const running = new Set();
 process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
-/** One command in the plain form, whose answer is one line. */
-async function ask(port, command) {
-  const socket = connect(port, HOST).setEncoding('utf8');
-  socket.setTimeout(10_000, () => socket.destroy(new Error('rigctld did not answer')));
-  socket.write(`${command}\n`);
-  let answer = '';
-  for await (const text of socket) {
-    answer += text;
-    if (answer.endsWith('\n')) return answer.trim();
+/**
+ * Resolves to `ask(command)`, for commands in the plain form, whose answer is one line. They share one connection,
+ * since rigctld sometimes resets one that opens just as another closes.
+ */
+async function connectTo(port) {
+  const socket = connect({ port, host: HOST, noDelay: true });
+  await once(socket, 'connect');
+  const lines = createInterface(socket);
+  // A failure reaches whoever asks next.
+  for (const emitter of [socket, lines]) emitter.on('error', () => {});
+  const answers = lines[Symbol.asyncIterator]();
+  socket.on('timeout', () => socket.destroy(new Error('rigctld did not answer')));
+
+  async function exchange(command) {
+    if (socket.destroyed) throw new Error('rigctld closed the connection');
+    socket.setTimeout(10_000).write(`${command}\n`);
+    const { done, value } = await answers.next();
+    socket.setTimeout(0);
+    if (done) throw new Error('rigctld closed the connection');
+    return value;
   }
-  throw new Error('rigctld closed the connection');
+
+  let previous = Promise.resolve();
+  return (command) => (previous = previous.catch(() => {}).then(() => exchange(command)));
 }
 
 /** Pass the `port` of one that was killed to bring it back. `pttType: 'NONE'` is a radio with no keying. */
@@ -34,17 +48,18 @@ export async function startRigctld({ port, pttType = 'RIG' } = {}) {
   running.add(child);
   const exited = once(child, 'exit').then(() => running.delete(child));
 
-  const frequencyHz = async () => Number(await ask(port, 'f'));
-  await waitFor(`rigctld on port ${port}`, frequencyHz);
+  const ask = await waitFor(`rigctld on port ${port}`, () => connectTo(port));
+  const frequencyHz = async () => Number(await ask('f'));
+  await frequencyHz();
 
   return {
     url: `rigctld://${HOST}:${port}`,
     port,
     pid: child.pid,
     frequencyHz,
-    setFrequencyHz: (hz) => ask(port, `F ${hz}`),
-    isKeyed: async () => (await ask(port, 't')) === '1',
-    setKeyed: (on) => ask(port, `T ${on ? 1 : 0}`),
+    setFrequencyHz: (hz) => ask(`F ${hz}`),
+    isKeyed: async () => (await ask('t')) === '1',
+    setKeyed: (on) => ask(`T ${on ? 1 : 0}`),
     freeze: () => freeze(child),
     thaw: () => child.kill('SIGCONT'),
     async kill() {
