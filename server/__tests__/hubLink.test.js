@@ -196,18 +196,22 @@ describe('the hub link', { concurrency: true }, () => {
     assert.equal(replacement.hub.all('command').length, 1);
   });
 
-  test('an offline hub keeps its last status and when it was seen, also after a restart', async () => {
+  test('each offline hub keeps its last status and when it was seen, also after a restart', async () => {
     const server = await startTestServer();
-    const { hub, admin, path } = await server.newMosque();
-    hub.send({ type: 'status', status: { ...IDLE_STATUS, channels: { 1: true } } });
-    await hub.settle();
-    const before = await ok(server.call(admin, 'GET', `${path}/hub`));
+    const mosques = await times(3, async (index) => {
+      const { hub, admin, path } = await server.newMosque();
+      hub.send({ type: 'status', status: { ...IDLE_STATUS, channels: { [index + 1]: true } } });
+      await hub.settle();
+      return { admin, path, before: await ok(server.call(admin, 'GET', `${path}/hub`)) };
+    });
     await server.close();
 
     const restarted = await startTestServer({ storage: server.storage });
-    const after = await ok(restarted.call(admin, 'GET', `${path}/hub`));
-    assert.deepEqual(after, { ...before, online: false, lastSeen: after.lastSeen });
-    assert.ok(Math.abs(Date.parse(after.lastSeen) - Date.parse(before.lastSeen)) < 5000);
+    for (const { admin, path, before } of mosques) {
+      const after = await ok(restarted.call(admin, 'GET', `${path}/hub`));
+      assert.deepEqual(after, { ...before, online: false, lastSeen: after.lastSeen });
+      assert.ok(Math.abs(Date.parse(after.lastSeen) - Date.parse(before.lastSeen)) < 5000);
+    }
   });
 
   test('heartbeats are answered without writing to the database', async () => {

@@ -1,9 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LOG_BATCH_ENTRIES } from '../../core/wire.js';
-import { storeLogEntries } from '../log/store.js';
+import { storeLogBatches } from '../log/store.js';
 import { coalesce } from './coalesce.js';
-
-const BATCHES_PER_TRANSACTION = 20;
 
 /**
  * Stores the hubs' log entries. A city's hubs all report in the same minute, so batches that arrive together share
@@ -44,26 +42,16 @@ export class LogIntake {
   #takeGroup() {
     const group = [];
     let entryCount = 0;
-    while (
-      this.#waiting.length > 0 &&
-      group.length < BATCHES_PER_TRANSACTION &&
-      entryCount < LOG_BATCH_ENTRIES
-    ) {
+    while (this.#waiting.length > 0 && entryCount < LOG_BATCH_ENTRIES) {
       group.push(this.#waiting.shift());
       entryCount += group.at(-1).entries.length;
     }
-    // Each batch locks its mosque. One order on every server rules out a deadlock.
-    return group.sort((first, second) => (first.mosqueId < second.mosqueId ? -1 : 1));
+    return group;
   }
 
   async #storeTogether(group) {
     try {
-      const stored = await this.#db.transaction().execute(async (trx) => {
-        const ids = [];
-        for (const { mosqueId, entries } of group)
-          ids.push(await storeLogEntries(trx, mosqueId, entries, { kept: this.#kept }));
-        return ids;
-      });
+      const stored = await storeLogBatches(this.#db, group, { kept: this.#kept });
       group.forEach((batch, index) => batch.resolve(stored[index]));
     } catch (error) {
       if (group.length > 1) {

@@ -1,12 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { coalesce } from './coalesce.js';
 import { UNKNOWN_STATUS } from './hubMessages.js';
-import { readSighting, writeSighting } from './store.js';
+import { readSighting, writeSightings } from './store.js';
 
 const SAVE_DELAY_MS = 1000;
 const RETRY_DELAY_MS = 10_000;
-/** SQLite writes on the thread that relays live sound, so a transaction is kept to a few milliseconds. */
-const HUBS_PER_TRANSACTION = 50;
+const HUBS_PER_COMMIT = 50;
 
 /** The Hub record of the API. */
 export function toHubRecord(id, online, { status, lastSeenMs }) {
@@ -52,13 +50,10 @@ export class Sightings {
   }
 
   async #saveAll() {
-    // In the order of their ids, so that two servers cannot each wait for a row that the other holds.
-    const hubIds = [...this.#unsaved.keys()].sort();
+    const hubIds = [...this.#unsaved.keys()];
     try {
-      for (let first = 0; first < hubIds.length; first += HUBS_PER_TRANSACTION) {
-        await this.#saveSome(hubIds.slice(first, first + HUBS_PER_TRANSACTION));
-        await nextTurn();
-      }
+      for (let first = 0; first < hubIds.length; first += HUBS_PER_COMMIT)
+        await this.#saveSome(hubIds.slice(first, first + HUBS_PER_COMMIT));
     } catch (error) {
       this.#logger.error({ err: error }, "The hubs' statuses could not be saved");
       this.#saveAfter(RETRY_DELAY_MS);
@@ -66,10 +61,8 @@ export class Sightings {
   }
 
   async #saveSome(hubIds) {
-    const batch = hubIds.map((hubId) => [hubId, this.#unsaved.get(hubId)]);
-    await this.#db.transaction().execute(async (trx) => {
-      for (const [hubId, sighting] of batch) await writeSighting(trx, hubId, sighting);
-    });
+    const batch = new Map(hubIds.map((hubId) => [hubId, this.#unsaved.get(hubId)]));
+    await writeSightings(this.#db, batch);
     for (const [hubId, sighting] of batch) {
       if (this.#unsaved.get(hubId) === sighting) this.#unsaved.delete(hubId);
     }

@@ -1,6 +1,7 @@
 // The hubs table. A row is paired when it has a mosque. A replaced hub keeps its row, marked revoked, so that it
 // hears of it whenever it comes back. Any other unpaired row lives only as long as its pairing code.
 import { Refusal } from '../../core/refusal.js';
+import { valueById } from '../database/valueById.js';
 import { hashSecret, newCode, newId } from '../secrets.js';
 
 export function findHub(db, match) {
@@ -86,10 +87,14 @@ export async function readSighting(db, hubId) {
   return { status: JSON.parse(row?.status ?? 'null'), lastSeenMs: row?.last_seen ?? null };
 }
 
-export async function writeSighting(db, hubId, { status, lastSeenMs }) {
+/** `sightings` is a Map by hub id. */
+export async function writeSightings(db, sightings) {
   await db
     .updateTable('hubs')
-    .set({ status: JSON.stringify(status), last_seen: lastSeenMs })
-    .where('id', '=', hubId)
+    .set({
+      status: valueById(sightings, 'text', ({ status }) => JSON.stringify(status)),
+      last_seen: valueById(sightings, 'bigint', ({ lastSeenMs }) => lastSeenMs),
+    })
+    .where('id', 'in', [...sightings.keys()])
     .execute();
 }

@@ -1,6 +1,6 @@
 import { LOG_ACTIONS } from '../../core/records.js';
 import { cleanName } from '../../core/typed.js';
-import { lockRow } from '../database/lockRow.js';
+import { valueById } from '../database/valueById.js';
 import { scaledLimits } from '../limits.js';
 
 const ID = /^[\w.:-]{1,128}$/;
@@ -52,41 +52,43 @@ async function dropOldest(trx, mosqueId, count) {
   await trx.deleteFrom('log_entries').where('position', 'in', oldest).execute();
 }
 
-async function insertRows(trx, mosqueId, rows, kept) {
-  await lockRow(trx, 'mosques', mosqueId);
+async function insertRows(trx, rows, kept) {
   const added = await trx
     .insertInto('log_entries')
     .values(rows)
     .onConflict((conflict) => conflict.columns(['mosque_id', 'id']).doNothing())
-    .returning('position')
+    .returning('mosque_id')
     .execute();
-  const mosque = await trx
-    .selectFrom('mosques')
-    .select('log_count')
-    .where('id', '=', mosqueId)
-    .executeTakeFirst();
-  const count = mosque.log_count + added.length;
-  if (count > kept) await dropOldest(trx, mosqueId, count - kept);
-  await trx
+  if (added.length === 0) return;
+  const counts = new Map();
+  for (const { mosque_id: id } of added) counts.set(id, (counts.get(id) ?? 0) + 1);
+  // This also locks the mosques. If two servers deadlock on them, PostgreSQL fails one, whose caller tries again.
+  const mosques = await trx
     .updateTable('mosques')
-    .set({ log_count: Math.min(count, kept) })
-    .where('id', '=', mosqueId)
+    .set((row) => ({ log_count: row('log_count', '+', valueById(counts, 'integer')) }))
+    .where('id', 'in', [...counts.keys()])
+    .returning(['id', 'log_count'])
     .execute();
+  for (const { id, log_count: count } of mosques) {
+    if (count <= kept) continue;
+    await dropOldest(trx, id, count - kept);
+    await trx.updateTable('mosques').set({ log_count: kept }).where('id', '=', id).execute();
+  }
 }
 
+const identified = (entries) => entries.filter((entry) => isId(entry?.id));
+
 /**
- * Stores a batch from a hub, unchecked as it came, and resolves to the ids to acknowledge. Those include repeats
- * and entries that can never be stored, which would otherwise hold up the hub's queue for good.
- * `db` may be a transaction, to commit many hubs' batches at once.
+ * Stores hubs' batches, each `{ mosqueId, entries }` and unchecked as it came, in one commit. Resolves to each
+ * batch's ids to acknowledge. Those include repeats and entries that can never be stored, which would otherwise
+ * hold up the hub's queue for good.
  */
-export async function storeLogEntries(db, mosqueId, entries, { kept = DEFAULT_KEPT } = {}) {
-  const identified = entries.filter((entry) => isId(entry?.id));
-  const rows = identified.map((entry) => toRow(entry, mosqueId)).filter(Boolean);
-  if (rows.length > 0) {
-    const insert = (trx) => insertRows(trx, mosqueId, rows, kept);
-    await (db.isTransaction ? insert(db) : db.transaction().execute(insert));
-  }
-  return identified.map((entry) => entry.id);
+export async function storeLogBatches(db, batches, { kept = DEFAULT_KEPT } = {}) {
+  const rows = batches
+    .flatMap(({ mosqueId, entries }) => identified(entries).map((entry) => toRow(entry, mosqueId)))
+    .filter(Boolean);
+  if (rows.length > 0) await db.transaction().execute((trx) => insertRows(trx, rows, kept));
+  return batches.map(({ entries }) => identified(entries).map((entry) => entry.id));
 }
 
 /** `{ entries, next }`, newest first. The cursor is the last entry's place, so new entries never shift a page. */
