@@ -25,7 +25,7 @@ async function migrate(db, engine) {
  * Opens PostgreSQL at `url`, or else SQLite in `file`, and brings its tables up to date.
  * Resolves to a Kysely instance, which the caller ends with `destroy()`.
  */
-export async function openDatabase({ url, file = ':memory:', logger } = {}) {
+export async function openDatabase({ url, file, logger }) {
   const engine = url ? await import('./postgres.js') : await import('./sqlite.js');
   const db = new Kysely({ dialect: await engine.createDialect({ url, file, logger }) });
   try {
