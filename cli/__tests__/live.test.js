@@ -3,8 +3,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
-import { SAMPLE_RATE } from '../../core/audioFormat.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FRAME_MS, FRAME_SAMPLES, SAMPLE_RATE } from '../../core/audioFormat.js';
 import { CLI } from '../../e2e/support/processes.js';
 import { makeSpeech, readWav, shareHeard, toBytes } from '../../e2e/support/speech.js';
 import { startStack } from '../../e2e/support/stack.js';
@@ -43,6 +45,23 @@ test('what a microphone hears while connecting is broadcast too, and Ctrl-C play
   assertHeard(speech);
 });
 
+test('no full garbage collection holds up a microphone once on air', async () => {
+  const live = spawn(process.execPath, ['--trace-gc', CLI, 'live', '--server', stack.url], {
+    env: { ...process.env, MOSQUE_BROADCAST_TOKEN: stack.admin.token },
+  });
+  const printed = text(live.stdout);
+  // V8 tidies its heap 8 s after the start.
+  const bytes = toBytes(makeSpeech({ seconds: 10, seed: 24 }));
+  for (let at = 0; at < bytes.length; at += 2 * FRAME_SAMPLES) {
+    live.stdin.write(bytes.subarray(at, at + 2 * FRAME_SAMPLES));
+    await sleep(FRAME_MS);
+  }
+  live.stdin.end();
+  const [, starting, onAir] = (await printed).match(/(.*)On air(.*)Stopped/s);
+  assert.match(starting, /Mark-Compact/);
+  assert.doesNotMatch(onAir, /Mark-Compact/);
+});
+
 test('it signs in on the terminal, without showing the password', async () => {
   const speech = makeSpeech({ seconds: 1, seed: 23 });
   const path = join(stack.dir, 'speech.raw');
@@ -51,7 +70,7 @@ test('it signs in on the terminal, without showing the password', async () => {
   const terminal = spawn('script', ['--quiet', '--return', '--command', command, '/dev/null']);
   const exited = once(terminal, 'close');
   let screen = '';
-  terminal.stdout.on('data', (text) => (screen += text));
+  terminal.stdout.on('data', (shown) => (screen += shown));
   for (const [prompt, answer] of [
     ['E-mail: ', stack.admin.email],
     ['Password: ', stack.admin.password],

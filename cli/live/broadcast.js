@@ -4,6 +4,7 @@ import { createHubClient } from '../../client/hub.js';
 import { FRAME_MS, FRAME_SAMPLES, peakOf } from '../../core/audioFormat.js';
 import { Refusal } from '../../core/refusal.js';
 import { raisePriority } from '../../hub/audio/priority.js';
+import { collectNow } from './collectNow.js';
 import { openEncoder } from './encoder.js';
 import { SoundInput } from './input.js';
 import { askCredentials } from './signIn.js';
@@ -40,6 +41,7 @@ function createWarnings() {
 
 async function stream(hub, input, { acknowledge }) {
   const encoder = await openEncoder();
+  collectNow();
   const warnings = createWarnings();
   const send = (samples) => hub.sendFrames([encoder.encodeFloat(samples)]);
   let onEnd;
