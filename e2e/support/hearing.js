@@ -10,7 +10,7 @@ const LOUDNESS_BLOCK = NARROW_RATE / 200;
 const MATCH_SCORE = 0.8;
 const SURE_SCORE = 0.92;
 const CONTEXT = NARROW_RATE / 4;
-const CANDIDATES = 60;
+const CANDIDATES = 30;
 const NO_FIT = { at: 0, score: 0 };
 
 /** Keeps one band of the sound, at the rate `NARROW_RATE`, which is quick to search. */
@@ -34,16 +34,31 @@ const loudnessOf = (samples) =>
     rms(samples.subarray(block * LOUDNESS_BLOCK, (block + 1) * LOUDNESS_BLOCK)),
   );
 
-/** Searches the whole track, comparing waveforms only where the loudness takes a like course. */
-function searchEverywhere(piece, track, trackLoudness) {
-  const shape = loudnessOf(piece);
+function likeliestPlaces(shape, trackLoudness) {
   const likeness = Array.from(trackLoudness, (_, block) => fitOf(shape, trackLoudness, block, block));
   return likeness
     .filter(({ score }, block) => score > (likeness[block - 1]?.score ?? 0))
     .filter(({ at, score }) => score >= (likeness[at + 1]?.score ?? 0))
     .sort((a, b) => b.score - a.score)
     .slice(0, CANDIDATES)
-    .map(({ at }) => fitOf(piece, track, (at - 3) * LOUDNESS_BLOCK, (at + 3) * LOUDNESS_BLOCK))
+    .map(({ at }) => at * LOUDNESS_BLOCK);
+}
+
+/**
+ * Searches the whole track for the window at `start`, comparing waveforms only where the loudness takes a like course.
+ * One vowel's course is much like any other's, so it is taken together with the speech before or after it.
+ */
+function searchEverywhere(said, start, track, trackLoudness) {
+  const piece = said.subarray(start, start + WINDOW);
+  const courses = [
+    [Math.max(0, start - CONTEXT), start + WINDOW],
+    [start, start + WINDOW + CONTEXT],
+  ];
+  return courses
+    .flatMap(([from, to]) =>
+      likeliestPlaces(loudnessOf(said.subarray(from, to)), trackLoudness).map((at) => at + start - from),
+    )
+    .map((at) => fitOf(piece, track, at - 3 * LOUDNESS_BLOCK, at + 3 * LOUDNESS_BLOCK))
     .reduce((best, fit) => (fit.score > best.score ? fit : best), NO_FIT);
 }
 
@@ -71,7 +86,7 @@ export function followSpeech(speech, output) {
     let best = around(NEAR);
     for (const search of [
       () => around(NARROW_RATE / 2),
-      () => searchEverywhere(piece, heard, heardLoudness),
+      () => searchEverywhere(said, at, heard, heardLoudness),
     ]) {
       if (best.score > SURE_SCORE) break;
       const fit = search();
