@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
 import { SAMPLE_RATE } from '../core/audioFormat.js';
 import { nextPrayer } from '../core/prayerTimes.js';
-import { byId, byText, launchBrowser, openApp } from './support/browser.js';
+import { byId, byText, launchBrowser, openApp, openSection } from './support/browser.js';
 import { makeSpeech, readWav, shareHeard, toWav } from './support/speech.js';
 import { startStack } from './support/stack.js';
 import { waitFor } from './support/wait.js';
@@ -82,6 +82,8 @@ test('acceptance 6: Go Live, then Stop after 10 s, sounds the voice and logs bot
 
   assert.equal((await stack.waitForLog('live_start', 'ok')).userId, stack.admin.user.id);
   assert.ok((await stack.waitForLog('live_stop', 'ok')).facts.durationSec >= 9);
+  await openSection(page, 'ActivityLog');
+  assert.match(await byId(page, 'log-live_stop').innerText(), /Lasted \d+:\d\d\s+Delay at the hub \d/);
 });
 
 test('the voice carries on after leaving Live, even while the page is frozen', async () => {

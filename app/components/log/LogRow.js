@@ -15,7 +15,11 @@ import { describeEntry } from './wording';
 /** `day` is the heading of the first entry of each day. */
 function LogRow({ entry, day, timezone }) {
   const { colors } = useTheme();
-  const { icon, action, who, result, subject, details, remark } = describeEntry(useTranslation(), entry);
+  const translator = useTranslation();
+  const { icon, action, who, result, subject, details, link, loss, remark } = describeEntry(
+    translator,
+    entry,
+  );
   const hasFailed = entry.result === 'failed';
   return (
     <View style={styles.day}>
@@ -44,6 +48,8 @@ function LogRow({ entry, day, timezone }) {
           </Row>
           {subject ? <UserText>{subject}</UserText> : null}
           {details ? <Text tone="muted">{details}</Text> : null}
+          {link ? <Text tone="muted">{link}</Text> : null}
+          {loss ? <Text tone="warning">{loss}</Text> : null}
           {remark ? <Text tone={hasFailed ? 'warning' : 'plain'}>{remark}</Text> : null}
           <Row style={styles.line}>
             <Fact icon={entry.userId ? 'user' : 'clock'}>{who}</Fact>

@@ -31,6 +31,13 @@ function detailsText(t, { action, facts: { kind, prayer, mode, durationSec } }) 
   return details.filter(Boolean).join(' · ');
 }
 
+/** Rounded up, so that a small loss does not read as none. */
+const soundFigure = (t, name, ms) => ms > 0 && t(`log.sound.${name}`, { seconds: Math.ceil(ms / 10) / 100 });
+
+function linkText(t, { delayMs, concealedMs }) {
+  return [soundFigure(t, 'delay', delayMs), soundFigure(t, 'gaps', concealedMs)].filter(Boolean).join(' · ');
+}
+
 function remarkText({ t, refusalText }, { action, facts: { note, cause }, detail }) {
   // Stop is how every live broadcast is meant to end.
   const noteText = note && action !== 'live_stop' && t(`log.notes.${note}`, { defaultValue: note });
@@ -51,6 +58,8 @@ export function describeEntry(translator, stored) {
     result: t(`log.results.${entry.result}`),
     subject: hasFacts ? (facts.deviceName ?? (facts.kind === 'test' ? null : facts.title)) : entry.detail,
     details: detailsText(t, entry),
+    link: linkText(t, facts),
+    loss: soundFigure(t, 'lost', facts.droppedMs),
     remark: remarkText(translator, entry),
   };
 }

@@ -35,6 +35,14 @@ test.each([
     'Live broadcast end | Bilal | OK | Lasted 1:02:05',
   ],
   [
+    { action: 'live_stop', facts: { kind: 'live', delayMs: 15, concealedMs: 0, droppedMs: 0 } },
+    'Live broadcast end | Automation | OK | Delay at the hub 0.02\u00a0s',
+  ],
+  [
+    { action: 'live_stop', facts: { kind: 'live', delayMs: 9000, concealedMs: 10_480, droppedMs: 3 } },
+    'Live broadcast end | Automation | OK | Delay at the hub 9\u00a0s · Gaps 10.48\u00a0s | 0.01\u00a0s of sound was lost',
+  ],
+  [
     { action: 'rule_fire', facts: { deviceName: 'Fans', prayer: 'dhuhr', on: false } },
     'Device off by rule | Automation | OK | Fans | For Dhuhr',
   ],
@@ -63,6 +71,9 @@ test('in Arabic, no entry of a hub shows an English word', () => {
       note: fc.constantFrom('delayed', 'missed', 'skipped', 'stopped'),
       cause: fc.constantFrom(...Object.keys(BROADCAST_REFUSALS)),
       durationSec: fc.nat(),
+      delayMs: fc.nat(),
+      concealedMs: fc.nat(),
+      droppedMs: fc.nat(),
     },
     { requiredKeys: ['kind'] },
   );
