@@ -2,7 +2,8 @@ import { FRAME_MS } from '../core/audioFormat.js';
 import { CONNECT_TIMEOUT_MS, STALL_TIMEOUT_MS } from '../core/broadcastState.js';
 import { Refusal } from '../core/refusal.js';
 import { socketUrl } from '../core/serverAddress.js';
-import { encodeFrame, LIVE_PATH, parseMessage, PROTOCOL_VERSION } from '../core/wire.js';
+import { encodeFrame } from '../core/protocol/frames.js';
+import { LIVE_PATH, parseMessage, PROTOCOL_VERSION } from '../core/protocol/sockets.js';
 
 /** The hub gives up on a stall by then, so holding more would only cost memory. */
 const MAX_FRAMES_IN_FLIGHT = STALL_TIMEOUT_MS / FRAME_MS;

@@ -2,7 +2,7 @@ import { whyNot } from '../core/broadcastState.js';
 import { COMMAND_SCHEMAS } from '../core/commandSchemas.js';
 import { check } from '../core/fields.js';
 import { Refusal } from '../core/refusal.js';
-import { COMMAND_ANSWER_MS } from '../core/wire.js';
+import { COMMAND_ANSWER_MS } from '../core/protocol/sockets.js';
 import { recordingSchema } from './link/schemas.js';
 import { within } from './time/clock.js';
 

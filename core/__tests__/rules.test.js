@@ -6,7 +6,7 @@ import { STATES, transition, TRANSITIONS, whyNot } from '../broadcastState.js';
 import { can, COMMANDS, mayChangeMember, mayInvite, mayRemoveMember } from '../permissions.js';
 import { PERMISSIONS, ROLES } from '../records.js';
 import { Refusal } from '../refusal.js';
-import { encodeFrame, encodeReceipt, framePacket, frameSequence } from '../wire.js';
+import { encodeFrame, encodeReceipt, framePacket, frameSequence } from '../protocol/frames.js';
 
 const ADMIN = { userId: 'admin', role: 'admin', perms: [] };
 const official = (...perms) => ({ userId: 'official', role: 'official', perms });

@@ -3,7 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { WebSocket } from 'ws';
 import { socketUrl } from '../../core/serverAddress.js';
-import { encodeFrame, HEARTBEAT_MS, HUB_PATH, LIVE_PATH, PROTOCOL_VERSION } from '../../core/wire.js';
+import { encodeFrame } from '../../core/protocol/frames.js';
+import { HEARTBEAT_MS, HUB_PATH, LIVE_PATH, PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
 
 const WAIT_MS = 30_000;
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { encodeFrame } from '../../core/wire.js';
+import { encodeFrame } from '../../core/protocol/frames.js';
 import { device, LEAD_IN_MS, MEMBERS, MINUTE, SECOND, SERMON, SimulatedHub } from './support/simulatedHub.js';
 
 const AMPLIFIER = device('Amplifier', 2, [], { isAmplifier: true });

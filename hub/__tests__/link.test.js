@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { WebSocketServer } from 'ws';
 import { COMMANDS } from '../../core/permissions.js';
-import { encodeFrame } from '../../core/wire.js';
+import { encodeFrame } from '../../core/protocol/frames.js';
 import { startProcess } from '../../e2e/support/processes.js';
 import { ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';

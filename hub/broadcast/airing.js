@@ -1,6 +1,6 @@
 import { CONNECT_TIMEOUT_MS, STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
 import { Refusal } from '../../core/refusal.js';
-import { framePacket } from '../../core/wire.js';
+import { framePacket } from '../../core/protocol/frames.js';
 import { sleep, within } from '../time/clock.js';
 import { LiveFeed } from './liveFeed.js';
 import { Transmission } from './transmission.js';

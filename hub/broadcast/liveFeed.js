@@ -1,5 +1,5 @@
 import { LIVE_LIMIT_MS, STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
-import { frameSequence } from '../../core/wire.js';
+import { frameSequence } from '../../core/protocol/frames.js';
 
 /** The order and timing of a live broadcast's frames, from the moment it is on air. */
 export class LiveFeed {

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import WebSocket from 'ws';
 import { socketUrl } from '../../core/serverAddress.js';
-import { HEARTBEAT_MS, HUB_PATH, LINK_TIMEOUT_MS, MAX_MESSAGE_BYTES } from '../../core/wire.js';
+import { HEARTBEAT_MS, HUB_PATH, LINK_TIMEOUT_MS, MAX_MESSAGE_BYTES } from '../../core/protocol/sockets.js';
 import { backoffMs } from '../backoff.js';
 
 /** Past this the server is not reading, and a new connection is better than a longer queue. */

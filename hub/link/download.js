@@ -1,6 +1,6 @@
 import http from 'node:http';
 import https from 'node:https';
-import { LINK_TIMEOUT_MS } from '../../core/wire.js';
+import { LINK_TIMEOUT_MS } from '../../core/protocol/sockets.js';
 
 /** Returns `download(recording, signal)`, which resolves to a stream of the file. */
 export function createDownloader({ server, secret }) {

@@ -1,6 +1,6 @@
 import { CODE_LENGTH } from '../../core/records.js';
 import { Refusal, REFUSALS } from '../../core/refusal.js';
-import { parseMessage, PROTOCOL_VERSION } from '../../core/wire.js';
+import { parseMessage, PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
 import { LogDelivery } from './logDelivery.js';
 
 const PAIRING_CODE = new RegExp(`^[A-Z0-9]{${CODE_LENGTH}}$`);

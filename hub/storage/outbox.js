@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { LOG_BATCH_ENTRIES } from '../../core/wire.js';
+import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
 import { describeFacts } from './logDetail.js';
 
 const BATCH_FILE = /^log-(\d+)\.json$/;

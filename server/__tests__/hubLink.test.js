@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { COMMAND_DEADLINE_MS, HUB_PATH } from '../../core/wire.js';
+import { COMMAND_DEADLINE_MS, HUB_PATH } from '../../core/protocol/sockets.js';
 import { IDLE_STATUS, logEntry, ScriptedHub, ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
 import { countRows } from '../database/countRows.js';

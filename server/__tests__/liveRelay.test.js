@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { encodeFrame, encodeReceipt } from '../../core/wire.js';
+import { encodeFrame, encodeReceipt } from '../../core/protocol/frames.js';
 import { PACKET } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
 import { endSessions } from '../accounts/sessions.js';

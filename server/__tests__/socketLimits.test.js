@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HUB_PATH, LIVE_PATH, MAX_MESSAGE_BYTES } from '../../core/wire.js';
+import { HUB_PATH, LIVE_PATH, MAX_MESSAGE_BYTES } from '../../core/protocol/sockets.js';
 import { ScriptedHub, ScriptedPeer, ScriptedSender } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
 import { times } from './support/records.js';

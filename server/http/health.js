@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { Refusal } from '../../core/refusal.js';
-import { PROTOCOL_VERSION } from '../../core/wire.js';
+import { PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
 import { route } from './route.js';
 
 export async function healthRoute(app) {

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import fastifyPlugin from 'fastify-plugin';
-import { PROTOCOL_VERSION } from '../../core/wire.js';
+import { PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
 import { listOf, REPLIES } from './replies.js';
 import { route } from './route.js';
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { COMMAND_ANSWER_MS, COMMAND_DEADLINE_MS } from '../../core/wire.js';
+import { COMMAND_ANSWER_MS, COMMAND_DEADLINE_MS } from '../../core/protocol/sockets.js';
 import { newId } from '../secrets.js';
 
 /** The longest that a hub may take over a command, and a second for its answer to travel. */

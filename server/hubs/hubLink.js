@@ -1,5 +1,5 @@
 import { Refusal } from '../../core/refusal.js';
-import { LOG_BATCH_ENTRIES } from '../../core/wire.js';
+import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
 import { newId } from '../secrets.js';
 import { AwaitedAnswers } from './awaitedAnswers.js';
 import { coalesce } from './coalesce.js';

@@ -1,6 +1,6 @@
 import { FRAME_MS } from '../../core/audioFormat.js';
 import { STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
-import { LINK_TIMEOUT_MS } from '../../core/wire.js';
+import { LINK_TIMEOUT_MS } from '../../core/protocol/sockets.js';
 
 const KIB = 1024;
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { LOG_BATCH_ENTRIES } from '../../core/wire.js';
+import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
 import { storeLogBatches } from '../log/store.js';
 import { coalesce } from './coalesce.js';
 

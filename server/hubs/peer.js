@@ -1,5 +1,5 @@
 import { Refusal } from '../../core/refusal.js';
-import { parseMessage, PROTOCOL_VERSION } from '../../core/wire.js';
+import { parseMessage, PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
 import { Allowance } from './allowance.js';
 
 const uncork = (connection) => connection.uncork();

@@ -2,7 +2,7 @@ import { COMMAND_ROUTES, COMMAND_SCHEMAS } from '../../core/commandSchemas.js';
 import { id } from '../../core/fields.js';
 import { mayCommand } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
-import { HUB_PATH } from '../../core/wire.js';
+import { HUB_PATH } from '../../core/protocol/sockets.js';
 import { bearerToken, route } from '../http/route.js';
 import { sendRecordingFile } from '../recordings/sendFile.js';
 import { findRecording, toHubRecording } from '../recordings/store.js';

@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { Refusal } from '../../core/refusal.js';
-import { HUB_PATH, LIVE_PATH, MAX_MESSAGE_BYTES } from '../../core/wire.js';
+import { HUB_PATH, LIVE_PATH, MAX_MESSAGE_BYTES } from '../../core/protocol/sockets.js';
 import { endedWith } from './liveLine.js';
 import { Peer } from './peer.js';
 import { Seats } from './seats.js';

@@ -2,7 +2,7 @@
 // answers, as on a locked Android phone, so whatever passes here needs neither.
 import { Vibration } from 'react-native';
 import { createApi } from '../../../client/api.js';
-import { framePacket } from '../../../core/wire.js';
+import { framePacket } from '../../../core/protocol/frames.js';
 import { signedIn, signedOut, mosqueChosen } from '../../redux/sessionSlice';
 import { createStore } from '../../redux/store';
 import { goLive } from '../../utils/live/liveSession';

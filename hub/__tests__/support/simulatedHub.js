@@ -2,7 +2,8 @@
 import { EventEmitter } from 'node:events';
 import { computeDay } from '../../../core/prayerTimes.js';
 import { PERMISSIONS, PRAYERS } from '../../../core/records.js';
-import { COMMAND_DEADLINE_MS, encodeFrame } from '../../../core/wire.js';
+import { encodeFrame } from '../../../core/protocol/frames.js';
+import { COMMAND_DEADLINE_MS } from '../../../core/protocol/sockets.js';
 import * as place from '../../../e2e/support/schedule.js';
 import { createHub } from '../../hub.js';
 import { Outbox } from '../../storage/outbox.js';

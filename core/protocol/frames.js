@@ -1,20 +1,4 @@
-// The messages on both WebSockets. docs/protocol.md describes each one.
-import { Refusal } from './refusal.js';
-
-export const PROTOCOL_VERSION = 1;
-export const LIVE_PATH = '/live';
-export const HUB_PATH = '/hub';
-
-export const HEARTBEAT_MS = 3000;
-export const LINK_TIMEOUT_MS = 15_000;
-/** A hub refuses a command that reaches it later than this after the server sent it. */
-export const COMMAND_DEADLINE_MS = 4000;
-/** A hub that has taken a command answers within this, if only to say that it is still connecting. */
-export const COMMAND_ANSWER_MS = 4000;
-
-export const MAX_MESSAGE_BYTES = 256 * 1024;
-export const LOG_BATCH_ENTRIES = 100;
-
+// The binary messages on both WebSockets.
 const HEADER_BYTES = 5;
 const MAX_PACKET_BYTES = 1275; // The largest Opus frame (RFC 6716, section 3.2.1).
 const AUDIO = 1;
@@ -45,16 +29,4 @@ export function frameSequence(frame) {
 
 export function framePacket(frame) {
   return frame.subarray(HEADER_BYTES);
-}
-
-/** Reads a text message. Its fields are for the receiver to check. */
-export function parseMessage(text) {
-  let message;
-  try {
-    message = JSON.parse(text);
-  } catch {
-    throw new Refusal('malformed');
-  }
-  if (typeof message?.type !== 'string') throw new Refusal('malformed');
-  return message;
 }
