@@ -2,9 +2,24 @@ import { API_REFUSALS } from './refusals/api.js';
 import { BROADCAST_REFUSALS } from './refusals/broadcast.js';
 import { HARDWARE_REFUSALS } from './refusals/hardware.js';
 import { INPUT_REFUSALS } from './refusals/input.js';
+import { LIVE_REFUSALS } from './refusals/live.js';
+import { SCHEDULE_REFUSALS } from './refusals/schedule.js';
+import { SENDER_REFUSALS } from './refusals/sender.js';
+import { SOUND_REFUSALS } from './refusals/sound.js';
+import { TIMETABLE_REFUSALS } from './refusals/timetable.js';
 
 /** Every reason the product gives for saying no, as `code: [HTTP status, English text]`. */
-export const REFUSALS = { ...API_REFUSALS, ...BROADCAST_REFUSALS, ...HARDWARE_REFUSALS, ...INPUT_REFUSALS };
+export const REFUSALS = {
+  ...API_REFUSALS,
+  ...BROADCAST_REFUSALS,
+  ...HARDWARE_REFUSALS,
+  ...INPUT_REFUSALS,
+  ...LIVE_REFUSALS,
+  ...SCHEDULE_REFUSALS,
+  ...SENDER_REFUSALS,
+  ...SOUND_REFUSALS,
+  ...TIMETABLE_REFUSALS,
+};
 
 /** An expected failure. The code lets the app say it in the user's language. */
 export class Refusal extends Error {

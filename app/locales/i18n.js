@@ -6,13 +6,15 @@ import arCommon from './ar/common.json';
 import arHome from './ar/home.json';
 import arLibrary from './ar/library.json';
 import arLive from './ar/live.json';
-import arRefusals from './ar/refusals.json';
+import arLog from './ar/log.json';
+import arRefusals from './ar/refusals';
 import arSchedule from './ar/schedule.json';
 import enAccount from './en/account.json';
 import enCommon from './en/common.json';
 import enHome from './en/home.json';
 import enLibrary from './en/library.json';
 import enLive from './en/live.json';
+import enLog from './en/log.json';
 import enSchedule from './en/schedule.json';
 
 /** Each language under its own name, so that it can be found from any other. */
@@ -23,8 +25,26 @@ export const isRightToLeft = (language) => language === 'ar';
 const enRefusals = Object.fromEntries(Object.entries(REFUSALS).map(([code, [, text]]) => [code, text]));
 
 export const TRANSLATIONS = {
-  en: { ...enCommon, ...enAccount, ...enHome, ...enSchedule, ...enLive, ...enLibrary, refusals: enRefusals },
-  ar: { ...arCommon, ...arAccount, ...arHome, ...arSchedule, ...arLive, ...arLibrary, refusals: arRefusals },
+  en: {
+    ...enCommon,
+    ...enAccount,
+    ...enHome,
+    ...enSchedule,
+    ...enLive,
+    ...enLibrary,
+    ...enLog,
+    refusals: enRefusals,
+  },
+  ar: {
+    ...arCommon,
+    ...arAccount,
+    ...arHome,
+    ...arSchedule,
+    ...arLive,
+    ...arLibrary,
+    ...arLog,
+    refusals: arRefusals,
+  },
 };
 
 const i18n = new I18n(TRANSLATIONS, { defaultLocale: 'en', enableFallback: true });

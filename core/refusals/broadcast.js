@@ -7,7 +7,6 @@ export const BROADCAST_REFUSALS = {
   nothing_on_air: [409, 'Nothing is on air'],
   nothing_to_acknowledge: [409, 'There is no error to acknowledge'],
   not_your_broadcast: [403, 'Only the person who started it or an admin can stop this broadcast'],
-  wrong_day_table: [409, "These prayer times do not match the mosque's settings"],
 
   // Why a broadcast ended.
   stopped: [409, 'The broadcast was stopped'],
@@ -15,28 +14,9 @@ export const BROADCAST_REFUSALS = {
   permission_withdrawn: [403, 'The permission to broadcast was withdrawn'],
   gave_way_to_adhan: [409, 'The broadcast ended for the adhan'],
   connect_timeout: [409, 'The broadcast did not start within 15 seconds'],
-  sender_lost: [409, "The connection to the broadcaster's phone was lost"],
-  sender_stalled: [409, "No sound arrived from the broadcaster's phone for 10 seconds"],
-  microphone_interrupted: [409, "The broadcaster's microphone was interrupted"],
-  server_lost: [409, 'The hub lost its connection to the server'],
-  link_too_slow: [409, 'The connection is too slow for live sound'],
-  bad_frame: [400, 'The live sound was malformed'],
-  too_many_frames: [429, 'The live sound was sent faster than real time'],
   hub_restarted: [409, 'The hub restarted during the broadcast'],
   hub_stalled: [409, 'The hub froze during the broadcast'],
-  no_sound: [409, 'The broadcast ended before it made any sound'],
-  file_unreadable: [409, 'The hub could not read the recording'],
-  download_failed: [409, 'The hub could not fetch the recording'],
   amplifier_failed: [409, 'The amplifier could not be switched on'],
   amplifier_in_use: [409, 'The amplifier stays on until the sound ends'],
   radio_not_unkeyed: [409, 'The radio did not confirm that it stopped transmitting. Check it now'],
-  hub_disk_failed: [409, 'The hub could not write to its disk'],
-
-  // Why a scheduled adhan did not sound.
-  not_due: [409, "The adhan's time changed"],
-  hub_not_ready: [409, 'The hub was off, or did not know the time'],
-  clock_was_wrong: [409, "The hub's clock was fast, and the adhan was called before its time"],
-  live_ran_over: [409, "A live broadcast lasted past the prayer's time"],
-  adhan_already_playing: [409, 'An adhan was already playing'],
-  called_live: [409, 'The adhan was called live'],
 };

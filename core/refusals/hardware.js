@@ -9,10 +9,4 @@ export const HARDWARE_REFUSALS = {
   relay_no_answer: [409, 'The relay board does not answer'],
   relay_did_not_switch: [409, 'The relay did not switch'],
   no_such_channel: [409, 'The relay board has no such channel'],
-  no_location: [400, "The mosque's location is not set"],
-  no_prayer_times: [
-    400,
-    'This place has polar day or night on %{date}, so it has no prayer times of its own',
-  ],
-  zone_far_from_location: [400, 'The time zone is half a day away from this location. Check both'],
 };

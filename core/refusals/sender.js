@@ -1,0 +1,3 @@
+export const SENDER_REFUSALS = {
+  microphone_interrupted: [409, "The broadcaster's microphone was interrupted"],
+};
