@@ -36,6 +36,8 @@ export const TO_TEST = [
   onPath('socat'),
   onPath('gpioset', 'gpiod'),
   onPath('redis-server'),
+  onPath('multimon-ng'),
+  onPath('caddy'),
   { test: 'ls /usr/sbin/nginx', packages: 'nginx-light' },
   { test: 'ls /usr/lib/postgresql/*/bin/initdb', packages: 'postgresql' },
   {
