@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { serverUrl } from '../serverAddress.js';
-import { cleanCode, cleanName, parseCoordinate, parseCoordinatePair, parseNumber } from '../typed.js';
+import {
+  cleanCode,
+  cleanName,
+  cutName,
+  parseCoordinate,
+  parseCoordinatePair,
+  parseNumber,
+  searchKey,
+} from '../typed.js';
 
 test('numbers are read as people type them', () => {
   const typed = {
@@ -57,6 +65,47 @@ test('any coordinates survive being written in Arabic digits', () => {
 test('codes ignore case, spaces and dashes, and names keep their own digits', () => {
   assert.equal(cleanCode(' ab٢٣-cd 45\n'), 'AB23CD45');
   assert.equal(cleanName(' خطبة\n ٣ '), 'خطبة ٣');
+});
+
+test('a clean name survives storage and a second cleaning, also when cut', () => {
+  const awkward = fc.constantFrom(...'a ب\n\0\u0085\u200c\u200f\ufeff\ufffd😀', '\ud83d', '\ude00');
+  const property = fc.property(fc.string({ unit: awkward }), fc.nat(12), (typed, maxLength) => {
+    for (const clean of [cleanName(typed), cutName(typed, maxLength)])
+      assert.equal(cleanName(Buffer.from(clean).toString()), clean);
+    assert.ok(cutName(typed, maxLength).length <= maxLength);
+  });
+  fc.assert(property, { seed: 1448, numRuns: 3000 });
+  const letters = 'a'.repeat(79);
+  for (const half of ['\ud83d', '\ufffd\ufffd\ufffd']) assert.equal(cleanName(letters + half), letters);
+});
+
+test('a name of invisible marks is empty, and marks inside a name stay', () => {
+  for (const text of ['\u200f\u200e', '\u200b \u2060', '\u3164', '\u200d\ufe0f', '\u{e0041}'])
+    assert.equal(cleanName(text), '');
+  for (const text of ['نماز\u200cخانه', '👳\u200d♂\ufe0f']) assert.equal(cleanName(text), text);
+});
+
+test('degrees, minutes and seconds are read, alone and in pairs', () => {
+  for (const text of [`30°02'40"N`, '30° 2′ 40″ n', `30º02’40’’`, `٣٠°٠٢'٤٠٫٠"`])
+    assert.equal(parseCoordinate(text, 'NS'), 30.044444, text);
+  for (const text of [`0°7.5'W`, `-0°07'30"`]) assert.equal(parseCoordinate(text, 'EW'), -0.125, text);
+  assert.ok(Number.isNaN(parseCoordinate(`30°60'`, 'NS')));
+  for (const text of [`30°02'40"N 31°14'09"E`, `30° 2′ 40″ N, 31° 14′ 9″ E`, `30° 2' 40" N 31° 14' 9" E`])
+    assert.deepEqual(parseCoordinatePair(text), { lat: 30.044444, lng: 31.235833 }, text);
+  assert.equal(parseCoordinatePair(`30° 02' 40" N`), null);
+});
+
+test('a search ignores the spellings that people mix', () => {
+  const alike = {
+    الجمعه: 'الْجُمُعَة',
+    اذان: 'أذان',
+    مصطفي: 'مصطفى',
+    'خطبة 3': 'خطبـة ٣',
+    istanbul: 'İstanbul',
+    'sao paulo': 'São_Paulo',
+  };
+  for (const [typed, title] of Object.entries(alike)) assert.equal(searchKey(typed), searchKey(title));
+  assert.notEqual(searchKey('الفجر'), searchKey('العصر'));
 });
 
 test('a server address is cleaned, and plain HTTP beyond this machine is refused', () => {
