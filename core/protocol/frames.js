@@ -3,6 +3,8 @@ const HEADER_BYTES = 5;
 const MAX_PACKET_BYTES = 1275; // The largest Opus frame (RFC 6716, section 3.2.1).
 const AUDIO = 1;
 const RECEIPT = 2;
+const BATCH = 3;
+const LENGTH_BYTES = 2;
 
 function withHeader(kind, sequence, payloadBytes) {
   const bytes = new Uint8Array(HEADER_BYTES + payloadBytes);
@@ -29,4 +31,48 @@ export function frameSequence(frame) {
 
 export function framePacket(frame) {
   return frame.subarray(HEADER_BYTES);
+}
+
+/** Consecutive Opus packets as one message. Several share one header, which is what a thin link needs. */
+export function encodeFrames(firstSequence, packets) {
+  if (packets.length === 1) return encodeFrame(firstSequence, packets[0]);
+  const payloadBytes = packets.reduce((sum, packet) => sum + LENGTH_BYTES + packet.length, 0);
+  const bytes = withHeader(BATCH, firstSequence, payloadBytes);
+  let at = HEADER_BYTES;
+  for (const packet of packets) {
+    bytes[at] = packet.length >> 8;
+    bytes[at + 1] = packet.length;
+    bytes.set(packet, at + LENGTH_BYTES);
+    at += LENGTH_BYTES + packet.length;
+  }
+  return bytes;
+}
+
+const sequenceOf = (bytes) => ((bytes[1] << 24) | (bytes[2] << 16) | (bytes[3] << 8) | bytes[4]) >>> 0;
+
+/** `{ sequence, packets }`, or null if the bytes are not sound. The packets are views of `bytes`. */
+export function readFrames(bytes) {
+  if (bytes[0] !== AUDIO && bytes[0] !== BATCH) return null;
+  const packets = [];
+  for (let at = HEADER_BYTES; at < bytes.length;) {
+    const length = bytes[0] === AUDIO ? bytes.length - at : (bytes[at] << 8) | bytes[at + 1];
+    if (bytes[0] === BATCH) at += LENGTH_BYTES;
+    if (length === 0 || length > MAX_PACKET_BYTES || at + length > bytes.length) return null;
+    packets.push(bytes.subarray(at, at + length));
+    at += length;
+  }
+  return packets.length > 0 ? { sequence: sequenceOf(bytes), packets } : null;
+}
+
+/** The sequence number in a receipt, or -1 if the bytes are not one. */
+export function readReceipt(bytes) {
+  return bytes[0] === RECEIPT && bytes.length === HEADER_BYTES ? sequenceOf(bytes) : -1;
+}
+
+/** How long an Opus packet sounds, from its table of contents (RFC 6716, section 3.1). */
+export function packetMs(packet) {
+  const [config, countCode] = [packet[0] >> 3, packet[0] & 3];
+  const count = countCode === 3 ? packet[1] & 63 : Math.min(countCode + 1, 2);
+  if (config < 12) return count * [10, 20, 40, 60][config % 4];
+  return count * (config < 16 ? 10 << (config % 2) : 2.5 * 2 ** (config % 4));
 }
