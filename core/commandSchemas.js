@@ -1,5 +1,5 @@
 // The arguments of each hub command: the body of its route, checked by the server and again by the hub.
-import { object } from 'yup';
+import { lazy, object } from 'yup';
 import { choice, flag, id, list, text, whole } from './fields.js';
 import { DAY_TABLE_DAYS, MODES, PRAYERS, RELAY_CHANNELS } from './records.js';
 
@@ -9,13 +9,27 @@ const day = object({
   ...Object.fromEntries([...PRAYERS, 'sunrise'].map((name) => [name, instant])),
 });
 
+const MAX_CHOSEN_FOLLOWERS = 10_000;
+
+export const OUTPUTS = ['speaker', 'radio'];
+
+/** The followers that a call goes to. Absent, it is for this mosque alone. */
+const to = lazy((sent) =>
+  Array.isArray(sent) ? list(id(), MAX_CHOSEN_FOLLOWERS) : choice(['all']).optional(),
+);
+/** The prayer whose adhan this broadcast is. */
+const skipAdhan = choice(PRAYERS).nullable().default(null);
+/** The `at` of the error that the user saw. Absent, any error is acknowledged. */
+const errorAt = instant.notRequired();
+
 export const COMMAND_SCHEMAS = {
-  goLive: object({ acknowledge: flag().default(false) }),
-  play: object({ recordingId: id() }),
+  goLive: object({ acknowledge: flag().default(false), errorAt, to, skipAdhan }),
+  play: object({ recordingId: id(), to, skipAdhan }),
   soundTest: object({}),
   stop: object({ broadcastId: id().optional(), skipAdhan: flag().default(false) }),
-  acknowledge: object({}),
+  acknowledge: object({ errorAt }),
   setMode: object({ mode: choice(MODES) }),
+  setVolume: object({ output: choice(OUTPUTS), percent: whole('bad_volume', 0, 100) }),
   setDevice: object({ channel: whole('bad_channel', 1, RELAY_CHANNELS), on: flag() }),
   putDayTable: object({ revision: whole('malformed', 0, 2 ** 31 - 1), days: list(day, DAY_TABLE_DAYS) }),
 };
@@ -27,6 +41,7 @@ export const COMMAND_ROUTES = {
   stop: 'stop',
   acknowledge: 'acknowledge',
   setMode: 'mode',
+  setVolume: 'volume',
   setDevice: 'device',
   putDayTable: 'day-table',
 };

@@ -6,9 +6,10 @@ const COMMAND_PERMISSIONS = {
   goLive: ['live'],
   play: ['play'],
   soundTest: ['live', 'play'],
-  stop: ['live', 'play'],
+  stop: ['live', 'play', 'manageUsers'],
   acknowledge: ['live', 'play'],
   setMode: ['switchMode'],
+  setVolume: ['switchMode', 'live', 'play'],
   setDevice: ['automation'],
   putDayTable: ['automation'],
 };
@@ -27,9 +28,22 @@ export function mayCommand(member, command) {
   return COMMAND_PERMISSIONS[command].some((permission) => can(member, permission));
 }
 
-export function mayStop(member, broadcast) {
-  if (broadcast.kind === 'adhan') return can(member, 'play');
-  return isAdmin(member) || member?.userId === broadcast.userId;
+/** `command` is goLive or play. */
+export function mayCallFollowers(member, command) {
+  return mayCommand(member, command) && can(member, 'central');
+}
+
+/** The scheduled adhan and a centre's call have no starter in this mosque, so their `userId` is null. */
+export function mayStop(member, { userId, userIsAdmin }) {
+  if (!userId) return can(member, 'live') || can(member, 'play');
+  return member?.userId === userId || isAdmin(member) || (can(member, 'manageUsers') && !userIsAdmin);
+}
+
+/** Without `switchMode`, only during one's own broadcast, and only where it sounds. */
+export function maySetVolume(member, broadcast, output) {
+  if (can(member, 'switchMode')) return true;
+  const isOwn = Boolean(member) && broadcast?.userId === member.userId;
+  return isOwn && (!output || broadcast.outputs.includes(output));
 }
 
 export function mayInvite(member, perms) {
