@@ -16,8 +16,6 @@ export const COMMAND_ANSWER_MS = 4000;
 
 /** The sender and the relay each keep this much of the newest sound, to give again after a break. */
 export const KEPT_SOUND_MS = 10_000;
-/** A broken broadcast may be continued for this long after its last frame. */
-export const CONTINUE_WITHIN_MS = 30_000;
 
 export const MAX_MESSAGE_BYTES = 256 * 1024;
 export const LOG_BATCH_ENTRIES = 100;

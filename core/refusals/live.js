@@ -5,6 +5,5 @@ export const LIVE_REFUSALS = {
   link_too_slow: [409, 'The connection is too slow for live sound'],
   bad_frame: [400, 'The live sound was malformed'],
   too_many_frames: [429, 'The live sound was sent faster than real time'],
-  cannot_continue: [409, 'The broadcast could not be continued'],
   hub_outdated: [409, 'This hub is too old for the server. Update this hub'],
 };
