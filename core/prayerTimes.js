@@ -1,5 +1,6 @@
 // A mosque's prayer times. `settings` is { lat, lng, timezone, calcMethod, asrMethod, offsets,
-// highLatitudeRule }, a date is 'YYYY-MM-DD' in the mosque's zone. The rules are in docs/prayer-times.md.
+// highLatitudeRule, timetable, friday }, a date is 'YYYY-MM-DD' in the mosque's zone. The rules are in
+// docs/prayer-times.md.
 import { CalculationMethod, Coordinates, Madhab, PrayerTimes, Rounding } from 'adhan';
 import moment from 'moment-timezone';
 import { isRamadan } from './prayerTimesRamadan.js';
@@ -11,6 +12,9 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const RAMADAN_ISHA_DELAY_MIN = 30;
 const ADHAN_TIME_MS = 15 * MINUTE_MS;
+const FRIDAY = 5;
+/** A timetable made for the middle of a city is this early at its western edge. */
+const MAGHRIB_TOLERANCE_MS = 3 * MINUTE_MS;
 
 const METHODS = {
   MWL: CalculationMethod.MuslimWorldLeague(),
@@ -111,8 +115,8 @@ function twilights(settings, date, sun) {
   const fajr = byRuling(sun.sunriseMs - sun.dawnMs, fajrAngle);
   if (!ishaInterval) return { fajr, isha: byRuling(sun.duskMs - sun.sunsetMs, ishaAngle) };
 
-  // A night belongs to the day that follows it, so Ramadan's first Isha is on the eve of its first fast.
-  const intervalMs = (ishaInterval + (isRamadan(addDays(date, 1)) ? RAMADAN_ISHA_DELAY_MIN : 0)) * MINUTE_MS;
+  // Umm al-Qura's published table goes by the civil date, though Ramadan begins on the evening before.
+  const intervalMs = (ishaInterval + (isRamadan(date) ? RAMADAN_ISHA_DELAY_MIN : 0)) * MINUTE_MS;
   // Counted from the rounded Maghrib, as printed timetables do.
   const lengthMs = nextMinute(sun.sunsetMs) + intervalMs - sun.sunsetMs;
   return { fajr, isha: lengthMs < nightMs / 2 ? exact(lengthMs) : estimate(fajrAngle) };
@@ -135,17 +139,7 @@ function adjusted(settings, times, sun) {
   return { fajr, sunrise, dhuhr, asr, maghrib, isha };
 }
 
-/**
- * @returns {{ date, fajr, sunrise, dhuhr, asr, maghrib, isha, estimated: string[] }} times as ISO instants
- * @throws {Refusal} no_location, no_prayer_times (polar day or night) or zone_far_from_location
- */
-export function computeDay(settings, date) {
-  if (!hasLocation(settings)) throw new Refusal('no_location');
-  const sun = sunTimesOn(settings, date);
-  if (!isAscending([sun.sunriseMs, sun.noonMs, sun.asrMs, sun.sunsetMs])) {
-    throw new Refusal('no_prayer_times', { date });
-  }
-
+function calculatedDay(settings, date, sun) {
   const twilight = twilights(settings, date, sun);
   const rounded = {
     fajr: nearestMinute(sun.sunriseMs - twilight.fajr.lengthMs),
@@ -157,11 +151,63 @@ export function computeDay(settings, date) {
   };
   const times = adjusted(settings, rounded, sun);
   if (!isAscending(Object.values(times))) throw new Refusal('no_prayer_times', { date });
+  const estimated = ['fajr', 'isha'].filter((prayer) => twilight[prayer].isEstimated);
+  return { times, estimated, source: 'calculation' };
+}
 
+const instantsOf = (row, date) => row.map((minutes) => Date.parse(date) + minutes * MINUTE_MS);
+
+function faultAgainst(sun, row, date) {
+  const [fajr, dhuhr, asr, maghrib, isha] = instantsOf(row, date);
+  if (!isAscending([fajr, dhuhr, asr, maghrib, isha, fajr + DAY_MS])) return 'timetable_out_of_order';
+  if (fajr >= sun.sunriseMs) return 'timetable_late_fajr';
+  return maghrib < sun.sunsetMs - MAGHRIB_TOLERANCE_MS ? 'timetable_early_maghrib' : null;
+}
+
+/** The refusal code for a timetable's row that cannot be right at this place on this date, or null. */
+export function timetableRowFault(settings, date, row) {
+  return faultAgainst(sunTimesOn(settings, date), row, date);
+}
+
+/** Null without a row for the date, or with one that is wrong now that the mosque's location has changed. */
+function importedDay({ timetable }, date, sun, sunrise) {
+  const dayOfYear = date.slice('YYYY-'.length);
+  const row = timetable?.[date] ?? timetable?.[dayOfYear] ?? (dayOfYear === '02-29' && timetable?.['02-28']);
+  if (!row || faultAgainst(sun, row, date)) return null;
+  const [fajr, dhuhr, asr, maghrib, isha] = instantsOf(row, date);
+  return { times: { fajr, sunrise, dhuhr, asr, maghrib, isha }, estimated: [], source: 'timetable' };
+}
+
+export function isJumuah({ date, prayer }) {
+  return prayer === 'dhuhr' && new Date(date).getUTCDay() === FRIDAY;
+}
+
+/** Friday's own time holds as long as it keeps the day in order: in a northern winter Asr can come before it. */
+function dhuhrMs({ friday, timezone }, date, { sunrise, dhuhr, asr }) {
+  if (!friday?.dhuhr || !isJumuah({ date, prayer: 'dhuhr' })) return dhuhr;
+  const jumuah = moment.tz(`${date}T${friday.dhuhr}`, timezone).valueOf();
+  return isAscending([sunrise, jumuah, asr]) ? jumuah : dhuhr;
+}
+
+/**
+ * A day's times: the imported row where there is one, and else the calculation with the mosque's offsets.
+ * @returns {{ date, fajr, sunrise, dhuhr, asr, maghrib, isha, estimated: string[], source }} times as ISO instants
+ * @throws {Refusal} no_location, no_prayer_times (polar day or night) or zone_far_from_location
+ */
+export function computeDay(settings, date) {
+  if (!hasLocation(settings)) throw new Refusal('no_location');
+  const sun = sunTimesOn(settings, date);
+  if (!isAscending([sun.sunriseMs, sun.noonMs, sun.asrMs, sun.sunsetMs])) {
+    throw new Refusal('no_prayer_times', { date });
+  }
+
+  const calculated = calculatedDay(settings, date, sun);
+  const { times, ...origin } = importedDay(settings, date, sun, calculated.times.sunrise) ?? calculated;
+  const instants = Object.entries({ ...times, dhuhr: dhuhrMs(settings, date, times) });
   return {
     date,
-    ...Object.fromEntries(Object.entries(times).map(([name, atMs]) => [name, new Date(atMs).toISOString()])),
-    estimated: ['fajr', 'isha'].filter((prayer) => twilight[prayer].isEstimated),
+    ...Object.fromEntries(instants.map(([name, atMs]) => [name, new Date(atMs).toISOString()])),
+    ...origin,
   };
 }
 
@@ -179,7 +225,7 @@ export function computeDays(settings, fromDate, count) {
 }
 
 /** From yesterday, whose Isha may fall after midnight, to the day after tomorrow, in order. */
-function prayersAround(settings, nowMs) {
+export function prayersAround(settings, nowMs) {
   const yesterday = addDays(mosqueDate(settings.timezone, nowMs), -1);
   return computeDays(settings, yesterday, 4).flatMap((day) =>
     PRAYERS.map((prayer) => ({ prayer, date: day.date, atMs: Date.parse(day[prayer]) })),
@@ -196,4 +242,10 @@ export function nextPrayer(settings, nowMs) {
 export function isAdhanTime(settings, nowMs) {
   if (!hasLocation(settings)) return true;
   return prayersAround(settings, nowMs).some(({ atMs }) => atMs <= nowMs && nowMs <= atMs + ADHAN_TIME_MS);
+}
+
+/** Whether the hub calls this prayer's adhan by itself on this date. */
+export function playsAutomatically({ schedule, friday }, { date, prayer }) {
+  if (friday?.autoPlay === false && isJumuah({ date, prayer })) return false;
+  return schedule.some((row) => row.prayer === prayer && row.autoPlay);
 }

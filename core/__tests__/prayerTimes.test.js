@@ -96,13 +96,12 @@ it('puts the Hanafi Asr later', () => {
   assert.ok(minutesBetween(standard.asr, hanafi.asr) > 30);
 });
 
-it("delays Makkah's Isha from the eve of the first fast to the eve of the last", () => {
-  // Ramadan 1446 ran from 1 to 29 March 2025.
-  const gaps = ['02-27', '02-28', '03-28', '03-29'].map((date) => {
-    const day = computeDay(MAKKAH, `2025-${date}`);
-    return minutesBetween(day.maghrib, day.isha);
-  });
-  assert.deepEqual(gaps, [90, 120, 120, 90]);
+it("delays Makkah's Isha on the dates of Ramadan's fasts, as the Umm al-Qura table for 1448 does", () => {
+  const published = { '02-07': '19:44', '02-08': '20:15', '03-08': '20:28', '03-09': '19:58' };
+  for (const [date, time] of Object.entries(published)) {
+    const { isha } = computeDay(MAKKAH, `2027-${date}`);
+    assert.ok(Math.abs(minutesBetween(isha, `2027-${date}T${time}+03:00`)) <= 1, `${date}: ${isha}`);
+  }
 });
 
 it("leaves moment's language as it was", () => {
