@@ -1,88 +1,147 @@
-import { randomBytes } from 'node:crypto';
-import { systemClock, within } from '../time/clock.js';
+import { EventEmitter } from 'node:events';
+import pLimit from 'p-limit';
+import { number, object, string } from 'yup';
+import { DAY_MS, within } from '../time/clock.js';
+import { seal, unseal } from './sealedFile.js';
 
-const FORMAT = 1;
 const STATE_FILE = 'state.json';
-const IDENTITY_FILE = 'identity.json';
 /** Nobody waits for the disk for longer than this, which leaves time to answer a command. */
 const SAVE_WAIT_MS = 3000;
+const RETRY_MS = 30_000;
 
-/** What a hub keeps for the mosque it is paired with. */
-export const unpairedState = () => ({
-  config: null,
-  dayTable: null,
-  armedSinceMs: {},
-  settledDate: null,
-  adhanAlerts: [],
-});
-
-const freshState = () => ({
-  format: FORMAT,
-  mode: 'internet',
-  error: null,
-  onAir: null,
-  adhans: {},
-  relays: {},
-  log: [],
-  serverTime: null,
-  ...unpairedState(),
-});
-
-function requireKnownFormat({ format }, name) {
-  if (format > FORMAT) throw new Error(`${name} was written by a newer version. Update the hub`);
-}
-
-/** The secret that the server knows this hub by, made at the first start. */
-export async function loadSecret(folder) {
-  const text = await folder.read(IDENTITY_FILE);
-  const identity = text
-    ? JSON.parse(text)
-    : { format: FORMAT, secret: randomBytes(32).toString('base64url') };
-  requireKnownFormat(identity, IDENTITY_FILE);
-  if (!text) await folder.write(IDENTITY_FILE, JSON.stringify(identity));
-  return identity.secret;
-}
-
-async function loadState(folder, logger) {
-  const text = await folder.read(STATE_FILE);
-  let stored = {};
-  try {
-    stored = { ...JSON.parse(text) };
-  } catch (error) {
-    // Only a failing card does this. The server sends the settings again, so starting afresh beats not starting.
-    logger.error({ err: error }, `${STATE_FILE} is damaged, and is kept as damaged-${STATE_FILE}`);
-    await folder.write(`damaged-${STATE_FILE}`, text).catch(() => {});
-  }
-  requireKnownFormat(stored, STATE_FILE);
-  return { ...freshState(), ...stored };
-}
+const damageSchema = object({ file: string().required(), atMs: number().required() });
 
 /**
  * All that the hub remembers, in one file, so that a change and its log entry reach the disk together.
- * Change `state`, then call `save()`. It resolves to whether the disk took it, or to null if the disk is still
- * busy with it after 3 s, and never rejects.
+ * Emits `saved` after each write that the disk took.
  */
-export async function openStore(folder, logger, clock = systemClock) {
-  const state = await loadState(folder, logger);
-  let writing = Promise.resolve(true);
-  let queued = null;
+export class Store extends EventEmitter {
+  #folder;
+  #troubles;
+  #clock;
+  #logger;
+  #values = {};
+  #savedValues = {};
+  #owned = new Set();
+  #damagedFiles = new Set();
+  #lastDamage;
+  #oneAtATime = pLimit(1);
+  #nextSave = null;
+  #retryTimer;
+  #damageTimer;
 
-  async function write() {
-    queued = null;
+  /** Whether the latest write failed. */
+  isFailing = false;
+
+  constructor({ folder, troubles, clock, logger }) {
+    super();
+    this.#folder = folder;
+    this.#troubles = troubles;
+    this.#clock = clock;
+    this.#logger = logger;
+  }
+
+  async load() {
+    const text = await this.#folder.read(STATE_FILE);
+    const { fields, isDamaged } = unseal(text ?? seal({}), STATE_FILE);
+    this.#values = fields;
+    this.#lastDamage = this.fact('lastDamage', null, damageSchema);
+    if (isDamaged) await this.setAside(STATE_FILE);
+    this.#showDamage();
+  }
+
+  /**
+   * Hands one stored fact to its only owner. A stored value that `schema` refuses gives way to `initial`.
+   * @returns {{ value, saved, set }} where `saved` is the value on the disk, and `set` resolves as `save` does.
+   *   A value is replaced, never changed in place.
+   */
+  fact(name, initial, schema) {
+    if (this.#owned.has(name)) throw new Error(`The stored fact "${name}" already has an owner`);
+    this.#owned.add(name);
+    const values = this.#values;
+    const saved = () => this.#savedValues[name];
+    values[name] = this.#savedValues[name] = this.#checked(values[name], schema) ?? initial;
+    return {
+      get value() {
+        return values[name];
+      },
+      get saved() {
+        return saved();
+      },
+      set: (value) => {
+        values[name] = value;
+        return this.save();
+      },
+    };
+  }
+
+  /** Resolves to whether the disk took it, or to null if the disk is still busy with it after 3 s. Never rejects. */
+  save() {
+    this.#nextSave ??= within(
+      this.#clock,
+      SAVE_WAIT_MS,
+      this.#oneAtATime(() => this.#write()),
+      () => null,
+    );
+    return this.#nextSave;
+  }
+
+  /** Keeps a copy of a damaged file before it is written over, and shows the damage on Home for a day. */
+  async setAside(file) {
+    if (this.#damagedFiles.has(file)) return;
+    this.#damagedFiles.add(file);
+    this.#logger.warn(`${file} is damaged, and is kept as damaged-${file}`);
+    const copied = this.#oneAtATime(() => this.#folder.copy(file, `damaged-${file}`));
+    this.#lastDamage?.set({ file, atMs: this.#clock.now() });
+    this.#showDamage();
+    await copied.catch(() => {});
+  }
+
+  stop() {
+    this.#clock.clearTimeout(this.#retryTimer);
+    this.#clock.clearTimeout(this.#damageTimer);
+  }
+
+  #checked(stored, schema) {
     try {
-      await folder.write(STATE_FILE, JSON.stringify(state));
-      return true;
-    } catch (error) {
-      logger.error({ err: error }, 'The hub could not save its state');
-      return false;
+      return stored == null ? null : schema.validateSync(stored);
+    } catch {
+      this.setAside(STATE_FILE);
+      return null;
     }
   }
 
-  function save() {
-    if (queued) return queued;
-    writing = writing.then(write);
-    return (queued = within(clock, SAVE_WAIT_MS, writing, () => null));
+  #showDamage() {
+    const { file, atMs } = this.#lastDamage?.value ?? {};
+    const leftMs = DAY_MS - Math.abs(this.#clock.now() - atMs);
+    if (!file || leftMs <= 0) return;
+    this.#troubles.raise('state_recovered', { file });
+    this.#clock.clearTimeout(this.#damageTimer);
+    this.#damageTimer = this.#clock.setTimeout(() => this.#troubles.clear('state_recovered'), leftMs);
   }
 
-  return { state, save };
+  async #write() {
+    this.#nextSave = null;
+    this.#clock.clearTimeout(this.#retryTimer);
+    const values = { ...this.#values };
+    try {
+      await this.#folder.write(STATE_FILE, seal(values));
+      this.#savedValues = values;
+      this.isFailing = false;
+    } catch (error) {
+      if (!this.isFailing) this.#logger.error({ err: error }, 'The hub could not save its state');
+      this.isFailing = true;
+    }
+
+    if (this.isFailing || this.#folder.isFull) {
+      this.#troubles.raise('hub_disk_failed');
+      this.#retryTimer = this.#clock.setTimeout(() => this.save(), RETRY_MS);
+    } else {
+      this.#troubles.clear('hub_disk_failed');
+    }
+    if (!this.isFailing) this.emit('saved');
+    return !this.isFailing;
+  }
 }
+
+export { loadSecret, openStore, unpairedState } from './sharedState.js';

@@ -1,3 +1,6 @@
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 /** The hub's only source of time, so that tests can pass in their own. */
 export const systemClock = {
   now: () => Date.now(),
