@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/layout';
 import { useTranslation } from '../hooks/useTranslation';
+import { allowSecondTap } from '../utils/doubleTap';
 import { FieldError } from './Fact';
 import Text from './Text';
 
@@ -28,6 +29,8 @@ export default function Input({ label, hint, errorText, ltr, trailing, style, ..
           outlineStyle={styles.outline}
           contentStyle={direction}
           style={styles.input}
+          // A double tap selects a word.
+          onPressIn={allowSecondTap}
           {...(ltr && { autoCapitalize: 'none', autoCorrect: false })}
           {...props}
         />

@@ -7,6 +7,7 @@ import { Provider, useSelector } from 'react-redux';
 import { THEMES } from '../constants/themes';
 import { useTranslation } from '../hooks/useTranslation';
 import { applyDirection, directionProps } from '../utils/direction';
+import DoubleTapGuard from './DoubleTapGuard';
 import Icon from './Icon';
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
@@ -18,9 +19,11 @@ function Appearance({ children }) {
   useLayoutEffect(() => applyDirection(language), [language]);
   return (
     <View {...direction} style={[direction.style, styles.fill, { backgroundColor: theme.colors.background }]}>
-      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-        {children}
-      </PaperProvider>
+      <DoubleTapGuard>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+          {children}
+        </PaperProvider>
+      </DoubleTapGuard>
     </View>
   );
 }

@@ -3,6 +3,8 @@ import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 
 const PATIENCE_MS = 30_000;
+// A little more than the app's own measure of a double tap, in app/utils/doubleTap.js.
+const DOUBLE_TAP = { ms: 470, distance: 48 };
 
 export function findChromium() {
   const folders = process.env.PATH.split(delimiter);
@@ -42,10 +44,29 @@ function storedState(url, { account, mosqueId, theme }) {
 }
 
 /**
- * Opens the app as a new phone. With `account` ({ token, user }) it starts signed in, and with `mosqueId` on Home.
- * Other options go to Playwright's newContext. Uncaught errors of the page collect in `page.errors`.
+ * Runs in the page. Playwright clicks faster than a person can mean to, and the app ignores the second tap of a pair.
+ * So the place of each click is covered for that long, and Playwright waits by itself if its next click is there.
  */
-export async function openApp(browser, url, { account, mosqueId, theme, language = 'en', ...options } = {}) {
+function paceClicks({ ms, distance }) {
+  function coverPlace({ clientX, clientY }) {
+    const cover = document.body.appendChild(document.createElement('div'));
+    cover.style.cssText = `position: fixed; z-index: 9999; left: ${clientX - distance}px;
+      top: ${clientY - distance}px; width: ${2 * distance}px; height: ${2 * distance}px`;
+    setTimeout(() => cover.remove(), ms);
+  }
+  window.addEventListener('click', (event) => event.isTrusted && coverPlace(event), true);
+}
+
+/**
+ * Opens the app as a new phone. With `account` ({ token, user }) it starts signed in, and with `mosqueId` on Home.
+ * `isPaced: false` lets a test tap twice. Other options go to Playwright's newContext.
+ * Uncaught errors of the page collect in `page.errors`.
+ */
+export async function openApp(
+  browser,
+  url,
+  { account, mosqueId, theme, language = 'en', isPaced = true, ...options } = {},
+) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: language,
@@ -54,6 +75,7 @@ export async function openApp(browser, url, { account, mosqueId, theme, language
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  if (isPaced) await context.addInitScript(paceClicks, DOUBLE_TAP);
   const page = await context.newPage();
   page.errors = [];
   page.on('pageerror', (error) => page.errors.push(error));

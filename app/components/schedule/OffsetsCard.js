@@ -19,6 +19,7 @@ function OffsetField({ prayer, time }) {
   const minutes = Math.round(parseNumber(String(values.offsets[prayer]))) || 0;
   const step = (by, icon, label) => (
     <IconButton
+      repeatable
       testID={`${label}-${prayer}`}
       icon={icon}
       label={t(`schedule.${label}`, { prayer: prayerName })}
