@@ -1,8 +1,9 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../constants/layout';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import Header from './Header';
 import OnAirBar from './live/OnAirBar';
 import OfflineBanner from './OfflineBanner';
@@ -16,15 +17,20 @@ export default function Screen({ title, action, isFirst, footer, scroll = true, 
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const route = useRoute();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  // Live says for itself that it is on air, and whose link is down.
+  const hasBanners = isFocused && route.name !== 'Live';
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // Android reports a closed keyboard as covering the height of the system's bars (react-native#52596).
+      enabled={Platform.OS !== 'android' || isKeyboardOpen}
       testID={testID}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <Header title={title} action={action} isFirst={isFirst} />
-      {isFocused && <OfflineBanner />}
-      {isFocused && route.name !== 'Live' && <OnAirBar />}
+      {hasBanners && <OfflineBanner />}
+      {hasBanners && <OnAirBar />}
       {scroll ? (
         <ScrollView
           style={styles.fill}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { CALL_TIMEOUT_MS } from '../../../client/api.js';
 import { Refusal } from '../../../core/refusal.js';
 
@@ -25,12 +26,14 @@ export function transfer({ method = 'GET', url, headers, body, responseType = 't
       timer = setTimeout(fail, patienceMs);
     }
 
+    // Android counts each uploaded byte twice, and so may leave out the last report (react-native#57870).
+    const countsPerByte = body && Platform.OS === 'android' ? 2 : 1;
     let movedBytes = 0;
     (body ? request.upload : request).onprogress = ({ loaded, total }) => {
       if (loaded <= movedBytes) return;
       movedBytes = loaded;
-      allow(body && loaded === total ? CHECK_TIMEOUT_MS : CALL_TIMEOUT_MS);
-      if (total > 0) onProgress?.(loaded / total);
+      allow(body && loaded >= total ? CHECK_TIMEOUT_MS : CALL_TIMEOUT_MS);
+      if (total > 0) onProgress?.(loaded / countsPerByte / total);
     };
     request.onload = () => resolve(request);
     request.onerror = request.ontimeout = fail;

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { Platform } from 'react-native';
 import { CALL_TIMEOUT_MS } from '../../../../client/api.js';
 import { CHECK_TIMEOUT_MS, transfer } from '../../../utils/recordings/transfer';
 
@@ -22,7 +24,7 @@ beforeEach(() => {
   request = { upload: {}, open: jest.fn(), setRequestHeader: jest.fn(), send: jest.fn(), abort: jest.fn() };
   global.XMLHttpRequest = jest.fn(() => request);
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.restoreAllMocks().useRealTimers());
 
 test('a slow upload lasts as long as it advances, and then waits for the check', async () => {
   const onProgress = jest.fn();
@@ -34,6 +36,23 @@ test('a slow upload lasts as long as it advances, and then waits for the check',
   expect(result.outcome).toBe('answered');
   expect(onProgress).toHaveBeenLastCalledWith(1);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test("Android's doubled count shows the true share, and waits for the check without a last report", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onProgress = jest.fn();
+  const result = startUpload({ onProgress });
+  await sendAndWait(178, CHECK_TIMEOUT_MS - 1);
+  expect(result.outcome).toBeUndefined();
+  expect(onProgress).toHaveBeenLastCalledWith(0.89);
+});
+
+test('this React Native still counts twice on Android: once it does not, the halving must go', () => {
+  const file =
+    'react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network/ProgressRequestBody.kt';
+  expect(readFileSync(`${__dirname}/../../../node_modules/${file}`, 'utf8')).toContain(
+    'super.write(data, offset, byteCount)',
+  );
 });
 
 test('15 s without a new byte cut it off, even if progress is still being reported', async () => {
