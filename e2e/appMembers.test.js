@@ -53,8 +53,8 @@ test('an invite with only play gives Play, and neither Live nor Mode', async () 
   await byId(adminPage, 'invite').click();
   await byId(adminPage, 'perm-play').click();
   await byId(adminPage, 'dialog-confirm').click();
-  const code = await byId(adminPage, 'invite-code').textContent();
-  await byId(adminPage, 'share-invite').click();
+  const code = await byId(adminPage, 'code').textContent();
+  await byId(adminPage, 'share-code').click();
   await byText(adminPage, 'Copied').waitFor();
   const message = await adminPage.evaluate(() => navigator.clipboard.readText());
   for (const needed of [code, 'Test Mosque', stack.url]) assert.ok(message.includes(needed), message);

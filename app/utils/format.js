@@ -15,6 +15,8 @@ export function formatDuration(totalSec) {
   return hours > 0 ? `${hours}:${twoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+export const formatCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
+
 export const formatClock = (instant, timezone) => inZone(instant, timezone).format('HH:mm');
 
 export function formatDate(t, instant, timezone) {

@@ -1,7 +1,7 @@
 // The rules of the recording editor's form. `durationSec` is null while the audio's length is unknown.
 import { validateYupSchema, yupToFormErrors } from 'formik';
 import { recordingDetailsSchema, recordingSchema } from '../../../core/schemas.js';
-import { cleanName, parseNumber, plainText } from '../../../core/typed.js';
+import { cutName, parseNumber, plainText } from '../../../core/typed.js';
 import { cleanValues } from '../forms';
 
 const MAX_TITLE_LENGTH = recordingDetailsSchema.fields.title
@@ -39,10 +39,5 @@ export function handlePositions(values, durationSec) {
 }
 
 export function titleFromFileName(name) {
-  const words = cleanName(name.replace(/\.\w{1,5}$/, '').replace(/_/g, ' '));
-  // The cut must not leave half of an emoji.
-  return words
-    .slice(0, MAX_TITLE_LENGTH)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim();
+  return cutName(name.replace(/\.\w{1,5}$/, '').replace(/_/g, ' '), MAX_TITLE_LENGTH);
 }
