@@ -31,6 +31,7 @@ const broadcast = record({
   kind: word,
   userId: optional(id),
   userName: optional(sentence),
+  userIsAdmin: flag,
   title: optional(sentence),
   recordingId: optional(id),
   prayer: optional(prayer),
