@@ -1,6 +1,6 @@
 // What the server tells a hub of its mosque. The hub acts on it with nobody watching, so it checks it first. Defaults
 // fill in what a config stored by an earlier release lacks.
-import { mixed, number, object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { choice, flag, id, list, text, whole } from '../fields.js';
 import {
   CATEGORIES,
@@ -11,6 +11,7 @@ import {
   ROLES,
 } from '../records.js';
 import { deviceSchema, prayerSettingsSchema } from '../schemas.js';
+import { fridaySchema, timetableSchema } from '../timetable.js';
 
 /** Text that the hub only shows. Its rules are the server's, so no name can make a hub refuse a config. */
 const label = string().strict().defined();
@@ -44,11 +45,8 @@ export const configSchema = object({
     revision: whole('malformed', 0, 2 ** 31 - 1),
     lat: lat.nullable(),
     lng: lng.nullable(),
-    friday: object({
-      dhuhr: orNull(string().matches(/^([01]\d|2[0-3]):[0-5]\d$/)),
-      autoPlay: flag().default(true),
-    }),
-    timetable: orNull(mixed()),
+    friday: fridaySchema,
+    timetable: timetableSchema,
   }),
   sound: object({ levelling: flag().default(true), speakersInRadioMode: flag().default(false) }),
   schedule: list(

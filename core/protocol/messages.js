@@ -22,7 +22,7 @@ import {
 import { LOG_BATCH_ENTRIES, parseMessage } from './sockets.js';
 import { readStatus, volumes } from './status.js';
 
-const MAX_CHOSEN_MOSQUES = 5000;
+const MAX_CHOSEN_MOSQUES = 10_000;
 const MAX_WARNINGS = 20;
 
 const mode = oneOf(MODES);

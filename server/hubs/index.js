@@ -30,6 +30,7 @@ export default fastifyPlugin(async (app, options) => {
     logEntriesKept: app.limits.logEntriesPerMosque,
   });
   app.decorate('hubs', hubs);
+  app.decorate('live', { accessChanged: (change) => hubs.sessionsEnded(change) });
   app.addHook('onReady', () => hubs.start());
   app.addHook('onClose', () => hubs.close());
 

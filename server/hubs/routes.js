@@ -15,6 +15,7 @@ const SUMMARIES = {
   stop: "Stop one's own broadcast, or any as an admin, or the adhan with play",
   acknowledge: 'Clear the standing error. Needs live or play',
   setMode: 'Switch between radio and internet. Needs switchMode',
+  setVolume: "Set an output's volume. Needs switchMode, except during one's own broadcast",
   setDevice: 'Switch a relay until its next rule event. Needs automation',
   putDayTable: 'Send the prayer times of the coming days. Needs automation',
 };

@@ -72,6 +72,16 @@ export class Switchboard {
     return link?.record() ?? toHubRecord(hubId, false, await this.#context.sightings.read(hubId));
   }
 
+  async statuses(mosqueIds) {
+    const withTroubles = async (id) => [id, { troubles: [], ...(await this.status(id)) }];
+    return new Map(await Promise.all(mosqueIds.map(withTroubles)));
+  }
+
+  async onlineHubs(hubIds) {
+    const links = await Promise.all(hubIds.map((hubId) => this.#linkOf(hubId)));
+    return new Set(hubIds.filter((hubId, index) => links[index]));
+  }
+
   /** `order` is `{ id?, name, userId, args }`. Resolves to the Hub record once the hub confirms. */
   async command(mosqueId, order) {
     const link = await this.#findLink(mosqueId);
