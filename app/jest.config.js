@@ -11,6 +11,8 @@ const SHIPPED_UNTRANSPILED = [
   'i18n-js',
   'make-plural',
   'adhan',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (displayName, preset, tests) => ({

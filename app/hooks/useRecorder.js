@@ -64,7 +64,7 @@ export function useRecorder(onRecorded) {
       await record(recorder, session);
     } catch (error) {
       await recorder?.finish();
-      setState({ ...IDLE, note: error.name === 'CaptureError' ? error.code : 'failed' });
+      setState({ ...IDLE, note: error.name === 'Refusal' ? error.code : 'failed' });
     }
   }
 

@@ -2,7 +2,7 @@
 import { peakOf } from '../../../core/audioFormat.js';
 import { MAX_UPLOAD_BYTES } from '../../../core/records.js';
 import { BYTES_PER_SAMPLE } from '../../../core/wavHeader.js';
-import { CaptureError } from '../live/CaptureError';
+import { Refusal } from '../../../core/refusal.js';
 import { WavTake } from './WavTake';
 
 /** Clear for a voice, and fits 35 minutes into an upload. */
@@ -11,11 +11,11 @@ const REPORT_INTERVAL_SEC = 0.06;
 const UNPROCESSED = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
 
 async function openStream() {
-  if (!navigator.mediaDevices) throw new CaptureError('insecure_page');
+  if (!navigator.mediaDevices) throw new Refusal('insecure_page');
   try {
     return await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED });
   } catch (cause) {
-    throw cause.name === 'NotAllowedError' ? new CaptureError('permission_denied_browser', cause) : cause;
+    throw cause.name === 'NotAllowedError' ? new Refusal('permission_denied_browser') : cause;
   }
 }
 
