@@ -27,8 +27,9 @@ function useIsFresh(receivedAtMs) {
 }
 
 /**
- * `hub` is null unless the server has just told us; when `hub.online` is false only its `lastSeen` holds.
- * `whyNot(command)` is the refusal code that disables a control, or null.
+ * `hub` is null unless the server has just told us; when `hub.online` is false only its `lastSeen` and
+ * `hasSettings` hold.
+ * `whyNot(command, args)` is the refusal code that disables a control, or null.
  */
 export function useHubStatus() {
   const hubClient = useHubClient();
@@ -46,8 +47,8 @@ export function useHubStatus() {
   const isFresh = useIsFresh(dataUpdatedAt);
   const hub = isOnline && isFresh && !error ? data : null;
 
-  function whyNotNow(command) {
-    const reason = whyNot(command, hub, member);
+  function whyNotNow(command, args) {
+    const reason = whyNot(command, hub, member, args);
     if (hub || reason !== 'hub_unreachable') return reason;
     return isOnline ? (error?.code ?? 'checking') : 'no_connection';
   }
@@ -65,11 +66,12 @@ export function useHubStatus() {
 }
 
 /** A mutation over `send(hubClient, argument)`. The status changes only to what the hub answers. */
-export function useHubCommand(send) {
+export function useHubCommand(send, options) {
   const hubClient = useHubClient();
   const queryClient = useQueryClient();
   const queryKey = QUERY_KEYS.hub(useMosque().mosqueId);
   const command = useMutation({
+    ...options,
     mutationFn: (argument) => send(hubClient, argument),
     async onSuccess(hub) {
       // A poll that left before the command would bring the old state back.

@@ -8,7 +8,8 @@ export const STATUS_LIFETIME_MS = 2 * POLL_MS + 2_000;
 export function pollIntervalMs(hub) {
   if (!hub?.online) return POLL_MS;
   const { broadcast } = hub;
-  if (hub.broadcastState === 'connecting' || hub.switchingMode || broadcast?.ending) return CHANGING_POLL_MS;
+  const isChanging = hub.switchingMode || broadcast?.ending || hub.error?.continuable;
+  if (hub.broadcastState === 'connecting' || isChanging) return CHANGING_POLL_MS;
   if (hub.broadcastState !== 'playing' || !broadcast.durationSec) return POLL_MS;
   const remainingMs = broadcast.durationSec * 1000 - broadcast.elapsedMs;
   return Math.min(POLL_MS, Math.max(CHANGING_POLL_MS, remainingMs));
@@ -19,3 +20,12 @@ export function elapsedSec(broadcast, receivedAtMs, nowMs) {
   const seconds = ((broadcast.elapsedMs ?? 0) + Math.max(0, nowMs - receivedAtMs)) / 1000;
   return Math.min(seconds, broadcast.durationSec || Infinity);
 }
+
+/** The error that must be acknowledged before anything starts, or null. */
+export const standingError = (hub) => (hub?.online && hub.broadcastState === 'error' ? hub.error : null);
+
+/** A hub that is too old to connect has a trouble too, so these count while it is offline. */
+export const troublesOf = (hub) => hub?.troubles ?? [];
+
+/** A transmitter that may still be keyed jams its frequency and can burn out, so it goes above all else. */
+export const urgentTrouble = (hub) => troublesOf(hub).find(({ code }) => code === 'radio_not_unkeyed');

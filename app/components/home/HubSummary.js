@@ -1,0 +1,39 @@
+import { useTranslation } from '../../hooks/useTranslation';
+import { formatWhen } from '../../utils/format';
+import { troublesOf } from '../../utils/hubStatus';
+import Fact from '../Fact';
+
+const STATE_LOOKS = {
+  connecting: { icon: 'loader', tone: 'muted' },
+  live: { icon: 'mic', tone: 'onAir' },
+  playing: { icon: 'volume-2', tone: 'onAir' },
+  error: { icon: 'alert-triangle', tone: 'warning' },
+};
+
+/** The hub in one line: offline, its first trouble, or well. `brief` leaves the details to the rest of the screen. */
+export default function HubSummary({ hub, timezone, brief }) {
+  const { t, refusalText } = useTranslation();
+  if (!hub) return null;
+  const line = (icon, tone, text) => (
+    <Fact testID="hub-state" icon={icon} tone={tone}>
+      {text}
+    </Fact>
+  );
+
+  const [trouble] = troublesOf(hub);
+  if (trouble && !brief) return line('alert-triangle', 'warning', refusalText(trouble));
+  if (!hub.online) {
+    const when = hub.lastSeen && formatWhen(t, hub.lastSeen, timezone);
+    return line('cloud-off', 'warning', when ? t('home.hubLastSeen', { when }) : t('home.hubOffline'));
+  }
+  const alert = hub.adhanAlerts.at(-1);
+  if (trouble || alert) {
+    const text = brief
+      ? t('home.hubTroubled')
+      : t(`home.adhanAlert.${alert.outcome}`, { prayer: t(`prayers.${alert.prayer}`) });
+    return line('alert-triangle', 'warning', text);
+  }
+  if (brief || hub.broadcastState === 'idle') return line('check-circle', 'success', t('home.hubOnline'));
+  const { icon, tone } = STATE_LOOKS[hub.broadcastState];
+  return line(icon, tone, t(`home.state.${hub.broadcastState}`));
+}
