@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useApi } from './useApi';
 import { useMosque } from './useMosque';
 
 const POLL_MS = 5_000;
 const logKey = (mosqueId) => ['log', mosqueId];
+const idsOf = ({ entries }) => entries.map(({ id }) => id).join();
 
-/** The log in pages, newest first. A refresh fetches every loaded page, so only a lone first page is polled. */
+/** The log in pages, newest first. */
 export function useActivityLog() {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -19,7 +20,18 @@ export function useActivityLog() {
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,
     enabled: isFocused,
-    refetchInterval: ({ state }) => !(state.data?.pages.length > 1) && POLL_MS,
+  });
+
+  // A refetch asks for every loaded page, so only the first is polled, and the rest follow when it has changed.
+  useQuery({
+    queryKey: ['logWatch', mosqueId],
+    async queryFn() {
+      const newest = idsOf(await api.getLog(mosqueId));
+      if (newest !== idsOf(query.data.pages[0])) await query.refetch({ cancelRefetch: false });
+      return newest;
+    },
+    enabled: isFocused && Boolean(query.data),
+    refetchInterval: POLL_MS,
   });
 
   const dropOlderPages = useCallback(() => {

@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatClock } from '../../utils/format';
 import Card from '../Card';
+import CallLink from '../central/CallLink';
 import Fact from '../Fact';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -16,11 +17,13 @@ import { describeEntry } from './wording';
 function LogRow({ entry, day, timezone }) {
   const { colors } = useTheme();
   const translator = useTranslation();
-  const { icon, action, who, result, subject, details, link, loss, remark } = describeEntry(
+  const { hasFailed, icon, action, who, result, subject, details, link, loss, remark } = describeEntry(
     translator,
     entry,
   );
-  const hasFailed = entry.result === 'failed';
+  const { audience, broadcastId, centreName, note, output } = entry.facts ?? {};
+  const opensCall =
+    audience > 0 && (entry.action === 'play' ? !output : entry.action === 'live_start' && !note);
   return (
     <View style={styles.day}>
       {day && (
@@ -52,13 +55,14 @@ function LogRow({ entry, day, timezone }) {
           {loss ? <Text tone="warning">{loss}</Text> : null}
           {remark ? <Text tone={hasFailed ? 'warning' : 'plain'}>{remark}</Text> : null}
           <Row style={styles.line}>
-            <Fact icon={entry.userId ? 'user' : 'clock'}>{who}</Fact>
+            <Fact icon={entry.userId || centreName ? 'user' : 'clock'}>{who}</Fact>
             <View>
               <Fact icon={hasFailed ? 'alert-triangle' : 'check'} tone={hasFailed ? 'warning' : 'success'}>
                 {result}
               </Fact>
             </View>
           </Row>
+          {opensCall && <CallLink broadcastId={broadcastId} style={styles.call} />}
         </View>
       </Card>
     </View>
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
+  call: { marginTop: SPACE.sm },
   words: { flex: 1 },
   line: { alignItems: 'flex-start', justifyContent: 'space-between' },
 });

@@ -15,6 +15,10 @@ const ICONS = {
 const canSay = (cause) => Object.hasOwn(REFUSALS, cause) && !REFUSALS[cause][1].includes('%{');
 
 function actionText(t, { action, facts }) {
+  if (facts.continuable) return t('log.broken');
+  if (facts.note === 'continued') return t('log.continued');
+  if (facts.cause === 'radio_not_unkeyed') return t('log.outputFault.radio');
+  if (facts.output && facts.cause) return t(`log.outputFault.${facts.output}`);
   if (action === 'rule_fire' && 'on' in facts) return t(facts.on ? 'log.ruleOn' : 'log.ruleOff');
   if (action !== 'play') return t(`log.actions.${action}`, { defaultValue: action });
   if (facts.kind === 'test') return t('home.what.test');
@@ -22,8 +26,9 @@ function actionText(t, { action, facts }) {
   return isAdhan ? t('home.what.adhan', { prayer: t(`prayers.${facts.prayer}`) }) : t('log.actions.play');
 }
 
-function detailsText(t, { action, facts: { kind, prayer, mode, durationSec } }) {
+function detailsText(t, { action, facts: { kind, prayer, mode, durationSec, audience } }) {
   const details = [
+    audience > 0 && t('log.centralCall', { count: audience + 1 }),
     prayer && kind !== 'adhan' && t('log.forPrayer', { prayer: t(`prayers.${prayer}`) }),
     mode && t(`log.${action === 'mode_change' ? 'toMode' : 'byMode'}.${mode}`, { defaultValue: mode }),
     durationSec > 0 && t('log.lasted', { length: formatDuration(durationSec) }),
@@ -38,11 +43,20 @@ function linkText(t, { delayMs, concealedMs }) {
   return [soundFigure(t, 'delay', delayMs), soundFigure(t, 'gaps', concealedMs)].filter(Boolean).join(' · ');
 }
 
-function remarkText({ t, refusalText }, { action, facts: { note, cause }, detail }) {
-  // Stop is how every live broadcast is meant to end.
-  const noteText = note && action !== 'live_stop' && t(`log.notes.${note}`, { defaultValue: note });
+function remarkText({ t, refusalText }, { action, facts: { note, cause, stoppedByName }, detail }) {
+  if (cause === 'called_live') return t('log.calledLive');
+  if (stoppedByName) return t('log.stoppedBy', { name: stoppedByName });
+  // Stop is how every live broadcast is meant to end, and the action already says "continued".
+  const isWorthNoting = note && note !== 'continued' && (action !== 'live_stop' || note === 'renewed');
+  const noteText = isWorthNoting && t(`log.notes.${note}`, { defaultValue: note });
   const causeText = cause && (canSay(cause) ? refusalText(cause) : detail);
   return [noteText, causeText].filter(Boolean).join(': ');
+}
+
+function whoText(t, { userId, userName, facts: { centreName, speakerName } }) {
+  if (centreName)
+    return t('central.calledBy', { centre: centreName, name: speakerName ?? t('log.formerMember') });
+  return userId ? (userName ?? t('log.formerMember')) : t('log.automation');
 }
 
 /** A log entry in the user's language. The hub's English `detail` stands in only where `facts` say nothing. */
@@ -51,11 +65,14 @@ export function describeEntry(translator, stored) {
   const facts = Object.fromEntries(Object.entries(stored.facts ?? {}).filter(([, value]) => value !== null));
   const entry = { ...stored, facts };
   const hasFacts = Object.keys(facts).length > 0;
+  // The recording did not play, which is stored as a failure, but the adhan was called.
+  const hasFailed = entry.result === 'failed' && facts.cause !== 'called_live';
   return {
-    icon: ICONS[entry.action] ?? 'activity',
+    hasFailed,
+    icon: facts.continuable ? 'wifi-off' : (ICONS[entry.action] ?? 'activity'),
     action: actionText(t, entry),
-    who: entry.userId ? (entry.userName ?? t('log.formerMember')) : t('log.automation'),
-    result: t(`log.results.${entry.result}`),
+    who: whoText(t, entry),
+    result: t(hasFailed ? 'log.results.failed' : 'log.results.ok'),
     subject: hasFacts ? (facts.deviceName ?? (facts.kind === 'test' ? null : facts.title)) : entry.detail,
     details: detailsText(t, entry),
     link: linkText(t, facts),
