@@ -1,6 +1,8 @@
 // Finds speech in what an output played, window by window, at any and changing delay.
 import { SAMPLE_RATE } from '../../core/audioFormat.js';
+import { RUMBLE_FILTER } from '../../core/loudness.js';
 import { bestFit, dot, rms } from '../../hub/audio/stages/correlation.js';
+import { Filter } from '../../hub/audio/stages/filter.js';
 
 const STEP = 6;
 export const NARROW_RATE = SAMPLE_RATE / STEP;
@@ -29,6 +31,17 @@ export function narrow(samples, lowHz, highHz) {
 /** As `bestFit`, for 16-bit samples, where nothing under about -66 dBFS counts. */
 export const fitOf = (piece, track, from, to) => bestFit(piece, track, from, to, 16);
 
+const better = (best, fit) => (fit.score > best.score ? fit : best);
+
+/** The hub's rumble filter, which a mosque may switch off, turns the phase. So speech is sought with and without it. */
+const versionsOf = (speech) => [speech, new Filter(RUMBLE_FILTER).apply(Float32Array.from(speech))];
+
+const fitOfEither = (versions, track, from, to) =>
+  versions.map((piece) => fitOf(piece, track, from, to)).reduce(better);
+
+const pieceOf = (versions, start, length) =>
+  versions.map((version) => version.subarray(start, start + length));
+
 const loudnessOf = (samples) =>
   Float32Array.from({ length: Math.floor(samples.length / LOUDNESS_BLOCK) }, (_, block) =>
     rms(samples.subarray(block * LOUDNESS_BLOCK, (block + 1) * LOUDNESS_BLOCK)),
@@ -49,40 +62,41 @@ function likeliestPlaces(shape, trackLoudness) {
  * One vowel's course is much like any other's, so it is taken together with the speech before or after it.
  */
 function searchEverywhere(said, start, track, trackLoudness) {
-  const piece = said.subarray(start, start + WINDOW);
+  const piece = pieceOf(said, start, WINDOW);
   const courses = [
     [Math.max(0, start - CONTEXT), start + WINDOW],
     [start, start + WINDOW + CONTEXT],
   ];
   return courses
     .flatMap(([from, to]) =>
-      likeliestPlaces(loudnessOf(said.subarray(from, to)), trackLoudness).map((at) => at + start - from),
+      likeliestPlaces(loudnessOf(said[0].subarray(from, to)), trackLoudness).map((at) => at + start - from),
     )
-    .map((at) => fitOf(piece, track, at - 3 * LOUDNESS_BLOCK, at + 3 * LOUDNESS_BLOCK))
-    .reduce((best, fit) => (fit.score > best.score ? fit : best), NO_FIT);
+    .map((at) => fitOfEither(piece, track, at - 3 * LOUDNESS_BLOCK, at + 3 * LOUDNESS_BLOCK))
+    .reduce(better, NO_FIT);
 }
 
 /** Syllables can sound alike, so a window counts at a new delay only if the speech beside it is there too. */
 function isBorneOut(said, heard, at, delay) {
   return [at - CONTEXT, at + WINDOW].some((from) => {
-    const start = Math.max(0, Math.min(from, said.length - CONTEXT));
-    const context = said.subarray(start, start + CONTEXT);
-    return fitOf(context, heard, start + delay - 2, start + delay + 2).score > SURE_SCORE;
+    const start = Math.max(0, Math.min(from, said[0].length - CONTEXT));
+    const context = pieceOf(said, start, CONTEXT);
+    return fitOfEither(context, heard, start + delay - 2, start + delay + 2).score > SURE_SCORE;
   });
 }
 
 /** Each voiced 100 ms of the speech as `{ atMs, delayMs }`, where `delayMs` is null if it was not heard. */
 export function followSpeech(speech, output) {
   // Opus carries this band with its waveform intact.
-  const [said, heard] = [speech, output].map((samples) => narrow(samples, 300, 1500));
+  const said = versionsOf(speech).map((version) => narrow(version, 300, 1500));
+  const heard = narrow(output, 300, 1500);
   const heardLoudness = loudnessOf(heard);
-  const voiced = rms(said) / 3;
+  const voiced = rms(said[0]) / 3;
   const windows = [];
   let delay = null;
 
   function find(piece, at) {
     const around = (span) =>
-      delay === null ? NO_FIT : fitOf(piece, heard, at + delay - span, at + delay + span);
+      delay === null ? NO_FIT : fitOfEither(piece, heard, at + delay - span, at + delay + span);
     let best = around(NEAR);
     for (const search of [
       () => around(NARROW_RATE / 2),
@@ -96,9 +110,9 @@ export function followSpeech(speech, output) {
     return best.score > MATCH_SCORE ? best.at - at : null;
   }
 
-  for (let at = 0; at + WINDOW <= said.length; at += WINDOW) {
-    const piece = said.subarray(at, at + WINDOW);
-    if (rms(piece) <= voiced) continue;
+  for (let at = 0; at + WINDOW <= said[0].length; at += WINDOW) {
+    const piece = pieceOf(said, at, WINDOW);
+    if (rms(piece[0]) <= voiced) continue;
     const found = find(piece, at);
     delay = found ?? delay;
     windows.push({

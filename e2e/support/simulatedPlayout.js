@@ -8,6 +8,7 @@ import {
   toWholeSamples,
 } from '../../core/audioFormat.js';
 import { Feeder } from '../../hub/audio/feeder.js';
+import { PauseDetector } from '../../hub/audio/live/pauseDetector.js';
 import { PlayoutBuffer } from '../../hub/audio/live/playoutBuffer.js';
 import { Output } from '../../hub/audio/outputs/output.js';
 import { badLink } from './badLink.js';
@@ -31,8 +32,9 @@ class SimulatedCard extends Output {
  */
 export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = true } = {}) {
   const card = new SimulatedCard();
-  const feeder = new Feeder(card, 1);
-  const buffer = new PlayoutBuffer(card, feeder);
+  const feeder = new Feeder(card, () => 1);
+  const buffer = new PlayoutBuffer(feeder);
+  const pauses = new PauseDetector();
   const arrivalOf = badLink(link);
   const soundFrames = Math.floor(sound.length / FRAME_SAMPLES);
   const played = [];
@@ -56,14 +58,15 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
     const sentAtMs = (frame * FRAME_MS) / (1 + driftPpm / 1e6);
     const at = ((frame - 1) % soundFrames) * FRAME_SAMPLES;
     runUntil(arrivalOf(sentAtMs));
-    buffer.push(toFloatSamples(sound.subarray(at, at + FRAME_SAMPLES)));
+    const block = toFloatSamples(sound.subarray(at, at + FRAME_SAMPLES));
+    buffer.push(block, pauses.kindOf(block));
     mostLead = Math.max(mostLead, feeder.lead);
     if ((frame * FRAME_MS) % 1000 > 0) continue;
     const delayMs = msOf(card.position() + feeder.lead) - sentAtMs;
     course.push({ delayMs, bufferMs: msOf(feeder.lead), concealedMs: msOf(feeder.gapSamples) });
   }
   feeder.finish();
-  while (card.position() < (feeder.endsAt ?? Infinity)) runUntil(tickAtMs);
+  while (!feeder.hasEnded) runUntil(tickAtMs);
 
   const heard = new Int16Array(new Uint8Array(Buffer.concat(played)).buffer);
   return {
@@ -71,6 +74,6 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
     course,
     mostBufferMs: msOf(mostLead),
     concealedMs: msOf(feeder.gapSamples),
-    droppedMs: buffer.droppedMs,
+    droppedMs: msOf(feeder.droppedSamples),
   };
 }

@@ -3,7 +3,7 @@ import { Concealer } from './stages/concealer.js';
 import { Crossfade, CROSSFADE_SAMPLES, fadeOut } from './stages/crossfade.js';
 import { Limiter } from './stages/limiter.js';
 import { SampleQueue } from './stages/sampleQueue.js';
-import { applyVolume } from './stages/volume.js';
+import { Volume } from './stages/volume.js';
 
 /** Sound is handed over up to this far ahead, so that it plays on while this process waits for the CPU. */
 const AHEAD_SAMPLES = samplesIn(300);
@@ -19,6 +19,9 @@ const RESUME_SAMPLES = samplesIn(3);
 
 const CUT_SAMPLES = samplesIn(8);
 
+/** Plays on after a jump, until the next frame comes. It is also enough to make a continuation from. */
+const KEPT_AT_JUMP_SAMPLES = samplesIn(30);
+
 /**
  * Lays one sound on an output's timeline, whose positions are samples on the card's clock.
  *
@@ -26,7 +29,6 @@ const CUT_SAMPLES = samplesIn(8);
  * time. So a gap is concealed without this process having to wake for it, and no delay is spent on deciding.
  */
 export class Feeder {
-  #output;
   #volume;
   #limiter = new Limiter();
   #queue = new SampleQueue();
@@ -35,20 +37,33 @@ export class Feeder {
   #begun = false;
   #finishing = false;
   #head = null;
+  #endsAt = null;
 
-  /** Where the sound starts and ends on the timeline; null until known. */
+  /** Where the sound starts on the timeline; null until known. */
   startsAt = null;
-  endsAt = null;
   gapSamples = 0;
+  droppedSamples = 0;
 
+  /** `volume()` gives the volume that is wanted now, from 0 to 1. */
   constructor(output, volume) {
-    this.#output = output;
-    this.#volume = volume;
+    this.output = output;
+    this.#volume = new Volume(volume);
   }
 
   /** Samples until the next one added would be heard; negative during a gap. */
   get lead() {
-    return this.#queue.length + (this.#head === null ? 0 : this.#head - this.#output.position());
+    return this.#queue.length + (this.#head === null ? 0 : this.#head - this.output.position());
+  }
+
+  get soundedSamples() {
+    if (this.startsAt === null) return 0;
+    // A gap that is still open is not sound.
+    const reached = Math.min(this.output.position() + Math.min(0, this.lead), this.#endsAt ?? Infinity);
+    return Math.max(0, reached - this.startsAt);
+  }
+
+  get hasEnded() {
+    return this.output.position() >= (this.#endsAt ?? Infinity);
   }
 
   begin() {
@@ -58,15 +73,31 @@ export class Feeder {
 
   add(block) {
     if (this.#finishing) return;
-    this.#queue.push(applyVolume(this.#limiter.apply(block), this.#volume));
+    this.#queue.push(this.#limiter.apply(block));
     this.feed();
   }
 
-  /** Drops the oldest waiting samples, and returns how many there were. */
+  /** Drops the oldest waiting samples. */
   skip(count) {
     const skipped = this.#queue.take(Math.max(count, CROSSFADE_SAMPLES));
-    this.#crossfade.leave(skipped);
-    return skipped.length;
+    this.#crossfade.leave(this.#volume.apply(skipped.subarray(0, CROSSFADE_SAMPLES)));
+    this.droppedSamples += skipped.length;
+  }
+
+  /** Drops all that has not been heard yet, and goes on with what is added next. */
+  jump() {
+    if (this.#finishing) return;
+    if (this.#queue.length > 0) this.skip(Infinity);
+    const from = this.#earliest();
+    const unheard = (this.#head ?? 0) - from;
+    if (unheard <= KEPT_AT_JUMP_SAMPLES) return;
+    const kept = this.output.read(from, KEPT_AT_JUMP_SAMPLES);
+    this.output.write(from + kept.length, new Float32Array(unheard + this.#concealer.continuation.length));
+    this.droppedSamples += unheard - kept.length;
+    this.#head = from;
+    this.#write(kept);
+    this.#crossfade = new Crossfade();
+    this.#crossfade.leave(this.#concealer.continuation);
   }
 
   /** Plays out what was added, then ends. */
@@ -85,13 +116,13 @@ export class Feeder {
   /** Moves waiting sound to the output. Call it several times within `AHEAD_SAMPLES`. */
   feed() {
     if (this.#begun && this.#queue.length > 0) this.#writeNext();
-    if (this.#finishing && this.#queue.length === 0 && this.endsAt === null) {
+    if (this.#finishing && this.#queue.length === 0 && this.#endsAt === null) {
       this.#fadeOutAt(Math.max(this.#head ?? 0, this.#earliest()), CROSSFADE_SAMPLES);
     }
   }
 
   #earliest() {
-    return this.#output.position() + SAFETY_SAMPLES;
+    return this.output.position() + SAFETY_SAMPLES;
   }
 
   #writeNext() {
@@ -100,11 +131,14 @@ export class Feeder {
     else if (this.#head < earliest) this.#resume(earliest + RESUME_SAMPLES);
     const room = earliest + AHEAD_SAMPLES - this.#head;
     if (room < CROSSFADE_SAMPLES) return;
-    const block = this.#crossfade.apply(this.#queue.take(room));
-    this.#output.write(this.#head, block);
+    this.#write(this.#crossfade.apply(this.#volume.apply(this.#queue.take(room))));
+  }
+
+  #write(block) {
+    this.output.write(this.#head, block);
     this.#head += block.length;
     this.#concealer.follow(block);
-    this.#output.write(this.#head, this.#concealer.continuation);
+    this.output.write(this.#head, this.#concealer.continuation);
   }
 
   #start(at) {
@@ -122,7 +156,7 @@ export class Feeder {
 
   #fadeOutAt(at, length) {
     const written = this.#head === null ? 0 : this.#head + this.#concealer.continuation.length - at;
-    if (written > 0) this.#output.write(at, fadeOut(this.#output.read(at, written), length));
-    this.endsAt = Math.min(this.endsAt ?? Infinity, at + length);
+    if (written > 0) this.output.write(at, fadeOut(this.output.read(at, written), length));
+    this.#endsAt = Math.min(this.#endsAt ?? Infinity, at + length);
   }
 }

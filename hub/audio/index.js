@@ -23,19 +23,20 @@ export async function openAudio({ outputs, logger = NO_LOGGER }) {
   let playout = null;
   let isClosed = false;
 
-  async function playoutFor(output) {
+  async function runningPlayout() {
     // The old process must let go of the devices before a new one can have them.
     if (playout && !playout.isUsable) await playout.ended;
-    if (isClosed || !configured[output]) throw new Refusal('output_lost');
+    if (isClosed) throw new Refusal('output_lost');
     if (!playout?.isUsable) {
       playout = new PlayoutProcess({ outputs: configured, logger });
-      playout.ended.then(() => setTimeout(() => playoutFor(output).catch(() => {}), RESTART_MS).unref());
+      playout.ended.then(() => setTimeout(() => runningPlayout().catch(() => {}), RESTART_MS).unref());
     }
     return playout;
   }
 
   async function check(output) {
-    const running = await playoutFor(output);
+    if (!configured[output]) throw new Refusal('output_lost');
+    const running = await runningPlayout();
     const { cause = 'The playout process ended' } = await new Promise((resolve) => {
       running.startJob({ type: 'check', output }, (reply) => {
         resolve(reply);
@@ -47,11 +48,27 @@ export async function openAudio({ outputs, logger = NO_LOGGER }) {
     throw new Refusal('output_lost');
   }
 
+  /**
+   * Readies a sound, and returns its handle (see remoteSound). The request is
+   * `{ outputs, source, volume = 1, levelling = true, onSounding, onReport, onOutputLost }`, and a source one of:
+   *
+   * - `{ kind: 'live' }`, a microphone's Opus packets, or `{ kind: 'stream' }`, packets that are already level
+   * - `{ kind: 'file', path, startSec, endSec, gainDb, mix }`
+   * - `{ kind: 'test' }`, the chime, or `{ kind: 'code', system, digits }`
+   */
   function prepare(request) {
-    const sound = remoteSound(playoutFor(request.output), request, logger);
+    const sound = remoteSound(runningPlayout(), { outputs: [request.output], ...request }, logger);
     sounds.add(sound);
     sound.done.then(() => sounds.delete(sound));
     return sound;
+  }
+
+  /** Sets an output's volume, from 0 to 1 of the one that it was opened with. */
+  function setVolume(output, fraction) {
+    if (!configured[output]) return;
+    // Kept here too, for the next playout process.
+    configured[output] = { ...configured[output], fraction };
+    playout?.send({ type: 'setVolume', output, fraction });
   }
 
   async function close() {
@@ -62,7 +79,7 @@ export async function openAudio({ outputs, logger = NO_LOGGER }) {
   }
 
   await Promise.allSettled(Object.keys(configured).map(check));
-  return { check, prepare, close };
+  return { check, prepare, setVolume, close };
 }
 
 /** The names that an output's target may have. A card that a running hub holds may be left out. */

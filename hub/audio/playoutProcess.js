@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
+import { messageOrder, packetOrder } from './orders.js';
 
 const ENTRY = fileURLToPath(new URL('./playout.js', import.meta.url));
 
@@ -34,8 +35,10 @@ export class PlayoutProcess {
     this.#logger = logger;
     this.#child = fork(ENTRY, {
       execArgv: NODE_FLAGS,
-      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+      stdio: ['pipe', 'ignore', 'pipe', 'ipc'],
     });
+    // A failed write means that the process has died, which `ended` deals with.
+    this.#child.stdin.on('error', () => {});
     let lastWords = '';
     this.#child.stderr.on('data', (text) => (lastWords = `${lastWords}${text}`.slice(-2000)));
     this.#child.on('message', (message) => this.#receive(message));
@@ -58,8 +61,11 @@ export class PlayoutProcess {
   }
 
   send(message) {
-    // A failed send means that the process has died, which `ended` deals with.
-    this.#child.send(message, () => {});
+    this.#child.stdin.write(messageOrder(message));
+  }
+
+  sendPacket(id, packet) {
+    this.#child.stdin.write(packetOrder(id, packet));
   }
 
   close() {

@@ -39,7 +39,7 @@ async function setUp(t, { volume = 1 } = {}) {
 
 test('a recording is silent until begun, then plays its trim on its own output alone', async (t) => {
   const { audio, speaker, radio, recording } = await setUp(t, { volume: 0.5 });
-  const sound = audio.prepare({ output: 'radio', source: recording(3, 4) });
+  const sound = audio.prepare({ outputs: ['radio'], source: recording(3, 4) });
   await sound.ready;
   await audio.check('radio');
   assert.equal(peak(readWav(radio)), 0);
@@ -61,7 +61,7 @@ test('live sound is played out to its end, reported, and its corrupt packet coun
   const { audio, speaker } = await setUp(t);
   const reports = [];
   const sound = audio.prepare({
-    output: 'speaker',
+    outputs: ['speaker'],
     source: { kind: 'live' },
     onReport: (report) => reports.push(report),
   });
@@ -78,7 +78,7 @@ test('live sound is played out to its end, reported, and its corrupt packet coun
 
 test('a cut ends the sound and its ffmpeg, also before the sound is ready', async (t) => {
   const { audio, speaker, recording } = await setUp(t);
-  const early = audio.prepare({ output: 'speaker', source: recording() });
+  const early = audio.prepare({ outputs: ['speaker'], source: recording() });
   early.cut();
   early.cut();
   assert.deepEqual(await early.done, {
@@ -107,7 +107,7 @@ test('what is no recording is refused before any sound', async (t) => {
     path: join(folder, name),
   }));
   for (const source of [...sources, recording(30, 31)]) {
-    const sound = audio.prepare({ output: 'speaker', source });
+    const sound = audio.prepare({ outputs: ['speaker'], source });
     await assert.rejects(sound.ready, { code: 'file_unreadable' });
     assert.equal((await sound.done).failure, 'file_unreadable');
   }
@@ -163,7 +163,7 @@ test('a killed hub leaves no process behind, and a valid file that the next one 
   const outputs = { speaker: { target: `file:${path}`, volume: 1 } };
   const script = `import { openAudio } from '${new URL('../index.js', import.meta.url)}';
     const audio = await openAudio(${JSON.stringify({ outputs })});
-    audio.prepare({ output: 'speaker', source: { kind: 'test' } }).begin();`;
+    audio.prepare({ outputs: ['speaker'], source: { kind: 'test' } }).begin();`;
   const hub = spawn(process.execPath, ['--input-type=module', '--eval', script]);
   t.after(() => hub.kill('SIGKILL'));
   await waitFor('the chime', () => peak(readWav(path)) > 0.1);

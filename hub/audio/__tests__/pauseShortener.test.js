@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { FRAME_SAMPLES, msOf, SAMPLE_RATE, samplesIn } from '../../../core/audioFormat.js';
 import { seededRandom } from '../../../e2e/support/random.js';
+import { PauseDetector } from '../live/pauseDetector.js';
 import { PauseShortener } from '../live/pauseShortener.js';
 import { SampleQueue } from '../stages/sampleQueue.js';
 
@@ -27,13 +28,13 @@ const opening = joined([1, 2, 3, 4].flatMap(() => [silence(200), vowel(800)]));
 
 /** What is played of `sound` by a hub that finds itself `behindMs` behind once the opening is over. */
 function shorten(sound, { behindMs = 10_000, room = () => 0 } = {}) {
-  const shortener = new PauseShortener();
+  const [detector, shortener] = [new PauseDetector(), new PauseShortener()];
   const input = joined([opening, sound]).map((sample) => sample + room());
   const played = [];
   let excess = samplesIn(behindMs);
   for (let at = 0; at < input.length; at += FRAME_SAMPLES) {
     const block = input.slice(at, at + FRAME_SAMPLES);
-    const next = shortener.apply(block, at < opening.length ? 0 : excess);
+    const next = shortener.apply(block, detector.kindOf(block), at < opening.length ? 0 : excess);
     if (at < opening.length) continue;
     excess -= block.length - next.length;
     played.push(next);

@@ -10,7 +10,7 @@ export function temporaryFolder(t) {
 
 /** Plays a source to its end, and resolves to the result. */
 export function play(audio, source, output = 'speaker') {
-  const sound = audio.prepare({ output, source });
+  const sound = audio.prepare({ outputs: [output], source });
   sound.begin();
   return sound.done;
 }
@@ -18,7 +18,7 @@ export function play(audio, source, output = 'speaker') {
 /** Resolves to the sound once it can be heard. */
 export function startSounding(audio, source, output = 'speaker') {
   return new Promise((resolve, reject) => {
-    const sound = audio.prepare({ output, source, onSounding: () => resolve(sound) });
+    const sound = audio.prepare({ outputs: [output], source, onSounding: () => resolve(sound) });
     sound.ready.then(sound.begin, reject);
   });
 }

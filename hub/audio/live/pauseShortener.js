@@ -2,7 +2,6 @@ import { samplesIn } from '../../../core/audioFormat.js';
 import { Crossfade, CROSSFADE_SAMPLES } from '../stages/crossfade.js';
 import { SampleQueue } from '../stages/sampleQueue.js';
 import { descending, Extremes } from './extremes.js';
-import { PauseDetector } from './pauseDetector.js';
 
 /** A silence may be inside a word: the closure of a t or a q, which a shadda holds for about 200 ms. */
 const LONGEST_CONSONANT_SAMPLES = samplesIn(250);
@@ -26,7 +25,6 @@ const ONSET_SAMPLES = samplesIn(150);
 
 /** Sheds delay by leaving out parts of pauses, and nothing else. */
 export class PauseShortener {
-  #detector = new PauseDetector();
   #crossfade = new Crossfade();
   #waiting = new SampleQueue();
   #pastPauses = new Extremes(MEMORY_SECONDS);
@@ -35,9 +33,8 @@ export class PauseShortener {
   #silentSamples = 0;
   #shedSamples = 0;
 
-  /** Takes a block of at most 10 ms, and returns what to play next, so that up to `excess` samples are won. */
-  apply(block, excess) {
-    const kind = this.#detector.kindOf(block);
+  /** Takes a block and its kind (see PauseDetector), and returns what to play next, so that up to `excess` samples are won. */
+  apply(block, kind, excess) {
     this.#count(kind, block.length);
     const onset = kind === 'faint' ? ONSET_SAMPLES : 0;
     const spare = Math.min(excess + this.#waiting.length - onset, this.#spareSamples());

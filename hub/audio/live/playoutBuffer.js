@@ -1,10 +1,10 @@
-import { FRAME_SAMPLES, msOf, samplesIn } from '../../../core/audioFormat.js';
+import { msOf, samplesIn } from '../../../core/audioFormat.js';
 import { DriftCorrector } from './drift.js';
 import { JitterMeter } from './jitterMeter.js';
 import { PauseShortener } from './pauseShortener.js';
 
 /** As long as the longest stall that is ridden out. Past it the oldest sound is dropped. */
-export const MOST_DELAY_MS = 10_000;
+const MOST_DELAY_MS = 10_000;
 
 /**
  * Keeps a live stream's delay as short as its link allows. A late frame makes a gap, which lengthens the
@@ -12,44 +12,34 @@ export const MOST_DELAY_MS = 10_000;
  * It has no clock but the output's position, so it runs as well on a simulated one.
  */
 export class PlayoutBuffer {
-  #output;
   #feeder;
   #meter = new JitterMeter();
   #shortener = new PauseShortener();
   #drift = new DriftCorrector();
   #receivedSamples = 0;
-  #droppedSamples = 0;
   #countsByDelayMs = new Uint32Array(MOST_DELAY_MS + 1);
 
-  constructor(output, feeder) {
-    this.#output = output;
+  constructor(feeder) {
     this.#feeder = feeder;
   }
 
-  push(samples) {
-    const position = this.#output.position();
-    this.#meter.note(position, position - this.#receivedSamples);
-    for (let at = 0; at < samples.length; at += FRAME_SAMPLES) {
-      this.#pushBlock(samples.subarray(at, at + FRAME_SAMPLES), position);
-    }
-    const overflow = this.#feeder.lead - samplesIn(MOST_DELAY_MS);
-    if (overflow > 0) this.#droppedSamples += this.#feeder.skip(overflow);
-    this.#countsByDelayMs[Math.min(MOST_DELAY_MS, this.#bufferMs())] += 1;
-  }
-
-  #pushBlock(block, position) {
-    const transitAllowed = position + this.#feeder.lead - this.#receivedSamples;
-    const excess = this.#feeder.startsAt === null ? 0 : transitAllowed - this.#meter.allowance;
+  /** Takes the next block, of at most 10 ms, and its kind (see PauseDetector). */
+  push(block, kind) {
+    const feeder = this.#feeder;
+    const position = feeder.output.position();
+    const transit = position - this.#receivedSamples;
+    this.#meter.note(position, transit);
     this.#receivedSamples += block.length;
-    this.#feeder.add(this.#drift.apply(this.#shortener.apply(block, excess), excess));
+
+    const excess = feeder.startsAt === null ? 0 : transit + feeder.lead - this.#meter.allowance;
+    feeder.add(this.#drift.apply(this.#shortener.apply(block, kind, excess), excess));
+    const overflow = feeder.lead - samplesIn(MOST_DELAY_MS);
+    if (overflow > 0) feeder.skip(overflow);
+    this.#countsByDelayMs[Math.min(MOST_DELAY_MS, this.#bufferMs())] += 1;
   }
 
   #bufferMs() {
     return Math.round(msOf(Math.max(0, this.#feeder.lead)));
-  }
-
-  get droppedMs() {
-    return Math.round(msOf(this.#droppedSamples));
   }
 
   get state() {

@@ -10,7 +10,7 @@ const NOTES = [
   { hz: 783.99, atSeconds: 1.4 },
 ];
 
-export function openChime({ feeder }) {
+export function openChime({ feeders }) {
   const chime = new Float32Array(LENGTH_SECONDS * SAMPLE_RATE);
   for (const { hz, atSeconds } of NOTES) {
     const note = chime.subarray(Math.round(atSeconds * SAMPLE_RATE));
@@ -19,7 +19,9 @@ export function openChime({ feeder }) {
       note[index] += loudness * Math.sin((2 * Math.PI * hz * index) / SAMPLE_RATE);
     }
   }
-  feeder.add(chime);
-  feeder.finish();
+  for (const feeder of feeders) {
+    feeder.add(chime);
+    feeder.finish();
+  }
   return {};
 }

@@ -16,16 +16,18 @@ const RELEASE_SHARE = 1 / samplesIn(150);
 export class Limiter {
   #gain = 1;
 
+  /** The block itself is left as it is, since outputs share it. */
   apply(block) {
     if (this.#gain > 0.9999 && peakOf(block) <= CEILING) return block;
     const allowed = new Float32Array(block.length);
     for (let index = block.length - 1, next = 1; index >= 0; index--) {
       next = allowed[index] = Math.min(1, next + ATTACK_STEP, CEILING / Math.abs(block[index]));
     }
+    const limited = new Float32Array(block.length);
     for (let index = 0; index < block.length; index++) {
       this.#gain = Math.min(allowed[index], this.#gain + (1 - this.#gain) * RELEASE_SHARE);
-      block[index] *= this.#gain;
+      limited[index] = block[index] * this.#gain;
     }
-    return block;
+    return limited;
   }
 }
