@@ -16,11 +16,23 @@ async function restore(storage, folder) {
   console.log(`Restored the database and ${recordingCount} recording(s) as they were at ${createdAt}`);
 }
 
-async function resetPassword(storage, email) {
+async function withDatabase(storage, use) {
   const { openStorage } = await import('../server/storage.js');
-  const { issueResetCode } = await import('../server/accounts/reset.js');
   const db = await openStorage({ ...storage, mustExist: true });
-  const { code, expiresAt } = await issueResetCode(db, email, Date.now()).finally(() => db.destroy());
+  return use(db).finally(() => db.destroy());
+}
+
+async function newKey(storage) {
+  const { newServerKey } = await import('../server/serverKey.js');
+  console.log(`Server key: ${await withDatabase(storage, newServerKey)}`);
+  console.log(
+    'Give it to whoever installs a hub. Any earlier key has stopped working; paired hubs need none.',
+  );
+}
+
+async function resetPassword(storage, email) {
+  const { issueResetCode } = await import('../server/accounts/reset.js');
+  const { code, expiresAt } = await withDatabase(storage, (db) => issueResetCode(db, email));
   console.log(`Reset code: ${code}`);
   console.log(
     `It works once, until ${new Date(expiresAt).toISOString()}, on the app's password reset screen.`,
@@ -32,6 +44,7 @@ export function addServerTools(server, storageOf) {
   const tools = [
     ['backup <folder>', 'copy the database and recordings to a new folder, also while running', backUp],
     ['restore <folder>', 'fill an empty data folder or database from a backup', restore],
+    ['new-key', 'print a new key, which a hub on another machine needs to pair', newKey],
     [
       'reset-password <email>',
       "print a code with which the account's owner can choose a new password",
@@ -42,6 +55,8 @@ export function addServerTools(server, storageOf) {
     server
       .command(usage)
       .description(description)
-      .action((argument, _, command) => tool(storageOf(command.optsWithGlobals()), argument));
+      .action(function () {
+        return tool(storageOf(this.optsWithGlobals()), ...this.args);
+      });
   }
 }

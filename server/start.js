@@ -1,20 +1,13 @@
 import { mkdirSync, readFileSync } from 'node:fs';
-import { BlockList, isIPv6 } from 'node:net';
+import { isIPv6 } from 'node:net';
 import { buildServer } from './app.js';
+import { isLoopback } from './loopback.js';
 import { openStorage } from './storage.js';
 
 /** Long enough for a command to pass its deadline. An upload that takes longer is cut, and its sender told. */
 const SHUTDOWN_GRACE_MS = 6000;
 /** A city's hubs all dial at once after a restart. */
 const LISTEN_BACKLOG = 4096;
-
-const LOOPBACK = new BlockList();
-LOOPBACK.addSubnet('127.0.0.0', 8);
-LOOPBACK.addAddress('::1', 'ipv6');
-
-function isLoopback(host) {
-  return host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
-}
 
 /** Passwords and live sound leave this machine only encrypted, unless the operator insists. */
 function chooseHost({ host, tls, proxy, insecureHttp }) {

@@ -1,9 +1,10 @@
 // Both databases are used through the same SQL: times are integers of milliseconds, flags are 0 or 1, JSON is text.
 import { Kysely, Migrator } from 'kysely';
 import { initialSchema } from './migrations/001-initial.js';
+import { townSchema } from './migrations/002-town.js';
 
 /** In order. A released migration is never edited. */
-const MIGRATIONS = { '001-initial': initialSchema };
+const MIGRATIONS = { '001-initial': initialSchema, '002-town': townSchema };
 
 async function migrate(db, engine) {
   const migrations = Object.fromEntries(
