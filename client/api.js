@@ -68,22 +68,48 @@ export function createApi({ server, token, allowInsecure, onSignedOut }) {
     readReply,
     refusalFrom,
 
+    /** Rejects unless the address is that of a Mosque Broadcast server. */
+    async checkServer() {
+      const health = await call('GET', '/health');
+      if (!health?.protocolVersion) throw new Refusal('not_a_server');
+    },
+
     register: (account) => call('POST', '/auth/register', account),
     login: (credentials) => call('POST', '/auth/login', credentials),
     logout: () => call('POST', '/auth/logout', {}),
     requestReset: (email) => call('POST', '/auth/reset', { email }),
     confirmReset: (reset) => call('POST', '/auth/reset/confirm', reset),
+    renameAccount: (displayName) => call('PUT', '/account', { displayName }),
+    changePassword: (passwords) => call('PUT', '/account/password', passwords),
+    deleteAccount: (password) => call('POST', '/account/delete', { password }),
 
     listMosques: () => call('GET', '/mosques'),
     getMosque: (mosqueId) => call('GET', path('mosques', mosqueId)),
     addMosque: (mosque) => call('POST', '/mosques', mosque),
+    renameMosque: (mosqueId, name) => call('PUT', path('mosques', mosqueId), { name }),
+    deleteMosque: (mosqueId) => call('DELETE', path('mosques', mosqueId)),
     replaceHub: (mosqueId, pairingCode) => call('PUT', path('mosques', mosqueId, 'hub'), { pairingCode }),
     saveSettings: (mosqueId, settings) => call('PUT', path('mosques', mosqueId, 'settings'), settings),
+    saveSound: (mosqueId, sound) => call('PUT', path('mosques', mosqueId, 'sound'), sound),
+    setMailAlerts: (mosqueId, on) => call('PUT', path('mosques', mosqueId, 'mail-alerts'), { on }),
+
+    createFollowCode: (mosqueId) => call('POST', path('mosques', mosqueId, 'follow-code'), {}),
+    withdrawFollowCode: (mosqueId) => call('DELETE', path('mosques', mosqueId, 'follow-code')),
+    previewCentre: (mosqueId, code) => call('POST', path('mosques', mosqueId, 'centre', 'preview'), { code }),
+    followCentre: (mosqueId, code) => call('PUT', path('mosques', mosqueId, 'centre'), { code }),
+    leaveCentre: (mosqueId) => call('DELETE', path('mosques', mosqueId, 'centre')),
+    listFollowers: (mosqueId) => call('GET', path('mosques', mosqueId, 'followers')),
+    removeFollower: (mosqueId, id) => call('DELETE', path('mosques', mosqueId, 'followers', id)),
+    getCall: (mosqueId, broadcastId) => call('GET', path('mosques', mosqueId, 'calls', broadcastId)),
 
     createInvite: (mosqueId, perms) => call('POST', '/invites', { mosqueId, perms }),
     redeemInvite: (code) => call('POST', '/invites/redeem', { code }),
+    listInvites: (mosqueId) => call('GET', path('mosques', mosqueId, 'invites')),
+    withdrawInvite: (mosqueId, id) => call('DELETE', path('mosques', mosqueId, 'invites', id)),
     listMembers: (mosqueId) => call('GET', path('mosques', mosqueId, 'members')),
     saveMember: (mosqueId, member) => call('PUT', path('mosques', mosqueId, 'members'), member),
+    changeMember: (mosqueId, userId, change) =>
+      call('PATCH', path('mosques', mosqueId, 'members', userId), change),
     removeMember: (mosqueId, userId) => call('DELETE', path('mosques', mosqueId, 'members', userId)),
 
     listRecordings: (mosqueId) => call('GET', `/recordings${query({ mosqueId })}`),

@@ -6,7 +6,15 @@ export const CALC_METHODS = ['MWL', 'ISNA', 'Egypt', 'Makkah', 'Karachi', 'Turke
 export const ASR_METHODS = ['standard', 'hanafi'];
 export const HIGH_LATITUDE_RULES = ['angle', 'seventh', 'twilight'];
 export const ROLES = ['admin', 'official'];
-export const PERMISSIONS = ['live', 'play', 'editRecordings', 'switchMode', 'automation', 'manageUsers'];
+export const PERMISSIONS = [
+  'live',
+  'play',
+  'editRecordings',
+  'switchMode',
+  'automation',
+  'manageUsers',
+  'central',
+];
 export const MODES = ['radio', 'internet'];
 export const CATEGORIES = ['adhan', 'prayer', 'sermon', 'other'];
 export const LOG_ACTIONS = [

@@ -19,6 +19,7 @@ import { cleanCode, parseCoordinate, plainText } from './typed.js';
 const email = text('bad_email', (typed) => plainText(typed).toLowerCase())
   .max(254, 'bad_email')
   .email('bad_email');
+const password = text('password_required').max(200, 'bad_password');
 const newPassword = text('bad_password').min(8, 'bad_password').max(200, 'bad_password');
 const code = text('bad_code', cleanCode).length(CODE_LENGTH, 'bad_code');
 const perms = list(choice(PERMISSIONS), PERMISSIONS.length);
@@ -31,23 +32,29 @@ function onePerPrayer(item) {
   return list(item, PRAYERS.length).test('unique', 'prayer_twice', isUnique);
 }
 
-export const loginSchema = object({ email, password: text('password_required').max(200, 'bad_password') });
-export const registerSchema = object({
-  email,
-  password: newPassword,
-  displayName: name('bad_display_name', 60),
-});
+export const loginSchema = object({ email, password });
+export const accountNameSchema = object({ displayName: name('bad_display_name', 60) });
+export const registerSchema = object({ email, password: newPassword }).concat(accountNameSchema);
+export const passwordChangeSchema = object({ currentPassword: password, password: newPassword });
+export const deleteAccountSchema = object({ password });
 export const resetRequestSchema = object({ email });
 export const resetConfirmSchema = object({ email, code, password: newPassword });
 
 export const pairingSchema = object({ pairingCode: code });
-export const newMosqueSchema = pairingSchema.shape({
-  name: name('bad_mosque_name', 80),
-  timezone: timezone.default('UTC'),
-});
+export const mosqueNameSchema = object({ name: name('bad_mosque_name', 80) });
+export const newMosqueSchema = pairingSchema
+  .concat(mosqueNameSchema)
+  .shape({ timezone: timezone.default('UTC') });
+export const soundSchema = object({ levelling: flag(), speakersInRadioMode: flag() });
 export const inviteSchema = object({ mosqueId: id(), perms });
+/** An invite code or a follow code. */
 export const redeemSchema = object({ code });
 export const memberSchema = object({ userId: id(), role: choice(ROLES), perms });
+export const memberChangeSchema = object({
+  role: choice(ROLES).optional(),
+  grant: perms.default([]),
+  withdraw: perms.default([]),
+});
 
 export const recordingDetailsSchema = object({ title: name('bad_title', 80), category: choice(CATEGORIES) });
 
@@ -81,6 +88,9 @@ const scheduleRow = object({
     .nullable()
     .default(null)
     .test('chosen', 'recording_required', (value, { parent }) => Boolean(value) || !parent.autoPlay),
+  // Left out, these keep their values.
+  volume: whole('bad_adhan_volume', 10, 100).optional(),
+  waitMin: whole('bad_wait', 0, 5).optional(),
 });
 
 export const settingsSchema = prayerSettingsSchema.shape({ revision, schedule: onePerPrayer(scheduleRow) });

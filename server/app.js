@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import Fastify, { LogController } from 'fastify';
 import { Refusal } from '../core/refusal.js';
 import { accountRoutes } from './accounts/routes.js';
+import { centralRoutes } from './central/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { sendRefusal } from './http/errors.js';
 import { headers } from './http/headers.js';
@@ -23,6 +24,7 @@ const SUBJECTS = [
   accountRoutes,
   mosqueRoutes,
   memberRoutes,
+  centralRoutes,
   recordingRoutes,
   deviceRoutes,
   logRoutes,
@@ -54,8 +56,12 @@ export async function buildServer(options) {
   app.decorate('redis', redis);
   app.decorate('now', now);
   app.decorate('limits', scaledLimits(options.limitScale, options.limits));
+  app.decorate('isBehindProxy', Boolean(trustProxy));
+  app.decorateRequest('arrivedAtMs', 0);
   app.decorateRequest('session', null);
   app.decorateRequest('member', null);
+  // Deadlines run from here, so that time spent waiting for the database counts.
+  app.addHook('onRequest', async (request) => void (request.arrivedAtMs = performance.now()));
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(sendNotFound);
 

@@ -5,6 +5,7 @@ const DAY_MS = 24 * HOUR_MS;
 export const MAX_BODY_BYTES = 16 * 1024;
 export const SESSION_IDLE_MS = 365 * DAY_MS;
 export const INVITE_LIFE_MS = 7 * DAY_MS;
+export const FOLLOW_CODE_LIFE_MS = 7 * DAY_MS;
 export const RESET_CODE_LIFE_MS = HOUR_MS;
 /** A connection that carries nothing for this long is closed, which ends a stalled upload. */
 export const IDLE_CONNECTION_MS = MINUTE_MS;
@@ -21,6 +22,7 @@ const COUNTS = {
   membershipsPerAccount: 200,
   membersPerMosque: 200,
   invitesPerMosque: 100,
+  followersPerCentre: 10_000,
   recordingsPerMosque: 2000,
   recordingBytesPerMosque: 20 * 1024 ** 3,
   logEntriesPerMosque: 1_000_000,
@@ -32,13 +34,17 @@ const COUNTS = {
 /**
  * `per` says whose attempts are counted together. No count belongs to an e-mail alone, or a stranger could use it
  * up. With `failuresOnly` an attempt that succeeds is given back, so a whole mosque can share one address.
+ * A route lists a person's own rate before the address's, so that what it refuses takes nothing from the others.
  */
 const RATES = {
   register: { per: ['address'], max: 60, windowMs: HOUR_MS },
   signIn: { per: ['address'], max: 300, windowMs: 15 * MINUTE_MS },
-  wrongPassword: { per: ['address', 'email'], max: 10, windowMs: 15 * MINUTE_MS, failuresOnly: true },
-  resetRequest: { per: ['address'], max: 30, windowMs: 15 * MINUTE_MS },
-  wrongResetCode: { per: ['address'], max: 30, windowMs: 15 * MINUTE_MS, failuresOnly: true },
+  wrongPassword: { per: ['address', 'password'], max: 10, windowMs: 15 * MINUTE_MS, failuresOnly: true },
+  wrongOwnPassword: { per: ['user'], max: 10, windowMs: 15 * MINUTE_MS, failuresOnly: true },
+  resetRequest: { per: ['address', 'email'], max: 10, windowMs: 15 * MINUTE_MS },
+  resetRequestAtAddress: { per: ['address'], max: 300, windowMs: 15 * MINUTE_MS },
+  wrongResetCode: { per: ['address', 'email'], max: 30, windowMs: 15 * MINUTE_MS, failuresOnly: true },
+  wrongResetCodeAtAddress: { per: ['address'], max: 300, windowMs: 15 * MINUTE_MS, failuresOnly: true },
   wrongCode: { per: ['user'], max: 10, windowMs: 15 * MINUTE_MS, failuresOnly: true },
   wrongCodeAtAddress: { per: ['address'], max: 100, windowMs: 15 * MINUTE_MS, failuresOnly: true },
   change: { per: ['user'], max: 300, windowMs: MINUTE_MS },

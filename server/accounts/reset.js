@@ -5,8 +5,8 @@ import { countRows } from '../database/countRows.js';
 import { lockRow } from '../database/lockRow.js';
 import { RESET_CODE_LIFE_MS } from '../limits.js';
 import { hashSecret, newCode } from '../secrets.js';
-import { createSession, endSessions } from './sessions.js';
-import { findAccount, toUser } from './users.js';
+import { createSession } from './sessions.js';
+import { findAccount, setPassword, toUser } from './users.js';
 
 /**
  * Resolves to `{ code, expiresAt }`, or to null while the user has `maxOpen` codes that still work.
@@ -66,9 +66,7 @@ export function resetPassword(db, { userId, email, code, passwordHash }, nowMs) 
   return db.transaction().execute(async (trx) => {
     await lockRow(trx, 'users', userId);
     const account = await accountToReset(trx, { email, code }, nowMs);
-    await trx.deleteFrom('reset_codes').where('user_id', '=', userId).execute();
-    await trx.updateTable('users').set({ password_hash: passwordHash }).where('id', '=', userId).execute();
-    await endSessions(trx, userId);
+    await setPassword(trx, userId, passwordHash);
     return { token: await createSession(trx, userId, nowMs), user: toUser(account) };
   });
 }

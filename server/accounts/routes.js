@@ -2,16 +2,18 @@ import { Refusal } from '../../core/refusal.js';
 import { loginSchema, registerSchema, resetConfirmSchema, resetRequestSchema } from '../../core/schemas.js';
 import { lockRow } from '../database/lockRow.js';
 import { route } from '../http/route.js';
+import { ownAccountRoutes } from './ownAccount.js';
 import { createPasswords } from './passwords.js';
 import { accountToReset, resetPassword } from './reset.js';
 import { createResetMailer } from './resetMail.js';
-import { createSession, endSession, endSessions } from './sessions.js';
+import { createSession, endOldSessions, endSession } from './sessions.js';
 import { findAccount, insertUser, toUser } from './users.js';
 
 export async function accountRoutes(app, { smtp }) {
   const { db, limits } = app;
   const passwords = createPasswords({ maxWaiting: limits.passwordChecksWaiting });
   const mailResetCode = smtp?.url ? createResetMailer(app, smtp) : null;
+  ownAccountRoutes(app, passwords);
 
   route(app, {
     method: 'POST',
@@ -41,15 +43,15 @@ export async function accountRoutes(app, { smtp }) {
     async handler({ body: { email, password } }) {
       const account = await findAccount(db, email);
       if (!(await passwords.matches(password, account?.password_hash))) throw new Refusal('wrong_password');
-      const { token, ended } = await db.transaction().execute(async (trx) => {
+      const { token, hasEndedOthers } = await db.transaction().execute(async (trx) => {
         await lockRow(trx, 'users', account.id);
         // A reset may have finished while the old password was being checked.
         const latest = await findAccount(trx, email);
         if (latest.password_hash !== account.password_hash) throw new Refusal('wrong_password');
-        const ended = await endSessions(trx, account.id, { keep: limits.sessionsPerAccount - 1 });
-        return { token: await createSession(trx, account.id, app.now()), ended };
+        const hasEndedOthers = await endOldSessions(trx, account.id, limits.sessionsPerAccount - 1);
+        return { token: await createSession(trx, account.id, app.now()), hasEndedOthers };
       });
-      for (const tokenHash of ended) await app.hubs.sessionsEnded({ userId: account.id, tokenHash });
+      if (hasEndedOthers) await app.hubs.sessionsEnded({ userId: account.id });
       return { token, user: toUser(account) };
     },
   });
@@ -70,7 +72,7 @@ export async function accountRoutes(app, { smtp }) {
     url: '/auth/reset',
     summary: 'Ask for a reset code by e-mail. The reply is the same for any address',
     access: 'public',
-    rates: ['resetRequest'],
+    rates: ['resetRequest', 'resetRequestAtAddress'],
     body: resetRequestSchema,
     reply: 'ResetRequest',
     handler({ body }) {
@@ -84,7 +86,7 @@ export async function accountRoutes(app, { smtp }) {
     url: '/auth/reset/confirm',
     summary: 'Set a new password with a reset code, ending all other sessions',
     access: 'public',
-    rates: ['wrongResetCode'],
+    rates: ['wrongResetCode', 'wrongResetCodeAtAddress'],
     body: resetConfirmSchema,
     reply: 'Session',
     async handler({ body: { email, code, password } }) {

@@ -1,3 +1,5 @@
+import { Refusal } from '../../core/refusal.js';
+import { countRows } from '../database/countRows.js';
 import { SESSION_IDLE_MS } from '../limits.js';
 import { hashSecret, newToken } from '../secrets.js';
 
@@ -24,6 +26,11 @@ export async function findSession(db, token, nowMs) {
   return { userId: row.user_id, tokenHash };
 }
 
+/** Refuses if the session has ended since it was found. */
+export async function requireSession(db, { tokenHash }) {
+  if ((await countRows(db, 'sessions', { token_hash: tokenHash })) === 0) throw new Refusal('signed_out');
+}
+
 /** Resolves to the new token. */
 export async function createSession(db, userId, nowMs) {
   const token = newToken();
@@ -38,8 +45,8 @@ export async function endSession(db, tokenHash) {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
 }
 
-/** Ends all but the user's `keep` most recently used sessions, and resolves to the ended tokens' hashes. */
-export async function endSessions(db, userId, { keep = 0 } = {}) {
+/** Ends all but the user's `keep` most recently used sessions, and resolves to whether there were any. */
+export async function endOldSessions(db, userId, keep) {
   const sessions = await db
     .selectFrom('sessions')
     .select('token_hash')
@@ -48,5 +55,5 @@ export async function endSessions(db, userId, { keep = 0 } = {}) {
     .execute();
   const ended = sessions.slice(keep).map((session) => session.token_hash);
   if (ended.length > 0) await db.deleteFrom('sessions').where('token_hash', 'in', ended).execute();
-  return ended;
+  return ended.length > 0;
 }

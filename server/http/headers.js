@@ -28,7 +28,7 @@ export const headers = fastifyPlugin(async (app, { isEncrypted }) => {
   // Any origin may call: there are no cookies, so a page can only use a token that it was given.
   await app.register(cors, {
     origin: '*',
-    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     allowedHeaders: ['Authorization', 'Content-Type', 'Range'],
     exposedHeaders: ['Content-Range', 'Retry-After'],
     maxAge: 7200,

@@ -1,6 +1,7 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastifyPlugin from 'fastify-plugin';
 import { Refusal } from '../../core/refusal.js';
+import { findAccount } from '../accounts/users.js';
 import { hashSecret } from '../secrets.js';
 
 const REMEMBERED_KEYS = 50_000;
@@ -8,6 +9,9 @@ const REMEMBERED_KEYS = 50_000;
 const KEY_PARTS = {
   address: (request) => normalizeIP(request.ip ?? ''),
   email: (request) => hashSecret(request.body.email),
+  // The password being guessed at. A new one starts a new count, so a reset lets its owner in again.
+  password: async ({ server, body: { email } }) =>
+    hashSecret(`${email}/${(await findAccount(server.db, email))?.password_hash}`),
   user: (request) => request.session.userId,
 };
 
@@ -17,7 +21,8 @@ async function createCounters(app, redis) {
   await app.register(async (scope) => {
     await scope.register(rateLimit, { global: false, redis, nameSpace: 'mosque-broadcast:rate:' });
     for (const [name, { per, max, windowMs }] of Object.entries(app.limits.rates)) {
-      const keyGenerator = (request) => [name, ...per.map((part) => KEY_PARTS[part](request))].join(':');
+      const keyGenerator = async (request) =>
+        [name, ...(await Promise.all(per.map((part) => KEY_PARTS[part](request))))].join(':');
       counters[name] = scope.createRateLimit({
         max,
         timeWindow: windowMs,

@@ -15,6 +15,35 @@ export const listOf = (items) => ({ type: 'array', items });
 const prayer = oneOf(records.PRAYERS);
 const role = oneOf(records.ROLES);
 const perms = listOf(oneOf(records.PERMISSIONS));
+const perPrayer = (schema) => record(Object.fromEntries(records.PRAYERS.map((name) => [name, schema])));
+const user = record({ id: text, email: text, displayName: text });
+const centre = record({ id: text, name: text });
+const troubles = listOf(record({ code: text }));
+const mosque = {
+  id: text,
+  name: text,
+  hubId: orNull(text),
+  revision: whole,
+  lat: orNull(number),
+  lng: orNull(number),
+  timezone: text,
+  calcMethod: oneOf(records.CALC_METHODS),
+  asrMethod: oneOf(records.ASR_METHODS),
+  highLatitudeRule: oneOf(records.HIGH_LATITUDE_RULES),
+  offsets: perPrayer(whole),
+  friday: record({ dhuhr: orNull(text), autoPlay: flag }),
+  timetable: orNull({ type: 'object' }),
+  schedule: listOf(
+    record({ prayer, autoPlay: flag, recordingId: orNull(text), volume: whole, waitMin: whole }),
+  ),
+  sound: record({ levelling: flag, speakersInRadioMode: flag }),
+  centre: orNull(centre),
+  followerCount: whole,
+  followCodeExpiresAt: orNull(instant),
+  role,
+  perms,
+  mailAlerts: orNull(flag),
+};
 
 export const REPLIES = {
   Error: {
@@ -23,26 +52,26 @@ export const REPLIES = {
   },
   Health: record({ status: oneOf(['ok', 'degraded']), protocolVersion: whole }),
   OpenApi: { type: 'object' },
-  Session: record({ token: text, user: record({ id: text, email: text, displayName: text }) }),
+  User: user,
+  Session: record({ token: text, user }),
   ResetRequest: record({ mailEnabled: flag }),
-  Mosque: record({
-    id: text,
-    name: text,
-    hubId: orNull(text),
-    revision: whole,
-    lat: orNull(number),
-    lng: orNull(number),
-    timezone: text,
-    calcMethod: oneOf(records.CALC_METHODS),
-    asrMethod: oneOf(records.ASR_METHODS),
-    highLatitudeRule: oneOf(records.HIGH_LATITUDE_RULES),
-    offsets: record(Object.fromEntries(records.PRAYERS.map((name) => [name, whole]))),
-    schedule: listOf(record({ prayer, autoPlay: flag, recordingId: orNull(text) })),
-    role,
-    perms,
+  Mosque: record(mosque),
+  ListedMosque: record({
+    ...mosque,
+    hub: record({
+      online: flag,
+      lastSeen: orNull(instant),
+      broadcastState: oneOf(STATES),
+      troubles,
+      adhanAlerts: listOf({ type: 'object' }),
+    }),
   }),
+  Centre: centre,
+  FollowCode: record({ code: text, expiresAt: instant }),
+  Follower: record({ id: text, name: text, online: flag, times: orNull(perPrayer(instant)) }),
   Member: record({ mosqueId: text, userId: text, displayName: text, email: text, role, perms }),
-  Invite: record({ code: text, mosqueId: text, perms, expiresAt: instant, usedBy: orNull(text) }),
+  Invite: record({ id: text, code: text, mosqueId: text, perms, expiresAt: instant, usedBy: orNull(text) }),
+  OpenInvite: record({ id: text, perms, expiresAt: instant, createdByName: text }),
   Hub: {
     description: 'Also has the other fields of `status` in protocol.md.',
     ...record({
@@ -54,6 +83,18 @@ export const REPLIES = {
       radioFrequencyMHz: orNull(number),
     }),
   },
+  Call: record({
+    running: flag,
+    mosques: listOf(
+      record({
+        id: text,
+        name: text,
+        state: oneOf(['connecting', 'sounding', 'sounded', 'failed']),
+        cause: orNull(text),
+        droppedMs: whole,
+      }),
+    ),
+  }),
   Recording: record({
     id: text,
     mosqueId: text,

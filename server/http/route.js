@@ -35,7 +35,7 @@ async function authenticate(request) {
  * - `handler(request, reply)`: returning nothing answers 204.
  */
 export function route(app, declaration) {
-  const { method, url, access, body, query, rates = [], handler } = declaration;
+  const { method, url, access, body, changes, query, rates = [], handler } = declaration;
   const { mosqueId = (request) => request.params.id } = declaration;
 
   async function admit(request) {
@@ -46,6 +46,7 @@ export function route(app, declaration) {
       request.member = requireAccess(member, access);
     }
     if (body) request.body = check(body, request.body);
+    if (changes && !changes.required().isType(request.body)) throw new Refusal('malformed');
   }
 
   app.route({

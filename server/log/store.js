@@ -121,7 +121,7 @@ function toEntry(row) {
     mosqueId: row.mosque_id,
     at: new Date(row.at).toISOString(),
     userId: row.user_id,
-    userName: row.display_name,
+    userName: row.display_name || null,
     action: row.action,
     result: row.result,
     detail: row.detail,

@@ -3,7 +3,7 @@ import { Refusal } from '../../core/refusal.js';
 import { countRows } from '../database/countRows.js';
 import { lockRow } from '../database/lockRow.js';
 import { INVITE_LIFE_MS } from '../limits.js';
-import { hashSecret, newCode } from '../secrets.js';
+import { hashSecret, newCode, newId } from '../secrets.js';
 import { findMember, joinMosque, tidyPerms } from './store.js';
 
 /** The Invite. Its code is stored only as a hash, so this is the one time that it can be shown. */
@@ -19,11 +19,12 @@ export async function createInvite(trx, maker, wantedPerms, { invitesPerMosque }
   if ((await countRows(trx, 'invites', { mosque_id: mosqueId, used_by: null })) >= invitesPerMosque) {
     throw new Refusal('too_many_invites', { limit: invitesPerMosque });
   }
-  const code = newCode();
+  const [id, code] = [newId(), newCode()];
   const expiresAtMs = nowMs + INVITE_LIFE_MS;
   await trx
     .insertInto('invites')
     .values({
+      id,
       code_hash: hashSecret(code),
       mosque_id: mosqueId,
       perms: JSON.stringify(perms),
@@ -31,30 +32,64 @@ export async function createInvite(trx, maker, wantedPerms, { invitesPerMosque }
       expires_at: expiresAtMs,
     })
     .execute();
-  return { code, mosqueId, perms, expiresAt: new Date(expiresAtMs).toISOString(), usedBy: null };
+  return { id, code, mosqueId, perms, expiresAt: new Date(expiresAtMs).toISOString(), usedBy: null };
 }
 
-async function openInvite(trx, code, nowMs) {
+/** The invites that can still be used, without their codes. */
+export async function listInvites(db, mosqueId, nowMs) {
+  const rows = await db
+    .selectFrom('invites')
+    .innerJoin('users', 'users.id', 'invites.created_by')
+    .select(['invites.id', 'perms', 'expires_at', 'display_name'])
+    .where('mosque_id', '=', mosqueId)
+    .where('used_by', 'is', null)
+    .where('expires_at', '>', nowMs)
+    .orderBy('expires_at', 'desc')
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    perms: JSON.parse(row.perms),
+    expiresAt: new Date(row.expires_at).toISOString(),
+    createdByName: row.display_name,
+  }));
+}
+
+/** Refuses one that has been used, since its user is a member by now. */
+export async function withdrawInvite(trx, mosqueId, id) {
+  const invite = await trx
+    .deleteFrom('invites')
+    .where((row) => row.and({ mosque_id: mosqueId, id }))
+    .returning('used_by')
+    .executeTakeFirst();
+  if (invite?.used_by) throw new Refusal('invite_used');
+}
+
+const wrongCode = () => new Refusal('wrong_invite_code', { field: 'code' });
+
+async function requireInvite(trx, code, nowMs) {
   const invite = await trx
     .selectFrom('invites')
     .selectAll()
     .where('code_hash', '=', hashSecret(code))
-    .where('used_by', 'is', null)
     .where('expires_at', '>', nowMs)
     .executeTakeFirst();
-  if (!invite) throw new Refusal('wrong_invite_code', { field: 'code' });
+  if (!invite) throw wrongCode();
   return invite;
 }
 
 /** Resolves to the new member. Someone who already belongs does not use the invite up. */
 export function redeemInvite(db, { code, userId }, limits, nowMs) {
   return db.transaction().execute(async (trx) => {
-    const { mosque_id: mosqueId } = await openInvite(trx, code, nowMs);
+    const { mosque_id: mosqueId } = await requireInvite(trx, code, nowMs);
     await lockRow(trx, 'users', userId);
     await lockRow(trx, 'mosques', mosqueId);
     // Read again under the lock: another request may have used it meanwhile.
-    const invite = await openInvite(trx, code, nowMs);
-    if (await findMember(trx, mosqueId, userId)) throw new Refusal('already_a_member');
+    const invite = await requireInvite(trx, code, nowMs);
+    const existing = await findMember(trx, mosqueId, userId);
+    // A phone that never heard the answer sends the code again.
+    if (existing && invite.used_by === userId) return existing;
+    if (invite.used_by) throw wrongCode();
+    if (existing) throw new Refusal('already_a_member');
     await trx
       .updateTable('invites')
       .set({ used_by: userId })
@@ -66,8 +101,8 @@ export function redeemInvite(db, { code, userId }, limits, nowMs) {
   });
 }
 
-/** Ends the invites that this user made and could not make now. Otherwise one kept aside would undo a removal. */
-export async function withdrawInvites(trx, mosqueId, userId) {
+/** Ends the invites that this user made and could not make now. Otherwise one kept aside would undo the change. */
+export async function endForbiddenInvites(trx, mosqueId, userId) {
   const maker = await findMember(trx, mosqueId, userId);
   const invites = await trx
     .selectFrom('invites')

@@ -1,13 +1,12 @@
 import { check } from '../../core/fields.js';
 import { isAdmin, mayChangeMember, mayRemoveMember } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
-import { inviteSchema, memberSchema, redeemSchema } from '../../core/schemas.js';
-import { countRows } from '../database/countRows.js';
+import { inviteSchema, memberChangeSchema, memberSchema, redeemSchema } from '../../core/schemas.js';
 import { requireAccess, route } from '../http/route.js';
 import { readMosque } from '../mosques/store.js';
 import { changeMosque } from './changeMosque.js';
-import { createInvite, redeemInvite, withdrawInvites } from './invites.js';
-import { findMember, listMembers, memberColumns } from './store.js';
+import { createInvite, endForbiddenInvites, listInvites, redeemInvite, withdrawInvite } from './invites.js';
+import { findMember, isLastAdmin, leaveMosque, listMembers, tidyPerms, updateMember } from './store.js';
 
 async function requireMember(trx, mosqueId, userId) {
   const member = await findMember(trx, mosqueId, userId);
@@ -16,22 +15,18 @@ async function requireMember(trx, mosqueId, userId) {
 }
 
 async function keepLastAdmin(trx, target) {
-  if (!isAdmin(target)) return;
-  const admins = await countRows(trx, 'members', { mosque_id: target.mosqueId, role: 'admin' });
-  if (admins === 1) throw new Refusal('last_admin');
+  if (await isLastAdmin(trx, target)) throw new Refusal('last_admin');
 }
 
-function isRowOf({ mosqueId, userId }) {
-  return (row) => row.and({ mosque_id: mosqueId, user_id: userId });
-}
-
-async function updateMember(trx, caller, wanted) {
-  const target = await requireMember(trx, caller.mosqueId, wanted.userId);
+/** `wantedFor(target)` gives the `role`, and the `perms` to hold as an official. */
+async function changeMember(trx, caller, userId, wantedFor) {
+  const target = await requireMember(trx, caller.mosqueId, userId);
+  const wanted = wantedFor(target);
   if (!mayChangeMember(caller, target, wanted)) throw new Refusal('not_permitted');
   if (!isAdmin(wanted)) await keepLastAdmin(trx, target);
-  await trx.updateTable('members').set(memberColumns(wanted)).where(isRowOf(target)).execute();
-  await withdrawInvites(trx, target.mosqueId, target.userId);
-  return (await listMembers(trx, target.mosqueId)).find(({ userId }) => userId === target.userId);
+  await updateMember(trx, target, { role: wanted.role, perms: JSON.stringify(tidyPerms(wanted.perms)) });
+  await endForbiddenInvites(trx, target.mosqueId, userId);
+  return (await listMembers(trx, target.mosqueId)).find((member) => member.userId === userId);
 }
 
 async function removeMember(trx, caller, userId) {
@@ -39,12 +34,18 @@ async function removeMember(trx, caller, userId) {
   const target = await requireMember(trx, caller.mosqueId, userId);
   if (!mayRemoveMember(caller, target)) throw new Refusal('not_permitted');
   await keepLastAdmin(trx, target);
-  await trx.deleteFrom('members').where(isRowOf(target)).execute();
-  await withdrawInvites(trx, target.mosqueId, userId);
+  await leaveMosque(trx, target);
 }
 
 export async function memberRoutes(app) {
   const { db, limits } = app;
+
+  async function changeMembers(request, change) {
+    const { mosqueId } = request.member;
+    const result = await changeMosque(request, change);
+    await Promise.all([app.hubs.pushConfig(mosqueId), app.live.accessChanged({ mosqueId })]);
+    return result;
+  }
 
   route(app, {
     method: 'GET',
@@ -63,10 +64,30 @@ export async function memberRoutes(app) {
     rates: ['change'],
     body: memberSchema,
     reply: 'Member',
-    async handler(request) {
-      const member = await changeMosque(request, (trx, caller) => updateMember(trx, caller, request.body));
-      await app.hubs.pushConfig(member.mosqueId);
-      return member;
+    handler(request) {
+      const { userId, role, perms } = request.body;
+      const wantedFor = (target) => ({ role, perms: role === 'admin' ? target.permsAsOfficial : perms });
+      return changeMembers(request, (trx, caller) => changeMember(trx, caller, userId, wantedFor));
+    },
+  });
+
+  route(app, {
+    method: 'PATCH',
+    url: '/mosques/:id/members/:userId',
+    summary: "Change only the role or permissions named, so that others' changes stay",
+    access: 'manageUsers',
+    rates: ['change'],
+    body: memberChangeSchema,
+    reply: 'Member',
+    handler(request) {
+      const { role, grant, withdraw } = request.body;
+      const wantedFor = (target) => ({
+        role: role ?? target.role,
+        perms: [...target.permsAsOfficial, ...grant].filter((permission) => !withdraw.includes(permission)),
+      });
+      return changeMembers(request, (trx, caller) =>
+        changeMember(trx, caller, request.params.userId, wantedFor),
+      );
     },
   });
 
@@ -76,10 +97,27 @@ export async function memberRoutes(app) {
     summary: 'Leave the mosque or, with manageUsers, remove a member',
     access: 'member',
     rates: ['change'],
-    async handler(request) {
-      await changeMosque(request, (trx, caller) => removeMember(trx, caller, request.params.userId));
-      await app.hubs.pushConfig(request.member.mosqueId);
-    },
+    handler: (request) =>
+      changeMembers(request, (trx, caller) => removeMember(trx, caller, request.params.userId)),
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/mosques/:id/invites',
+    summary: 'List the invites that can still be used, newest first',
+    access: 'manageUsers',
+    reply: ['OpenInvite'],
+    handler: ({ member }) => listInvites(db, member.mosqueId, app.now()),
+  });
+
+  route(app, {
+    method: 'DELETE',
+    url: '/mosques/:id/invites/:inviteId',
+    summary: 'Withdraw an unused invite. Withdrawing it again is no error',
+    access: 'manageUsers',
+    rates: ['change'],
+    handler: (request) =>
+      changeMosque(request, (trx, { mosqueId }) => withdrawInvite(trx, mosqueId, request.params.inviteId)),
   });
 
   route(app, {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { addDays, computeDay, mosqueDate } from '../../core/prayerTimes.js';
 import { Refusal } from '../../core/refusal.js';
 import { findRecordings } from '../recordings/store.js';
-import { fullSchedule, readSettings, settingsColumns } from './store.js';
+import { fullSchedule, readSettings, settingsColumns, updateMosque } from './store.js';
 
 const WEEKS_IN_YEAR = 53;
 
@@ -22,33 +22,37 @@ export function requirePrayerTimes(settings, nowMs) {
   throw firstRefusal;
 }
 
-async function requireOwnRecordings(trx, mosqueId, schedule) {
-  const ids = schedule.map((row) => row.recordingId).filter(Boolean);
-  const recordings = await findRecordings(trx, ids);
+/** A row that is switched off forgets a recording that has gone. One that is on is refused. */
+async function withOwnRecordings(trx, mosqueId, schedule) {
+  const recordings = await findRecordings(trx, schedule.map((row) => row.recordingId).filter(Boolean));
   const isOwn = (id) =>
     recordings.some((recording) => recording.id === id && recording.mosqueId === mosqueId);
-  if (!ids.every(isOwn)) throw new Refusal('recording_gone', { field: 'schedule' });
+  if (schedule.some((row) => row.autoPlay && !isOwn(row.recordingId)))
+    throw new Refusal('recording_gone', { field: 'schedule' });
+  return schedule.map((row) => (isOwn(row.recordingId) ? row : { ...row, recordingId: null }));
 }
 
-/** Replaces the settings and the schedule together. The caller has locked the mosque. */
+/** Replaces the settings and the schedule together, keeping optional fields that are left out. The mosque is locked. */
 export async function saveSettings(trx, mosqueId, wanted) {
   const current = await readSettings(trx, mosqueId);
-  const columns = settingsColumns(wanted);
-  const schedule = fullSchedule(wanted.schedule);
+  const columns = settingsColumns({ ...current.settings, ...wanted });
+  const currentRow = ({ prayer }) => current.schedule.find((row) => row.prayer === prayer);
+  const schedule = fullSchedule(wanted.schedule.map((row) => ({ ...currentRow(row), ...row })));
   if (wanted.revision !== current.settings.revision) {
     // A phone that never heard the answer sends its draft again.
     if (isDeepStrictEqual([columns, schedule], [settingsColumns(current.settings), current.schedule])) return;
     throw new Refusal('stale_revision');
   }
-  await requireOwnRecordings(trx, mosqueId, schedule);
-  await trx
-    .updateTable('mosques')
-    .set({ ...columns, revision: wanted.revision + 1 })
-    .where('id', '=', mosqueId)
-    .execute();
+  const playable = await withOwnRecordings(trx, mosqueId, schedule);
+  await updateMosque(trx, mosqueId, { ...columns, revision: wanted.revision + 1 });
   await trx.deleteFrom('schedules').where('mosque_id', '=', mosqueId).execute();
-  const rows = schedule.map(({ prayer, autoPlay, recordingId }) => {
-    return { mosque_id: mosqueId, prayer, auto_play: Number(autoPlay), recording_id: recordingId };
-  });
+  const rows = playable.map(({ prayer, autoPlay, recordingId, volume, waitMin }) => ({
+    mosque_id: mosqueId,
+    prayer,
+    auto_play: Number(autoPlay),
+    recording_id: recordingId,
+    volume,
+    wait_min: waitMin,
+  }));
   await trx.insertInto('schedules').values(rows).execute();
 }

@@ -1,5 +1,8 @@
 import { PRAYERS } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
+import { permsOf } from '../members/store.js';
+
+const UNSET_ROW = { autoPlay: false, recordingId: null, volume: 100, waitMin: 0 };
 
 /** The settings that prayer times are computed from. */
 export function toSettings(row) {
@@ -12,6 +15,8 @@ export function toSettings(row) {
     asrMethod: row.asr_method,
     highLatitudeRule: row.high_latitude_rule,
     offsets: JSON.parse(row.offsets),
+    friday: JSON.parse(row.friday),
+    timetable: JSON.parse(row.timetable),
   };
 }
 
@@ -24,14 +29,15 @@ export function settingsColumns(settings) {
     asr_method: settings.asrMethod,
     high_latitude_rule: settings.highLatitudeRule,
     offsets: JSON.stringify(Object.fromEntries(PRAYERS.map((prayer) => [prayer, settings.offsets[prayer]]))),
+    friday: JSON.stringify(settings.friday, ['dhuhr', 'autoPlay']),
   };
 }
 
 /** A row for each of the five prayers, in order. One that is left out does not play. */
 export function fullSchedule(rows) {
   return PRAYERS.map((prayer) => {
-    const { autoPlay = false, recordingId = null } = rows.find((row) => row.prayer === prayer) ?? {};
-    return { prayer, autoPlay: Boolean(autoPlay), recordingId };
+    const { autoPlay, recordingId, volume, waitMin } = rows.find((row) => row.prayer === prayer) ?? UNSET_ROW;
+    return { prayer, autoPlay: Boolean(autoPlay), recordingId, volume, waitMin };
   });
 }
 
@@ -41,7 +47,13 @@ function selectMosques(db) {
     .selectFrom('mosques')
     .leftJoin('schedules', 'schedules.mosque_id', 'mosques.id')
     .selectAll('mosques')
-    .select(['prayer', 'auto_play as autoPlay', 'recording_id as recordingId']);
+    .select([
+      'prayer',
+      'auto_play as autoPlay',
+      'recording_id as recordingId',
+      'volume',
+      'wait_min as waitMin',
+    ]);
 }
 
 /** The user's mosques by name, or only the one with `mosqueId`. */
@@ -49,7 +61,15 @@ export async function listMosques(db, userId, mosqueId) {
   const rows = await selectMosques(db)
     .innerJoin('members', 'members.mosque_id', 'mosques.id')
     .leftJoin('hubs', (join) => join.onRef('hubs.mosque_id', '=', 'mosques.id').on('hubs.revoked', '=', 0))
-    .select(['role', 'perms', 'hubs.id as hub_id'])
+    .leftJoin('mosques as centre', 'centre.id', 'mosques.centre_id')
+    .select(['role', 'perms', 'mail_alerts', 'hubs.id as hub_id', 'centre.name as centre_name'])
+    .select((row) =>
+      row
+        .selectFrom('mosques as follower')
+        .select(row.fn.countAll().as('count'))
+        .whereRef('follower.centre_id', '=', 'mosques.id')
+        .as('follower_count'),
+    )
     .where('user_id', '=', userId)
     .$if(Boolean(mosqueId), (query) => query.where('mosques.id', '=', mosqueId))
     .execute();
@@ -68,8 +88,13 @@ function toMosque(rows) {
     hubId: row.hub_id,
     ...toSettings(row),
     schedule: fullSchedule(rows),
+    sound: JSON.parse(row.sound),
+    centre: row.centre_id && { id: row.centre_id, name: row.centre_name },
+    followerCount: row.follower_count,
+    followCodeExpiresAt: row.follow_code_expires_at && new Date(row.follow_code_expires_at).toISOString(),
     role: row.role,
-    perms: JSON.parse(row.perms),
+    perms: permsOf(row),
+    mailAlerts: row.role === 'admin' ? Boolean(row.mail_alerts) : null,
   };
 }
 
@@ -79,8 +104,19 @@ export async function readMosque(db, { mosqueId, userId }) {
   return mosque;
 }
 
-/** `{ settings, schedule }` */
+/** `{ settings, schedule, sound, centreId }` */
 export async function readSettings(db, mosqueId) {
   const rows = await selectMosques(db).where('mosques.id', '=', mosqueId).execute();
-  return { settings: toSettings(rows[0]), schedule: fullSchedule(rows) };
+  const [row] = rows;
+  if (!row) throw new Refusal('not_found');
+  return {
+    settings: toSettings(row),
+    schedule: fullSchedule(rows),
+    sound: JSON.parse(row.sound),
+    centreId: row.centre_id,
+  };
+}
+
+export async function updateMosque(db, mosqueId, columns) {
+  await db.updateTable('mosques').set(columns).where('id', '=', mosqueId).execute();
 }

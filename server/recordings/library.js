@@ -73,19 +73,25 @@ export async function replaceAudio(trx, id, { fields, audio, limits, nowMs }) {
   return { old, recording: await update(trx, id, { ...details, ...audioColumns(audio) }) };
 }
 
-/** The prayers for which the recording is chosen, with auto-play on or off. */
-export async function prayersUsing(db, id) {
-  const rows = await db.selectFrom('schedules').select('prayer').where('recording_id', '=', id).execute();
+async function prayersPlaying(db, id) {
+  const rows = await db
+    .selectFrom('schedules')
+    .select('prayer')
+    .where('recording_id', '=', id)
+    .where('auto_play', '=', 1)
+    .execute();
   return PRAYERS.filter((prayer) => rows.some((row) => row.prayer === prayer));
 }
 
+/** A prayer whose adhan is switched off only remembers its recording, and forgets one that is deleted. */
 export async function deleteRecording(trx, id) {
   const recording = await requireRecording(trx, id);
-  const prayerKeys = await prayersUsing(trx, id);
+  const prayerKeys = await prayersPlaying(trx, id);
   if (prayerKeys.length > 0) {
     const prayers = prayerKeys.map((prayer) => PRAYER_NAMES[prayer]).join(', ');
     throw new Refusal('recording_in_use', { prayers, prayerKeys });
   }
+  await trx.updateTable('schedules').set({ recording_id: null }).where('recording_id', '=', id).execute();
   await trx.deleteFrom('recordings').where('id', '=', id).execute();
   await releaseFile(trx, recording.fileKey);
   return recording;

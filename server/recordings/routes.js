@@ -38,11 +38,6 @@ export async function recordingRoutes(app) {
 
   const mosqueOfRecording = async ({ params }) => (await library.requireRecording(db, params.id)).mosqueId;
 
-  async function updateHubIfScheduled(recording) {
-    const prayers = await library.prayersUsing(db, recording.id);
-    if (prayers.length > 0) await app.hubs.pushConfig(recording.mosqueId);
-  }
-
   /** Fields come in any order. Those that come before the file spare the sender a wasted upload. */
   async function admitNewRecording(request, fields, isWholeForm) {
     if (!isWholeForm && !fields.mosqueId) return;
@@ -77,7 +72,7 @@ export async function recordingRoutes(app) {
         save(fields, audio) {
           const add = (trx, member) =>
             library.addRecording(trx, member, { fields, audio, limits, nowMs: app.now() });
-          return changeMosque(request, add, 'editRecordings');
+          return changeMosque(request, add, { access: 'editRecordings' });
         },
       });
       await app.hubs.prefetch(recording.mosqueId, toHubRecording(recording));
@@ -99,7 +94,7 @@ export async function recordingRoutes(app) {
       const recording = await changeMosque(request, (trx) =>
         library.editRecording(trx, params.id, body, app.now()),
       );
-      await updateHubIfScheduled(recording);
+      await app.hubs.pushConfig(recording.mosqueId);
       return recording;
     },
   });
@@ -107,14 +102,15 @@ export async function recordingRoutes(app) {
   route(app, {
     method: 'DELETE',
     url: '/recordings/:id',
-    summary: 'Delete a recording, unless the schedule uses it',
+    summary: 'Delete a recording, unless an automatic adhan plays it',
     access: 'editRecordings',
     mosqueId: mosqueOfRecording,
     rates: ['change'],
     async handler(request) {
-      const { fileKey } = await changeMosque(request, (trx) =>
+      const { fileKey, mosqueId } = await changeMosque(request, (trx) =>
         library.deleteRecording(trx, request.params.id),
       );
+      await app.hubs.pushConfig(mosqueId);
       await uploads.discard(fileKey);
     },
   });
@@ -146,7 +142,7 @@ export async function recordingRoutes(app) {
             library.replaceAudio(trx, request.params.id, { fields, audio, limits, nowMs: app.now() }),
           ),
       });
-      await updateHubIfScheduled(recording);
+      await app.hubs.pushConfig(recording.mosqueId);
       await app.hubs.prefetch(recording.mosqueId, toHubRecording(recording));
       await uploads.discard(old.fileKey);
       return recording;
