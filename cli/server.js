@@ -5,12 +5,22 @@ import { flag, logLevelFlag, numberBetween } from './options.js';
 import { addServerTools } from './serverTools.js';
 import { startWatchdog } from './watchdog.js';
 
+/** A database that has gone silent would hold up the end for good. Every acknowledged change is already saved. */
+const SHUTDOWN_LIMIT_MS = 8000;
+
 /** Checked here and not by a flag's parser, whose complaint would repeat the URL with its password. */
 function requireUrl(name, url, schemes) {
-  if (url === undefined || schemes.some((scheme) => url.startsWith(`${scheme}://`))) return url;
-  throw new Error(
-    `--${name} takes a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
-  );
+  if (url === undefined) return url;
+  const starts = schemes.map((scheme) => `${scheme}://`);
+  if (!starts.some((start) => url.startsWith(start)))
+    throw new Error(`--${name} takes a URL that starts with ${starts.join(' or ')}`);
+  // PostgreSQL's URL for a local socket has a user and no host.
+  const parsed = URL.parse(url.replace('@/', '@localhost/'));
+  if (!parsed || /^[^=]*@/.test(parsed.pathname + parsed.search + parsed.hash))
+    throw new Error(
+      `--${name} is not a valid URL. In a password, write / as %2F, ? as %3F, # as %23 and % as %25`,
+    );
+  return url;
 }
 
 function requireBoth(first, second, message) {
@@ -68,6 +78,7 @@ async function serve(flags) {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       logger.info({ signal }, 'Shutting down');
+      setTimeout(() => process.exit(0), SHUTDOWN_LIMIT_MS);
       closing ??= server.close().then(() => process.exit(0));
     });
   }
@@ -113,7 +124,9 @@ export const serverCommand = new Command('server')
       .default(['loopback'], 'loopback'),
   )
   .addOption(flag('--insecure-http', 'serve plain HTTP to other machines'))
-  .addOption(flag('--smtp <url>', 'the mail server for password resets: smtps://user:password@host'))
+  .addOption(
+    flag('--smtp <url>', 'the mail server for password resets and alerts: smtps://user:password@host'),
+  )
   .addOption(flag('--mail-from <address>', 'the sender of that mail'))
   .addOption(flag('--web <folder>', 'serve this build of the web app instead of the included one'))
   .addOption(

@@ -1,6 +1,10 @@
 // The server's libraries are loaded by each action, so that the other commands start without them.
+import { constants } from 'node:os';
 
 async function backUp(storage, folder) {
+  // Exiting, unlike dying of the signal, clears the partial backup away.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.on(signal, () => process.exit(128 + constants.signals[signal]));
   const backups = await import('../server/backup/index.js');
   const { recordingCount, damagedTitles } = await backups.backUp(storage, folder);
   console.log(`Backed up the database and ${recordingCount} recording(s) to ${folder}`);

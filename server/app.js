@@ -5,6 +5,7 @@ import { Refusal } from '../core/refusal.js';
 import { accountRoutes } from './accounts/routes.js';
 import { centralRoutes } from './central/routes.js';
 import { deviceRoutes } from './devices/routes.js';
+import { createDisk } from './disk.js';
 import { sendRefusal } from './http/errors.js';
 import { headers } from './http/headers.js';
 import { healthRoute } from './http/health.js';
@@ -14,6 +15,9 @@ import { webApp } from './http/webApp.js';
 import hubs from './hubs/index.js';
 import { IDLE_CONNECTION_MS, MAX_BODY_BYTES, scaledLimits, UPLOAD_LIFE_MS } from './limits.js';
 import { logRoutes } from './log/routes.js';
+import { storeLogBatches } from './log/store.js';
+import { mailAlerts } from './mail/alerts.js';
+import { createMailer } from './mail/mailer.js';
 import { memberRoutes } from './members/routes.js';
 import { mosqueRoutes } from './mosques/routes.js';
 import { recordingRoutes } from './recordings/routes.js';
@@ -28,6 +32,7 @@ const SUBJECTS = [
   recordingRoutes,
   deviceRoutes,
   logRoutes,
+  mailAlerts,
 ];
 
 function sendNotFound(request, reply) {
@@ -56,6 +61,12 @@ export async function buildServer(options) {
   app.decorate('redis', redis);
   app.decorate('now', now);
   app.decorate('limits', scaledLimits(options.limitScale, options.limits));
+  app.decorate('disk', createDisk({ ...options, recordingsDir: app.recordingsDir }, app.limits));
+  app.decorate('storeLog', async (batches) => {
+    await app.disk.requireRoomForRows();
+    return storeLogBatches(db, batches, { kept: app.limits.logEntriesPerMosque });
+  });
+  app.decorate('sendMail', options.smtp ? createMailer(options.smtp) : null);
   app.decorate('isBehindProxy', Boolean(trustProxy));
   app.decorateRequest('arrivedAtMs', 0);
   app.decorateRequest('session', null);
@@ -70,7 +81,7 @@ export async function buildServer(options) {
   await app.register(rates);
   await app.register(openApi);
   await app.register(hubs, options);
-  for (const subject of SUBJECTS) await app.register(subject, { smtp: options.smtp });
+  for (const subject of SUBJECTS) await app.register(subject, { alertCheckMs: options.alertCheckMs });
   await app.register(webApp, { webDir: options.webDir });
   return app;
 }

@@ -12,8 +12,9 @@ export const IDLE_CONNECTION_MS = MINUTE_MS;
 /** Enough for 100 MB at 240 kbit/s. */
 export const UPLOAD_LIFE_MS = HOUR_MS;
 
-/** Uploads stop short of filling the disk, so that the log and the settings can still be written. */
+/** Uploads stop with this much of the disk free, and log entries and new accounts with the second. */
 const FREE_BYTES_KEPT = 256 * 1024 ** 2;
+const DATABASE_BYTES_KEPT = 64 * 1024 ** 2;
 
 const COUNTS = {
   sessionsPerAccount: 20,
@@ -61,6 +62,7 @@ export function scaledLimits(scale = 1, overrides = {}) {
     ...mapValues(COUNTS, scaled),
     rates: mapValues(RATES, (rate) => ({ ...rate, max: scaled(rate.max) })),
     freeBytesKept: FREE_BYTES_KEPT,
+    databaseBytesKept: DATABASE_BYTES_KEPT,
     ...overrides,
   };
 }

@@ -61,7 +61,14 @@ export async function startServer(options) {
   }
 
   try {
-    app = await buildServer({ ...options, db, redis, https, trustProxy: proxy ?? false });
+    app = await buildServer({
+      ...options,
+      db,
+      databaseDir: databaseUrl ? undefined : dataDir,
+      redis,
+      https,
+      trustProxy: proxy ?? false,
+    });
     // Sockets, and as many again for HTTP. Past that a connection is closed before it costs anything.
     app.server.maxConnections = 2 * app.hubs.limits.sockets;
     await app.listen({ port, host, backlog: LISTEN_BACKLOG });

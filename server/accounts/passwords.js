@@ -1,6 +1,7 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { createTaskQueue } from '../taskQueue.js';
+import pLimit from 'p-limit';
+import { Refusal } from '../../core/refusal.js';
 
 /** One of OWASP's equivalent settings, chosen for its 16 MiB. Each hash records its own, so this can rise. */
 const COST = { N: 2 ** 14, r: 8, p: 5 };
@@ -14,10 +15,13 @@ const format = ({ N, r, p }, salt, key) => ['scrypt', N, r, p, salt, key].join('
 const NOBODY = format(COST, 'none', Buffer.alloc(KEY_BYTES).toString('base64'));
 
 export function createPasswords({ maxWaiting }) {
-  const inTurn = createTaskQueue({ atOnce: HASHES_AT_ONCE, maxWaiting });
-  // Keyboards encode the same accented or Arabic letters in different ways.
-  const derive = (password, salt, cost) =>
-    inTurn(() => promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost));
+  const inTurn = pLimit(HASHES_AT_ONCE);
+
+  function derive(password, salt, cost) {
+    if (inTurn.pendingCount >= maxWaiting) throw new Refusal('server_busy');
+    // Keyboards encode the same accented or Arabic letters in different ways.
+    return inTurn(() => promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, cost));
+  }
 
   return {
     async hash(password) {

@@ -2,17 +2,17 @@ import { Refusal } from '../../core/refusal.js';
 import { loginSchema, registerSchema, resetConfirmSchema, resetRequestSchema } from '../../core/schemas.js';
 import { lockRow } from '../database/lockRow.js';
 import { route } from '../http/route.js';
+import { createResetMailer } from '../mail/resetMail.js';
 import { ownAccountRoutes } from './ownAccount.js';
 import { createPasswords } from './passwords.js';
 import { accountToReset, resetPassword } from './reset.js';
-import { createResetMailer } from './resetMail.js';
 import { createSession, endOldSessions, endSession } from './sessions.js';
 import { findAccount, insertUser, toUser } from './users.js';
 
-export async function accountRoutes(app, { smtp }) {
+export async function accountRoutes(app) {
   const { db, limits } = app;
   const passwords = createPasswords({ maxWaiting: limits.passwordChecksWaiting });
-  const mailResetCode = smtp?.url ? createResetMailer(app, smtp) : null;
+  const mailResetCode = app.sendMail && createResetMailer(app);
   ownAccountRoutes(app, passwords);
 
   route(app, {
@@ -24,6 +24,7 @@ export async function accountRoutes(app, { smtp }) {
     body: registerSchema,
     reply: 'Session',
     async handler({ body: { email, displayName, password } }) {
+      await app.disk.requireRoomForRows();
       const passwordHash = await passwords.hash(password);
       return db.transaction().execute(async (trx) => {
         const user = await insertUser(trx, { email, displayName, passwordHash }, app.now());
@@ -47,7 +48,7 @@ export async function accountRoutes(app, { smtp }) {
         await lockRow(trx, 'users', account.id);
         // A reset may have finished while the old password was being checked.
         const latest = await findAccount(trx, email);
-        if (latest.password_hash !== account.password_hash) throw new Refusal('wrong_password');
+        if (latest?.password_hash !== account.password_hash) throw new Refusal('wrong_password');
         const hasEndedOthers = await endOldSessions(trx, account.id, limits.sessionsPerAccount - 1);
         return { token: await createSession(trx, account.id, app.now()), hasEndedOthers };
       });

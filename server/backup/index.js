@@ -1,5 +1,5 @@
 // A backup is a folder: a snapshot of the database, the recordings that it names, and a manifest of checksums.
-import { existsSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { recordingsFolder } from '../recordings/sendFile.js';
@@ -86,13 +86,16 @@ export async function backUp(storage, target) {
   if (existsSync(folder)) throw new Error(`${target} already exists. Name a new folder for each backup`);
   await mkdir(dirname(folder), { recursive: true });
   const partial = await mkdtemp(`${folder}.partial-`);
+  const removePartial = () => rmSync(partial, { recursive: true, force: true, maxRetries: 3 });
+  process.once('exit', removePartial);
   try {
     const summary = await fill(partial, storage);
     await rename(partial, folder);
     await flush(dirname(folder));
     return summary;
   } finally {
-    await rm(partial, { recursive: true, force: true });
+    process.off('exit', removePartial);
+    removePartial();
   }
 }
 

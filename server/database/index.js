@@ -28,12 +28,9 @@ async function migrate(db, engine) {
  */
 export async function openDatabase({ url, file, logger }) {
   const engine = url ? await import('./postgres.js') : await import('./sqlite.js');
-  const db = new Kysely({ dialect: await engine.createDialect({ url, file, logger }) });
-  try {
-    await migrate(db, engine);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+  const open = (isForMigration) =>
+    new Kysely({ dialect: engine.createDialect({ url, file, logger, isForMigration }) });
+  const migrating = open(true);
+  await migrate(migrating, engine).finally(() => migrating.destroy());
+  return open(false);
 }

@@ -50,7 +50,7 @@ export const REPLIES = {
     ...record({ code: text, message: text, params: { type: 'object' } }),
     required: ['code', 'message'],
   },
-  Health: record({ status: oneOf(['ok', 'degraded']), protocolVersion: whole }),
+  Health: record({ status: oneOf(['ok', 'degraded']), troubles: listOf(text), protocolVersion: whole }),
   OpenApi: { type: 'object' },
   User: user,
   Session: record({ token: text, user }),

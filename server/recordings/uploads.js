@@ -1,10 +1,10 @@
 import { join } from 'node:path';
+import pLimit from 'p-limit';
 import { MAX_UPLOAD_BYTES } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
-import { createTaskQueue } from '../taskQueue.js';
 import { removeLooseFile, reserveFile } from './looseFiles.js';
 import { probeAudio } from './probe.js';
-import { requireFreeSpace, writeUpload } from './writeUpload.js';
+import { writeUpload } from './writeUpload.js';
 
 const PROBES_AT_ONCE = 2;
 /** Room for the fields and boundaries around the file. */
@@ -34,8 +34,8 @@ function requireSender(request) {
 
 /** Turns multipart forms into judged files in `folder`, and leaves nothing behind of those that fail. */
 export function createUploads(app, folder) {
-  const { db, limits } = app;
-  const probeInTurn = createTaskQueue({ atOnce: PROBES_AT_ONCE });
+  const { db, disk, limits } = app;
+  const probeInTurn = pLimit(PROBES_AT_ONCE);
   const underWay = new Map();
 
   async function readForm(request, upload, precheck) {
@@ -52,7 +52,7 @@ export function createUploads(app, folder) {
       written = await writeUpload(
         fromSender(() => part.file),
         join(folder, upload.fileKey),
-        limits,
+        disk,
       );
     }
     if (!written) throw new Refusal('file_required', { field: 'file' });
@@ -64,7 +64,7 @@ export function createUploads(app, folder) {
     const declaredBytes = Number(request.headers['content-length'] ?? 0);
     if (declaredBytes > MAX_UPLOAD_BYTES + MAX_FORM_BYTES)
       throw new Refusal('file_too_large', { field: 'file' });
-    await requireFreeSpace(folder, declaredBytes + limits.freeBytesKept);
+    await disk.requireRoomForUpload(declaredBytes);
     // The parser would wait for ever on a request that has already been dropped.
     requireSender(request);
     const { fields, written } = await readForm(request, upload, precheck);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { open, statfs } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { MAX_UPLOAD_BYTES } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
@@ -7,18 +7,13 @@ import { Refusal } from '../../core/refusal.js';
 /** One sync of a whole file would hold up the database's own syncs, and live sound behind them. */
 const SYNC_EVERY_BYTES = 4 * 1024 * 1024;
 
-export async function requireFreeSpace(folder, bytes) {
-  const { bavail, bsize } = await statfs(folder);
-  if (bavail * bsize < bytes) throw new Refusal('disk_full');
-}
-
 async function syncFolder(folder) {
   const handle = await open(folder, 'r');
   await handle.sync().finally(() => handle.close());
 }
 
 /** Streams `chunks` into a new file, and resolves to `{ sha256, sizeBytes }` once it would survive a power cut. */
-export async function writeUpload(chunks, path, { freeBytesKept }) {
+export async function writeUpload(chunks, path, disk) {
   const hash = createHash('sha256');
   let sizeBytes = 0;
   let syncedBytes = 0;
@@ -31,7 +26,7 @@ export async function writeUpload(chunks, path, { freeBytesKept }) {
       await file.appendFile(chunk);
       if (sizeBytes - syncedBytes < SYNC_EVERY_BYTES) continue;
       await file.datasync();
-      await requireFreeSpace(dirname(path), freeBytesKept);
+      await disk.requireRoomForUpload();
       syncedBytes = sizeBytes;
     }
     await file.sync();

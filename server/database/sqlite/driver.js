@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { SelectQueryNode } from 'kysely';
-import { createTaskQueue } from '../../taskQueue.js';
+import pLimit from 'p-limit';
 import { executorFor } from './statements.js';
 import { startWriter } from './writer.js';
 
@@ -9,7 +9,7 @@ import { startWriter } from './writer.js';
  * turns on a thread of their own. Other reads run here, see all that is committed, and wait for no writer.
  */
 export function createDriver(file) {
-  const inTurn = createTaskQueue({ atOnce: 1 });
+  const inTurn = pLimit(1);
   /** Resolves, when the turn comes, to the function that ends it. */
   const takeTurn = () => new Promise((grant) => inTurn(() => new Promise((endTurn) => grant(endTurn))));
   let writer, reader, read;

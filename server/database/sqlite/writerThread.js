@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { workerData } from 'node:worker_threads';
 import Database from 'better-sqlite3';
+import { keepRoomFor } from './spareRoom.js';
 import { executorFor } from './statements.js';
 
 const WAL_TRIES = 50;
@@ -27,6 +28,7 @@ async function open(file) {
     mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
     closeSync(openSync(file, 'a', 0o600));
   }
+  keepRoomFor(file);
   const database = new Database(file);
   await useWriteAheadLog(database);
   // In WAL mode anything less than FULL can lose an acknowledged commit to a power cut.
@@ -35,6 +37,7 @@ async function open(file) {
 
   const execute = executorFor(database);
   return (query) => {
+    if (!query.inTransaction) keepRoomFor(file);
     if (!query.inTransaction || database.inTransaction) return execute(query);
     // After some errors, such as a full disk, SQLite rolls back by itself. The rest must not be saved alone.
     if (query.sql !== 'rollback') throw new Error('The transaction was rolled back');

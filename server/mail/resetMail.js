@@ -1,12 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createTransport } from 'nodemailer';
-import { addResetCode, withdrawResetCode } from './reset.js';
-import { findAccount } from './users.js';
+import { addResetCode, withdrawResetCode } from '../accounts/reset.js';
+import { findAccount } from '../accounts/users.js';
 
-const SMTP_TIMEOUT_MS = 15_000;
 const MAX_START_DELAY_MS = 500;
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 const SUBJECT = 'Password reset code | رمز إعادة تعيين كلمة المرور';
 const text = (code) => `${code}
@@ -18,27 +15,11 @@ If you did not ask for it, ignore this message.
 إن لم تطلبه فتجاهل هذه الرسالة.
 `;
 
-/** Options in the URL's query win. A code leaves this machine only over TLS unless they say otherwise. */
-function openTransport(smtpUrl) {
-  const url = new URL(smtpUrl);
-  const defaults = {
-    requireTLS: !LOOPBACK_HOSTS.includes(url.hostname),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  };
-  for (const [name, value] of Object.entries(defaults)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, value);
-  }
-  return createTransport(url.href);
-}
-
 /**
  * Returns `mailResetCode(email)`. It returns at once and does all its work a random moment later, so that
  * neither its reply nor the next one takes longer for an address that has an account.
  */
-export function createResetMailer(app, { url, from }) {
-  const transport = openTransport(url);
+export function createResetMailer(app) {
   const underWay = new Set();
   app.addHook('onClose', () => Promise.all(underWay));
 
@@ -49,7 +30,7 @@ export function createResetMailer(app, { url, from }) {
       account && (await addResetCode(app.db, account.id, app.now(), app.limits.resetCodesPerAccount));
     if (!reset) return;
     try {
-      await transport.sendMail({ from, to: { address: email }, subject: SUBJECT, text: text(reset.code) });
+      await app.sendMail(email, { subject: SUBJECT, text: text(reset.code) });
     } catch (error) {
       // A code that nobody received must not count against the next request.
       await withdrawResetCode(app.db, account.id, reset.code);
