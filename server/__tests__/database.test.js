@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import pg from 'pg';
 import { waitFor } from '../../e2e/support/wait.js';
 import { openDatabase } from '../database/index.js';
 import { times } from './support/records.js';
@@ -41,5 +42,20 @@ test('the server outlives a crash of PostgreSQL, and signs nobody out', { skip: 
     'the health to change',
     async () => (await server.call(null, 'GET', '/health')).status === 200,
   );
-  assert.deepEqual(await ok(server.call(admin, 'GET', '/mosques')), [mosque]);
+  assert.deepEqual(await ok(server.call(admin, 'GET', `/mosques/${mosque.id}`)), mosque);
 });
+
+test(
+  'a save that waits for a locked table fails, and does not happen later',
+  { skip: !ON_POSTGRES },
+  async () => {
+    const server = await startTestServer();
+    const { admin, path } = await server.newMosque();
+    const otherProgram = new pg.Client(server.storage.url);
+    await otherProgram.connect();
+    await otherProgram.query('begin; lock table mosques');
+    assert.equal((await server.call(admin, 'PUT', path, { name: 'Too late' })).code, 'internal');
+    await otherProgram.end();
+    assert.equal((await ok(server.call(admin, 'PUT', `${path}/sound`, {}))).name, 'Test Mosque');
+  },
+);

@@ -1,54 +1,26 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { after, test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
-import { text } from 'node:stream/consumers';
+import { test } from 'node:test';
 import { waitFor } from '../../e2e/support/wait.js';
 import { issueResetCode } from '../accounts/reset.js';
 import { RESET_CODE_LIFE_MS } from '../limits.js';
+import { startMailServer } from './support/mail.js';
 import { tally, times } from './support/records.js';
 import { ok, startTestServer } from './support/server.js';
 
-const inbox = [];
-const refusedAddresses = new Set();
-const mailServer = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  allowInsecureAuth: true,
-  disableReverseLookup: true,
-  onAuth: ({ username, password }, session, done) =>
-    password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-  onRcptTo: ({ address }, session, done) =>
-    done(refusedAddresses.has(address) ? new Error('Mailbox busy') : null),
-  async onData(stream, { envelope }, done) {
-    const [head, body] = (await text(stream)).split(/\r\n\r\n(.*)/s);
-    const decoded = /base64/i.test(head) ? Buffer.from(body, 'base64').toString() : body;
-    inbox.push({
-      from: envelope.mailFrom.address,
-      to: envelope.rcptTo[0].address,
-      code: decoded.slice(0, 8),
-    });
-    done();
-  },
-});
-await once(mailServer.listen(0, '127.0.0.1'), 'listening');
-after(() => mailServer.close());
-
-const smtp = {
-  url: `smtp://mailer:p%40ss@127.0.0.1:${mailServer.server.address().port}`,
-  from: 'reset@example.org',
-};
+const { smtp, mailsTo, busyAddresses } = await startMailServer();
 const server = await startTestServer({ smtp });
 const password = 'a new password';
 const ask = (email, at = server) => at.call(null, 'POST', '/auth/reset', { email });
 const confirm = ({ email }, code, at = server) =>
   at.call(null, 'POST', '/auth/reset/confirm', { email, code, password });
-const mailsTo = ({ email }) => inbox.filter((mail) => mail.to === email);
+const codeIn = ({ text }) => text.slice(0, 8);
 
 test('a mailed code sets a new password once, and ends the old sessions', async () => {
   const user = await server.newUser();
   await ok(ask(user.email.toUpperCase()));
-  const { from, code } = await waitFor('the mail', () => mailsTo(user)[0]);
-  assert.equal(from, smtp.from);
+  const mail = await waitFor('the mail', () => mailsTo(user)[0]);
+  const code = codeIn(mail);
+  assert.equal(mail.from, smtp.from);
 
   const replies = await times(2, () => confirm(user, ` ${code.toLowerCase()} `));
   assert.deepEqual(tally(replies), { ok: 1, wrong_reset_code: 1 });
@@ -71,19 +43,19 @@ test('nothing tells who has an account, and a flood of requests sends three code
   await flooded.close();
   assert.deepEqual([mailsTo(user).length, mailsTo(stranger).length], [3, 0]);
   const restarted = await startTestServer({ storage: flooded.storage });
-  await ok(confirm(user, mailsTo(user)[0].code, restarted));
-  assert.equal((await confirm(user, mailsTo(user)[1].code, restarted)).code, 'wrong_reset_code');
+  await ok(confirm(user, codeIn(mailsTo(user)[0]), restarted));
+  assert.equal((await confirm(user, codeIn(mailsTo(user)[1]), restarted)).code, 'wrong_reset_code');
 });
 
 test('mail that could not be sent is logged and does not use up the codes', async () => {
   const user = await server.newUser();
-  refusedAddresses.add(user.email);
+  busyAddresses.add(user.email);
   await times(3, () => ok(ask(user.email)));
   await waitFor(
     'three failures',
     () => server.logLines.filter((line) => line.includes('Mailbox busy')).length === 3,
   );
-  refusedAddresses.clear();
+  busyAddresses.clear();
   await ok(ask(user.email));
   await waitFor('the mail', () => mailsTo(user).length === 1);
 });

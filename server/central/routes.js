@@ -91,7 +91,7 @@ function followerRoutes(app, linkEnded) {
       async function follow(trx, admin) {
         // Read again under the locks: either mosque may have been linked meanwhile.
         await links.follow(trx, admin.mosqueId, (await centreToFollow(trx, request)).id, app.limits);
-        return readMosque(trx, admin);
+        return readMosque(app, admin, trx);
       }
       const { id: otherMosqueId } = await centreToFollow(app.db, request);
       const mosque = await changeMosque(request, follow, { otherMosqueId });
@@ -111,7 +111,7 @@ function followerRoutes(app, linkEnded) {
       const { mosqueId } = request.member;
       const centreId = await changeMosque(request, (trx) => links.leaveCentre(trx, mosqueId));
       if (centreId) await linkEnded(centreId, mosqueId);
-      return readMosque(app.db, request.member);
+      return readMosque(app, request.member);
     },
   });
 }

@@ -144,7 +144,7 @@ export async function memberRoutes(app) {
     async handler({ body: { code }, session: { userId } }) {
       const member = await redeemInvite(db, { code, userId }, limits, app.now());
       await app.hubs.pushConfig(member.mosqueId);
-      return readMosque(db, member);
+      return readMosque(app, member);
     },
   });
 }

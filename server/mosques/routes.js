@@ -23,7 +23,7 @@ import { listMosques, readMosque, readSettings, updateMosque } from './store.js'
 function editMosque(request, change) {
   return changeMosque(request, async (trx, member) => {
     await change(trx, member);
-    return readMosque(trx, member);
+    return readMosque(request.server, member, trx);
   });
 }
 
@@ -46,7 +46,7 @@ export async function mosqueRoutes(app) {
       .execute();
     await joinMosque(trx, admin, limits, app.now());
     await app.hubs.claim(trx, pairingCode, admin.mosqueId);
-    return readMosque(trx, admin);
+    return readMosque(app, admin, trx);
   }
 
   route(app, {
@@ -56,7 +56,7 @@ export async function mosqueRoutes(app) {
     access: 'user',
     reply: ['ListedMosque'],
     async handler({ session }) {
-      const mosques = await listMosques(db, session.userId);
+      const mosques = await listMosques(app, session);
       const hubs = await app.hubs.statuses(mosques.map(({ id }) => id));
       return mosques.map((mosque) => ({ ...mosque, hub: hubSummary(hubs.get(mosque.id)) }));
     },
@@ -83,7 +83,7 @@ export async function mosqueRoutes(app) {
     summary: 'Read a mosque',
     access: 'member',
     reply: 'Mosque',
-    handler: ({ member }) => readMosque(db, member),
+    handler: ({ member }) => readMosque(app, member),
   });
 
   route(app, {

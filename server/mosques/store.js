@@ -57,7 +57,7 @@ function selectMosques(db) {
 }
 
 /** The user's mosques by name, or only the one with `mosqueId`. */
-export async function listMosques(db, userId, mosqueId) {
+export async function listMosques(app, { userId, mosqueId }, db = app.db) {
   const rows = await selectMosques(db)
     .innerJoin('members', 'members.mosque_id', 'mosques.id')
     .leftJoin('hubs', (join) => join.onRef('hubs.mosque_id', '=', 'mosques.id').on('hubs.revoked', '=', 0))
@@ -76,11 +76,11 @@ export async function listMosques(db, userId, mosqueId) {
   const rowsByMosque = new Map(rows.map((row) => [row.id, []]));
   for (const row of rows) rowsByMosque.get(row.id).push(row);
   return [...rowsByMosque.values()]
-    .map(toMosque)
+    .map((ownRows) => toMosque(ownRows, app))
     .sort((first, second) => first.name.localeCompare(second.name) || first.id.localeCompare(second.id));
 }
 
-function toMosque(rows) {
+function toMosque(rows, { now, sendMail }) {
   const [row] = rows;
   return {
     id: row.id,
@@ -91,15 +91,16 @@ function toMosque(rows) {
     sound: JSON.parse(row.sound),
     centre: row.centre_id && { id: row.centre_id, name: row.centre_name },
     followerCount: row.follower_count,
-    followCodeExpiresAt: row.follow_code_expires_at && new Date(row.follow_code_expires_at).toISOString(),
+    followCodeExpiresAt:
+      row.follow_code_expires_at > now() ? new Date(row.follow_code_expires_at).toISOString() : null,
     role: row.role,
     perms: permsOf(row),
-    mailAlerts: row.role === 'admin' ? Boolean(row.mail_alerts) : null,
+    mailAlerts: sendMail && row.role === 'admin' ? Boolean(row.mail_alerts) : null,
   };
 }
 
-export async function readMosque(db, { mosqueId, userId }) {
-  const [mosque] = await listMosques(db, userId, mosqueId);
+export async function readMosque(app, member, db) {
+  const [mosque] = await listMosques(app, member, db);
   if (!mosque) throw new Refusal('not_a_member');
   return mosque;
 }

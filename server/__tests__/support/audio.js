@@ -5,9 +5,12 @@ import { promisify } from 'node:util';
 import { newId } from '../../secrets.js';
 import { tempFolder, toForm } from './server.js';
 
-/** Silence, at 8 bits and by default 8 kHz. A lower rate makes a long recording small. */
+/** A buzz, at 8 bits and by default 8 kHz. A lower rate makes a long recording small. */
 export function wav(seconds, sampleRate = 8000) {
-  const file = Buffer.alloc(44 + Math.round(seconds * sampleRate), 128);
+  const file = Buffer.alloc(
+    44 + Math.round(seconds * sampleRate),
+    Buffer.of(160, 160, 160, 160, 96, 96, 96, 96),
+  );
   file.write('RIFF....WAVEfmt ');
   file.writeUInt32LE(file.length - 8, 4);
   [16, 0x10001, sampleRate, sampleRate, 0x80001].forEach((value, index) =>

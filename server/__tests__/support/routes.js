@@ -34,17 +34,29 @@ export const ROUTES = {
   })),
   'POST /auth/reset': row('anyone', sending({ email: 'imam@example.org' })),
   'POST /auth/reset/confirm': row('anyone', sending(wrongCode), { refusal: 'wrong_reset_code' }),
+  'PUT /account': row('any account', sending({ displayName: 'Imam' })),
+  'PUT /account/password': row(
+    'any account',
+    sending({ currentPassword: 'wrong', password: 'long enough' }),
+    { refusal: 'wrong_current_password' },
+  ),
+  'POST /account/delete': row('any account', sending({ password: 'wrong' }), {
+    refusal: 'wrong_current_password',
+  }),
 
   'GET /mosques': row('any account'),
   'POST /mosques': row('any account', async ({ server }) => ({
     body: { pairingCode: (await server.newHub()).pairingCode, name: 'Second', timezone: 'Asia/Riyadh' },
   })),
   'GET /mosques/{id}': row('any member'),
+  'PUT /mosques/{id}': row([], sending({ name: 'Al-Nur' })),
+  'PUT /mosques/{id}/sound': row(['switchMode'], sending({ levelling: false, speakersInRadioMode: true })),
+  'PUT /mosques/{id}/mail-alerts': row([], sending({ on: false })),
   'PUT /mosques/{id}/settings': row(['automation'], async (scene) => ({
     body: settings({
       revision: (await read(scene, '')).revision,
       offsets: { isha: 5 },
-      schedule: [{ prayer: 'fajr', autoPlay: true, recordingId: scene.recording.id }],
+      schedule: [{ prayer: 'fajr', autoPlay: true, recordingId: scene.recording.id, volume: 50, waitMin: 2 }],
     }),
   })),
   'GET /mosques/{id}/log': row('any member'),
@@ -56,8 +68,29 @@ export const ROUTES = {
   'DELETE /mosques/{id}/members/{userId}': row(['manageUsers'], async ({ mosque }) => ({
     path: `${mosque.path}/members/${(await mosque.newMember()).id}`,
   })),
+  'PATCH /mosques/{id}/members/{userId}': row(['manageUsers'], async ({ mosque }) => ({
+    path: `${mosque.path}/members/${(await mosque.newMember(['live'])).id}`,
+    body: { role: 'official', grant: ['manageUsers'], withdraw: ['live'] },
+  })),
   'POST /invites': row(['manageUsers'], ({ mosque }) => ({ body: { mosqueId: mosque.id, perms: [] } })),
+  'GET /mosques/{id}/invites': row(['manageUsers']),
+  'DELETE /mosques/{id}/invites/{inviteId}': row(['manageUsers'], ({ mosque }) => ({
+    path: `${mosque.path}/invites/gone`,
+  })),
   'POST /invites/redeem': row('any account', sending({ code: '22222222' }), { refusal: 'wrong_invite_code' }),
+
+  'POST /mosques/{id}/follow-code': row([], sending({})),
+  'DELETE /mosques/{id}/follow-code': row([]),
+  'POST /mosques/{id}/centre/preview': row([], sending({ code: '22222222' }), {
+    refusal: 'wrong_follow_code',
+  }),
+  'PUT /mosques/{id}/centre': row([], sending({ code: '22222222' }), { refusal: 'wrong_follow_code' }),
+  'GET /mosques/{id}/followers': row(['central']),
+  'DELETE /mosques/{id}/followers/{followerId}': row(
+    [],
+    ({ mosque }) => ({ path: `${mosque.path}/followers/gone` }),
+    { refusal: 'not_found' },
+  ),
 
   'GET /recordings': row('any member', ({ mosque }) => ({ path: `/recordings?mosqueId=${mosque.id}` })),
   'POST /recordings': row(['editRecordings'], ({ mosque }) => ({
@@ -88,13 +121,19 @@ export const ROUTES = {
   'POST /mosques/{id}/hub/stop': row(['live', 'play'], sending({ skipAdhan: false })),
   'POST /mosques/{id}/hub/acknowledge': row(['live', 'play'], sending({})),
   'POST /mosques/{id}/hub/mode': row(['switchMode'], sending({ mode: 'internet' })),
+  'POST /mosques/{id}/hub/volume': row(
+    ['switchMode', 'live', 'play'],
+    sending({ output: 'speaker', percent: 50 }),
+  ),
   'POST /mosques/{id}/hub/device': row(['automation'], sending({ channel: 1, on: true })),
   'POST /mosques/{id}/hub/day-table': row(['automation'], sending({ revision: 1, days: [] })),
 
-  // Last, since it ends the scene's hub.
+  // Last, since they end the scene's link, its hub and the mosque itself.
+  'DELETE /mosques/{id}/centre': row([]),
   'PUT /mosques/{id}/hub': row([], async ({ server }) => ({
     body: { pairingCode: (await server.newHub()).pairingCode },
   })),
+  'DELETE /mosques/{id}': row([]),
 };
 
 function typeOf(value) {

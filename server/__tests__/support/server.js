@@ -16,7 +16,7 @@ import { newId } from '../../secrets.js';
 
 export const ON_POSTGRES = process.env.TEST_DATABASE === 'postgres';
 
-const cleanUps = [];
+export const cleanUps = [];
 after(async () => {
   for (const cleanUp of cleanUps.reverse()) await cleanUp();
 });
@@ -110,11 +110,10 @@ function seeding({ app, db, url, call }) {
 }
 
 /** Listens on a free port until the test file ends. `options` go to buildServer; `skip(ms)` moves its clock. */
-export async function startTestServer({ storage, ...options } = {}) {
+export async function startTestServer({ storage, skippedMs = 0, ...options } = {}) {
   storage ??= await newStorage();
   const logLines = [];
   const logger = pino({ level: 'trace' }, { write: (line) => logLines.push(line) });
-  let skippedMs = 0;
   const now = () => Date.now() + skippedMs;
   const db = await openDatabase({ ...storage, logger });
   const redis = ON_POSTGRES ? await connectRedis(storage) : null;
