@@ -14,6 +14,7 @@ import {
   RELAY_CHANNELS,
   ROLES,
 } from './records.js';
+import { fridaySchema } from './timetable.js';
 import { cleanCode, parseCoordinate, plainText } from './typed.js';
 
 const email = text('bad_email', (typed) => plainText(typed).toLowerCase())
@@ -93,7 +94,11 @@ const scheduleRow = object({
   waitMin: whole('bad_wait', 0, 5).optional(),
 });
 
-export const settingsSchema = prayerSettingsSchema.shape({ revision, schedule: onePerPrayer(scheduleRow) });
+export const settingsSchema = prayerSettingsSchema.shape({
+  revision,
+  friday: fridaySchema.default(undefined),
+  schedule: onePerPrayer(scheduleRow),
+});
 
 const rule = object({
   prayer: choice(PRAYERS),

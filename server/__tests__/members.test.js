@@ -126,3 +126,27 @@ test('a full mosque refuses a newcomer and keeps the invite', async () => {
   await ok(remove(mosque, leaver, leaver));
   await ok(redeem(code));
 });
+
+test("one admin's tick leaves another's change alone, and a spell as admin changes no permission", async () => {
+  const mosque = await server.newMosque();
+  const user = await mosque.newMember(['live', 'play']);
+  const patch = (body) => ok(call(mosque.admin, 'PATCH', `${mosque.path}/members/${user.id}`, body));
+  await Promise.all([patch({ withdraw: ['live'] }), patch({ grant: ['automation'] })]);
+  assert.deepEqual((await patch({ role: 'admin' })).perms, PERMISSIONS);
+  assert.deepEqual((await patch({ role: 'official' })).perms, ['play', 'automation']);
+});
+
+test('open invites are listed without their codes and can be withdrawn, and joining twice is no error', async () => {
+  const [mosque, other] = await times(2, () => server.newMosque());
+  const [{ code, id, expiresAt }, used] = [await ok(invite(mosque, ['live'])), await ok(invite(mosque, []))];
+  const user = await server.newUser();
+  assert.deepEqual(await ok(redeem(used.code, user)), await ok(redeem(used.code, user)));
+  const withdraw = ({ admin, path }, inviteId) => call(admin, 'DELETE', `${path}/invites/${inviteId}`);
+  assert.equal((await withdraw(mosque, used.id)).code, 'invite_used');
+  await withdraw(other, id);
+  assert.deepEqual(await ok(call(mosque.admin, 'GET', `${mosque.path}/invites`)), [
+    { id, perms: ['live'], expiresAt, createdByName: 'Admin' },
+  ]);
+  await ok(withdraw(mosque, id));
+  assert.equal((await redeem(code)).code, 'wrong_invite_code');
+});

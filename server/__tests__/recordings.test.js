@@ -15,8 +15,8 @@ async function mosqueWith(file) {
   const mosque = await server.newMosque();
   const recording = await ok(upload(server, mosque, file));
   const path = `/recordings/${recording.id}`;
-  function schedule(prayers, revision = 0) {
-    const rows = prayers.map((prayer) => ({ prayer, autoPlay: true, recordingId: recording.id }));
+  function schedule(prayers, revision = 0, autoPlay = true) {
+    const rows = prayers.map((prayer) => ({ prayer, autoPlay, recordingId: recording.id }));
     return call(mosque.admin, 'PUT', `${mosque.path}/settings`, settings({ schedule: rows, revision }));
   }
   const send = (method, part, body, headers) => call(mosque.admin, method, path + part, body, headers);
@@ -61,6 +61,8 @@ test('a trim lies within the recording, and a scheduled one reaches the hub', as
   assert.equal((await trim(90, 90)).code, 'trim_order');
   assert.equal((await trim(0, 181)).code, 'trim_past_end');
   assert.equal((await trim(0.5, 90)).code, 'bad_seconds');
+  for (const body of ['[]', '"Renamed"', '7', 'null', undefined])
+    assert.equal((await send('PUT', '', body)).code, 'malformed');
   await ok(trim(10, 170));
   await ok(send('PUT', '', { title: 'Renamed', durationSec: 999, mosqueId: 'other' }));
   const { title, trimStartSec, trimEndSec, durationSec } = (await mosque.hubConfig()).schedule[0].recording;
@@ -73,8 +75,9 @@ test('a scheduled recording is not deleted, and the refusal names its prayers', 
   const { status, body } = await send('DELETE', '');
   assert.deepEqual([status, body.message], [409, 'This recording is scheduled for Fajr, Isha']);
   assert.deepEqual(body.params.prayerKeys, ['fajr', 'isha']);
-  await ok(schedule([], 1));
+  assert.equal((await ok(schedule(['fajr'], 1, false))).schedule[0].recordingId, recording.id);
   await ok(send('DELETE', ''));
+  assert.equal((await ok(schedule(['fajr'], 2, false))).schedule[0].recordingId, null);
   assert.deepEqual([await list(mosque), await isStored(recording)], [[], false]);
   assert.equal((await send('GET', '/file')).code, 'not_found');
 });

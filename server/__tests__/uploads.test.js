@@ -8,6 +8,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { MAX_UPLOAD_BYTES } from '../../core/records.js';
 import { waitFor } from '../../e2e/support/wait.js';
+import { issueResetCode } from '../accounts/reset.js';
 import { toRefusal } from '../http/errors.js';
 import { UPLOAD_LIFE_MS } from '../limits.js';
 import { keepFile, reserveFile, sweepLooseFiles } from '../recordings/looseFiles.js';
@@ -49,6 +50,19 @@ test('a size, a sender or a title that will be refused is refused before the fil
   assert.equal(await beginUpload({ headers: tooLarge }).code, 'file_too_large');
   assert.equal(await beginUpload({ who: await mosque.newMember(['play']) }).code, 'not_permitted');
   assert.equal(await beginUpload({ title: 'x'.repeat(81) }).code, 'bad_title');
+  await hasFiles(0);
+});
+
+test('an upload is not saved once its sign-in has ended', async () => {
+  const who = await mosque.newMember(['editRecordings']);
+  const { code, finish } = beginUpload({ who });
+  await hasFiles(1);
+  const reset = await issueResetCode(server.db, who.email);
+  await ok(
+    server.call(null, 'POST', '/auth/reset/confirm', { ...reset, email: who.email, password: 'long enough' }),
+  );
+  finish();
+  assert.equal(await code, 'signed_out');
   await hasFiles(0);
 });
 

@@ -1,19 +1,31 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { appendFile, readdir, rm, stat } from 'node:fs/promises';
+import { appendFile, open, readdir, rm, stat } from 'node:fs/promises';
+import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { after, describe, test } from 'node:test';
 import { createApi } from '../client/api.js';
-import { addMosqueWithScriptedHub, downloadRecording, openSite, wholeLog } from './support/operator.js';
+import {
+  addMosque,
+  addMosqueWithScriptedHub,
+  downloadRecording,
+  openSite,
+  wholeLog,
+} from './support/operator.js';
 import { logEntry, ScriptedHub, ScriptedSender } from './support/scriptedPeers.js';
 import { startPostgres } from './support/services.js';
 import { toWav } from './support/speech.js';
 import { uploadRecording } from './support/stack.js';
+import { waitFor } from './support/wait.js';
 
 const postgres = await startPostgres();
 after(() => postgres.stop());
 
-const sound = (level) => toWav(new Int16Array(48_000).fill(level));
+const sound = (level) =>
+  toWav(Int16Array.from({ length: 48_000 }, (_, index) => level * 4000 * Math.sin(index / 10)));
 const STORAGES = {
   SQLite: async (folder) => ['--data', folder],
   PostgreSQL: async (folder) => {
@@ -95,6 +107,79 @@ describe("the operator's commands", { concurrency: true }, () => {
     await assertFails(['restore', data, '--data', empty], /is not a backup/);
     assert.equal(existsSync(empty), false);
     assert.deepEqual((await readdir(site.dir)).sort(), ['backup', 'server']);
+  });
+
+  test('Ctrl-C leaves no partial backup', async (t) => {
+    const site = await openSite(t);
+    const admin = await addMosqueWithScriptedHub((await site.startServer()).url);
+    const data = join(site.dir, 'server');
+    // A pipe in a recording's place holds the backup up until something writes to it.
+    const pipe = join(data, 'recordings', (await uploadRecording(admin, admin.mosque.id, sound(1))).fileKey);
+    await rm(pipe);
+    execFileSync('mkfifo', [pipe]);
+    const backup = site.start(['server', 'backup', join(site.dir, 'backup'), '--data', data]);
+    const listed = () => readdir(site.dir, { recursive: true }).then(String);
+    await waitFor('the snapshot', async () => /partial-\w+\/server.sqlite/.test(await listed()));
+    backup.stop('SIGINT');
+    await waitFor('the partial backup to go', async () => !(await listed()).includes('backup'));
+    const writer = await open(pipe, 'r+');
+    assert.equal(await backup.exited, 130);
+    await writer.close();
+  });
+
+  test('a password that breaks its URL is named as the cause, and not repeated', async (t) => {
+    const site = await openSite(t);
+    for (const password of ['se/cret', '12/cret', '#cret']) {
+      const { code, output } = await site.run([
+        'server',
+        '--smtp',
+        `smtp://me:${password}@localhost`,
+        '--mail-from',
+        'a@b.c',
+      ]);
+      assert.equal(code, 1);
+      assert.match(output, /--smtp .* write \/ as %2F/);
+      assert.doesNotMatch(output, /cret/);
+    }
+  });
+
+  test('behind a proxy a hub pairs only with the latest key, and needs none once paired', async (t) => {
+    const site = await openSite(t);
+    const { url } = await site.startServer(['--behind-proxy']);
+    const newKey = async () =>
+      /key: (\S+)/.exec(
+        (await site.run(['server', 'new-key', '--data', join(site.dir, 'server')])).output,
+      )[1];
+    const refusalOf = async (serverKey) =>
+      (await (await ScriptedHub.dial(url, { serverKey })).next('refused')).error.code;
+    assert.equal(await refusalOf(undefined), 'server_key_needed');
+    const [oldKey, key] = [await newKey(), await newKey()];
+    assert.equal(await refusalOf(oldKey), 'wrong_server_key');
+
+    const hub = await ScriptedHub.dial(url, { serverKey: key.toLowerCase().replaceAll('-', ' ') });
+    await addMosque(url, { pairingCode: (await hub.next('pairingCode')).code });
+    await (await ScriptedHub.dial(url, { secret: hub.secret })).next('config');
+  });
+
+  test('with PostgreSQL silent, /health answers and SIGTERM ends the server', async (t) => {
+    const site = await openSite(t);
+    const database = new URL(await postgres.createDatabase());
+    const port = database.port;
+    const sockets = [];
+    const proxy = createServer((socket) => {
+      const far = connect(port, '127.0.0.1');
+      sockets.push(...[socket, far].map((end) => end.on('error', () => {})));
+      if (!proxy.isSilent) pipeline(socket, far, socket, () => {});
+    });
+    t.after(() => [proxy.close(), ...sockets.map((socket) => socket.destroy())]);
+    await once(proxy.listen(0, '127.0.0.1'), 'listening');
+    database.port = proxy.address().port;
+    const server = await site.startServer(['--database', database.href]);
+
+    proxy.isSilent = true;
+    for (const socket of sockets) socket.unpipe();
+    await assert.rejects(createApi({ server: server.url }).checkServer(), { code: 'unhealthy' });
+    assert.equal(await server.stop(), 0);
   });
 
   test("reset-password gives a code that sets a new password, which ends the old session's broadcast", async (t) => {
