@@ -52,7 +52,7 @@ export async function accountRoutes(app) {
         const hasEndedOthers = await endOldSessions(trx, account.id, limits.sessionsPerAccount - 1);
         return { token: await createSession(trx, account.id, app.now()), hasEndedOthers };
       });
-      if (hasEndedOthers) await app.hubs.sessionsEnded({ userId: account.id });
+      if (hasEndedOthers) await app.live.accessChanged({ userId: account.id });
       return { token, user: toUser(account) };
     },
   });
@@ -64,7 +64,7 @@ export async function accountRoutes(app) {
     access: 'user',
     async handler({ session }) {
       await endSession(db, session.tokenHash);
-      await app.hubs.sessionsEnded(session);
+      await app.live.accessChanged({ userId: session.userId });
     },
   });
 
@@ -94,7 +94,7 @@ export async function accountRoutes(app) {
       const { id: userId } = await accountToReset(db, { email, code }, app.now());
       const passwordHash = await passwords.hash(password);
       const session = await resetPassword(db, { userId, email, code, passwordHash }, app.now());
-      await app.hubs.sessionsEnded({ userId });
+      await app.live.accessChanged({ userId });
       return session;
     },
   });

@@ -51,4 +51,13 @@ export async function townSchema(trx) {
   for (const statement of STATEMENTS) await sql.raw(statement).execute(trx);
   for (const { code_hash: hash } of await trx.selectFrom('invites').select('code_hash').execute())
     await trx.updateTable('invites').set({ id: newId() }).where('code_hash', '=', hash).execute();
+  const hubs = await trx
+    .selectFrom('hubs')
+    .select(['mosque_id', 'status'])
+    .where('status', 'is not', null)
+    .execute();
+  for (const { mosque_id: mosqueId, status } of hubs) {
+    const confirmed = JSON.stringify({ mode: JSON.parse(status).mode });
+    await trx.updateTable('mosques').set({ confirmed }).where('id', '=', mosqueId).execute();
+  }
 }
