@@ -69,7 +69,7 @@ test("a centre's recording can be neither played by its follower nor fetched by 
   assert.deepEqual([play.code, file.code], ['not_found', 'not_found']);
 });
 
-for (const [name, { allowed, prepare, refusal }] of Object.entries(ROUTES)) {
+for (const [name, { allowed, prepare }] of Object.entries(ROUTES)) {
   test(name, async () => {
     const [method, template] = name.split(' ');
     for (const [scene, linked] of [
@@ -77,7 +77,7 @@ for (const [name, { allowed, prepare, refusal }] of Object.entries(ROUTES)) {
       [follower, centre],
     ]) {
       for (const [callerName, caller, expected] of callersOf(scene, linked, allowed)) {
-        const { path, body, as = caller } = await prepare({ ...scene, server, caller, template });
+        const { path, body, refusal, as = caller } = await prepare({ ...scene, server, caller, template });
         const reply = await server.call(as, method, path, body);
         const outcome = reply.status < 300 ? null : reply.code;
         assert.equal(outcome, expected ?? refusal ?? null, `as ${callerName}: ${JSON.stringify(reply.body)}`);

@@ -22,7 +22,7 @@ test('a new account pairs a hub, typed loosely, and is the admin of its mosque',
   );
   assert.deepEqual(
     mosque.schedule,
-    PRAYERS.map((prayer) => ({ prayer, autoPlay: false, recordingId: null })),
+    PRAYERS.map((prayer) => ({ prayer, autoPlay: false, recordingId: null, volume: 100, waitMin: 0 })),
   );
   assert.deepEqual(await ok(call(user, 'GET', '/mosques')), [mosque]);
   assert.equal((await ok(call(user, 'GET', `/mosques/${mosque.id}/hub`))).id, mosque.hubId);
@@ -76,6 +76,8 @@ test('settings are read as people type them, and reach the hub', async () => {
     calcMethod: 'Egypt',
     asrMethod: 'standard',
     highLatitudeRule: 'angle',
+    friday: { dhuhr: null, autoPlay: true },
+    timetable: null,
     offsets: { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 5 },
   };
   assert.deepEqual(saved, { ...saved, ...expected });
@@ -107,4 +109,14 @@ test("only the mosque's own recordings can be scheduled", async () => {
   await ok(schedule(own.id));
   const [fajr, dhuhr] = (await mosque.hubConfig()).schedule;
   assert.deepEqual([fajr.autoPlay, fajr.recording.sha256, dhuhr.recording], [true, own.sha256, null]);
+});
+
+test("a program that knows nothing of Friday or an adhan's volume and wait leaves them as they are", async () => {
+  const { admin, path } = await server.newMosque();
+  const put = (changes) => ok(server.call(admin, 'PUT', `${path}/settings`, settings(changes)));
+  const row = { prayer: 'fajr', autoPlay: false, recordingId: null };
+  const friday = { dhuhr: '13:15', autoPlay: false };
+  await put({ friday, schedule: [{ ...row, volume: '٤٠', waitMin: 3 }] });
+  const saved = await put({ revision: 1, schedule: [row] });
+  assert.deepEqual([saved.friday, saved.schedule[0]], [friday, { ...row, volume: 40, waitMin: 3 }]);
 });

@@ -11,9 +11,9 @@ function row(allowed, make = () => ({}), more = {}) {
   async function prepare(scene) {
     const { template, mosque, recording } = scene;
     const id = template.includes('/recordings/') ? recording.id : mosque.id;
-    return { path: template.replace('{id}', id), ...(await make(scene)) };
+    return { path: template.replace('{id}', id), ...more, ...(await make(scene)) };
   }
-  return { allowed, prepare, ...more };
+  return { allowed, prepare };
 }
 
 const sending = (body) => () => ({ body });
@@ -79,7 +79,10 @@ export const ROUTES = {
   })),
   'POST /invites/redeem': row('any account', sending({ code: '22222222' }), { refusal: 'wrong_invite_code' }),
 
-  'POST /mosques/{id}/follow-code': row([], sending({})),
+  'POST /mosques/{id}/follow-code': row([], async (scene) => ({
+    body: {},
+    refusal: (await read(scene, '')).centre && 'follower_cannot_lead',
+  })),
   'DELETE /mosques/{id}/follow-code': row([]),
   'POST /mosques/{id}/centre/preview': row([], sending({ code: '22222222' }), {
     refusal: 'wrong_follow_code',
@@ -118,7 +121,7 @@ export const ROUTES = {
   'GET /mosques/{id}/hub': row('any member'),
   'POST /mosques/{id}/hub/play': row(['play'], ({ recording }) => ({ body: { recordingId: recording.id } })),
   'POST /mosques/{id}/hub/test': row(['live', 'play'], sending({ commandId: 'once' })),
-  'POST /mosques/{id}/hub/stop': row(['live', 'play'], sending({ skipAdhan: false })),
+  'POST /mosques/{id}/hub/stop': row(['live', 'play', 'manageUsers'], sending({ skipAdhan: false })),
   'POST /mosques/{id}/hub/acknowledge': row(['live', 'play'], sending({})),
   'POST /mosques/{id}/hub/mode': row(['switchMode'], sending({ mode: 'internet' })),
   'POST /mosques/{id}/hub/volume': row(
@@ -146,6 +149,7 @@ function assertMatches(description, schemaOrLink, value, place) {
   const schema = description.components.schemas[schemaOrLink.$ref?.split('/').pop()] ?? schemaOrLink;
   const types = [schema.type].flat().flatMap((type) => (type === 'number' ? [type, 'integer'] : type));
   assert.ok(types.includes(typeOf(value)) && (schema.enum?.includes(value) ?? true), `${place} is ${value}`);
+  if (value === null) return;
   if (schema.items) for (const item of value) assertMatches(description, schema.items, item, `${place}[]`);
   for (const name of schema.required ?? []) {
     assertMatches(description, schema.properties[name], value[name], `${place}.${name}`);

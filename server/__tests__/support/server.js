@@ -16,6 +16,8 @@ import { newId } from '../../secrets.js';
 
 export const ON_POSTGRES = process.env.TEST_DATABASE === 'postgres';
 
+const NO_PASSWORD = `scrypt$2$1$1$none$${Buffer.alloc(32).toString('base64')}`;
+
 export const cleanUps = [];
 after(async () => {
   for (const cleanUp of cleanUps.reverse()) await cleanUp();
@@ -79,7 +81,7 @@ export async function ok(call) {
 function seeding({ app, db, url, call }) {
   async function newUser(displayName = 'Official') {
     const email = `${newId().toLowerCase()}@example.org`;
-    const user = await insertUser(db, { email, displayName, passwordHash: 'scrypt$2$1$1$none$' }, app.now());
+    const user = await insertUser(db, { email, displayName, passwordHash: NO_PASSWORD }, app.now());
     return { ...user, token: await createSession(db, user.id, app.now()) };
   }
 
