@@ -107,6 +107,7 @@ describe('after an upgrade', { concurrency: true, skip: unlessInHistory(FIRST_FO
         assert.deepEqual((await (await signUp(server.url)).api.redeemInvite(openInvite.code)).perms, [
           'play',
         ]);
+        await waitFor('the loudness', async () => (await api.listRecordings(id))[0].mix === '+');
 
         const hub = site.start(['hub', '--server', server.url, '--trust-clock', ...hubFlags]);
         const status = await waitFor('the hub to have its settings', async () => {

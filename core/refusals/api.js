@@ -61,7 +61,7 @@ export const API_REFUSALS = {
   file_too_large: [413, 'The file is larger than 100 MB'],
   file_too_long: [413, 'The recording is longer than 3 hours'],
   file_not_audio: [415, 'The file is not mp3, m4a or wav audio'],
-  file_silent: [415, 'The recording, or the part that is kept, is silent'],
+  silent_adhan: [409, 'This recording is silent, so it cannot be an automatic adhan'],
   // `prayers` is for the English text; `prayerKeys` lists the same prayers for translation.
   recording_in_use: [409, 'This recording is scheduled for %{prayers}'],
 };

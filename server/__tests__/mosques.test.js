@@ -24,7 +24,8 @@ test('a new account pairs a hub, typed loosely, and is the admin of its mosque',
     mosque.schedule,
     PRAYERS.map((prayer) => ({ prayer, autoPlay: false, recordingId: null, volume: 100, waitMin: 0 })),
   );
-  assert.deepEqual(await ok(call(user, 'GET', '/mosques')), [mosque]);
+  const [{ hub: state, ...listed }] = await ok(call(user, 'GET', '/mosques'));
+  assert.deepEqual([listed, state.online, state.troubles], [mosque, true, []]);
   assert.equal((await ok(call(user, 'GET', `/mosques/${mosque.id}/hub`))).id, mosque.hubId);
   assert.equal((await hub.next('config')).config.mosqueId, mosque.id);
 });

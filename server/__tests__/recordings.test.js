@@ -82,6 +82,21 @@ test('a scheduled recording is not deleted, and the refusal names its prayers', 
   assert.equal((await send('GET', '/file')).code, 'not_found');
 });
 
+test('silence is named at upload, and never becomes an automatic adhan', async () => {
+  const { mosque, recording, schedule, send } = await mosqueWith(wav(6).fill(128, 44 + 3 * 8000));
+  assert.equal(recording.isSilent, false);
+  assert.equal((await ok(send('PUT', '', { trimStartSec: 4 }))).isSilent, true);
+  assert.equal((await schedule(['fajr'])).code, 'silent_adhan');
+  await ok(send('PUT', '', { trimStartSec: 0 }));
+  await ok(schedule(['fajr']));
+  assert.equal((await mosque.hubConfig()).schedule[0].recording.gainDb, recording.gainDb);
+
+  const silence = wav(1).fill(128, 44);
+  assert.equal((await send('PUT', '', { trimStartSec: 4 })).code, 'silent_adhan');
+  assert.equal((await send('PUT', '/file', toForm({ file: silence }))).code, 'silent_adhan');
+  assert.equal((await ok(upload(server, mosque, silence))).isSilent, true);
+});
+
 test('of scheduling and deleting at once, exactly one happens', async () => {
   for (const { schedule, send } of await times(3, () => mosqueWith(wav(1)))) {
     const replies = await Promise.all([schedule(['fajr']), send('DELETE', '')]);

@@ -22,13 +22,19 @@ export function requirePrayerTimes(settings, nowMs) {
   throw firstRefusal;
 }
 
-/** A row that is switched off forgets a recording that has gone. One that is on is refused. */
+/** A row that is switched off forgets a recording that has gone. One that is on must be able to sound. */
 async function withOwnRecordings(trx, mosqueId, schedule) {
   const recordings = await findRecordings(trx, schedule.map((row) => row.recordingId).filter(Boolean));
   const isOwn = (id) =>
     recordings.some((recording) => recording.id === id && recording.mosqueId === mosqueId);
   if (schedule.some((row) => row.autoPlay && !isOwn(row.recordingId)))
     throw new Refusal('recording_gone', { field: 'schedule' });
+  if (
+    recordings.some(
+      ({ id, isSilent }) => isSilent && schedule.some((row) => row.autoPlay && row.recordingId === id),
+    )
+  )
+    throw new Refusal('silent_adhan', { field: 'schedule' });
   return schedule.map((row) => (isOwn(row.recordingId) ? row : { ...row, recordingId: null }));
 }
 

@@ -1,19 +1,24 @@
 // Changes to a mosque's recordings. Each runs in a transaction that has locked the mosque.
-import { check } from '../../core/fields.js';
+// `names` has a title and a category, of which one left undefined keeps its value. A trim comes with its measurement.
 import { PRAYER_NAMES, PRAYERS } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
-import { recordingSchema } from '../../core/schemas.js';
 import { newId } from '../secrets.js';
 import { keepFile, releaseFile } from './looseFiles.js';
-import { findRecording } from './store.js';
+import { findRecording, soundColumns } from './store.js';
 
-function detailColumns(typed, durationSec, nowMs) {
-  const { title, category, trimStartSec, trimEndSec } = check(recordingSchema(durationSec), typed);
-  return { title, category, trim_start_sec: trimStartSec, trim_end_sec: trimEndSec, updated_at: nowMs };
+function trimColumns(trimmed) {
+  return { trim_start_sec: trimmed.trimStartSec, trim_end_sec: trimmed.trimEndSec, ...soundColumns(trimmed) };
 }
 
-function audioColumns({ fileKey, format, sha256, sizeBytes, durationSec }) {
-  return { file_key: fileKey, format, sha256, size_bytes: sizeBytes, duration_sec: durationSec };
+function audioColumns({ fileKey, format, sha256, sizeBytes, durationSec, ...trimmed }) {
+  return {
+    file_key: fileKey,
+    format,
+    sha256,
+    size_bytes: sizeBytes,
+    duration_sec: durationSec,
+    ...trimColumns(trimmed),
+  };
 }
 
 export async function requireRecording(db, id) {
@@ -36,41 +41,37 @@ export async function requireRoom(db, mosqueId, { added, addedBytes }, limits) {
     throw new Refusal('storage_full');
 }
 
-export async function addRecording(trx, { mosqueId, userId }, { fields, audio, limits, nowMs }) {
-  const details = detailColumns(fields, audio.durationSec, nowMs);
+export async function addRecording(trx, { mosqueId, userId }, { names, audio, limits, nowMs }) {
   await requireRoom(trx, mosqueId, { added: 1, addedBytes: audio.sizeBytes }, limits);
   await keepFile(trx, audio.fileKey);
   const origin = { id: newId(), mosque_id: mosqueId, created_by: userId, created_at: nowMs };
   await trx
     .insertInto('recordings')
-    .values({ ...origin, ...details, ...audioColumns(audio) })
+    .values({ ...origin, ...names, ...audioColumns(audio), updated_at: nowMs })
     .execute();
   return findRecording(trx, origin.id);
 }
 
+/** No change may turn an automatic adhan into silence. */
 async function update(trx, id, columns) {
+  if (columns.is_silent && (await prayersPlaying(trx, id)).length > 0) throw new Refusal('silent_adhan');
   await trx.updateTable('recordings').set(columns).where('id', '=', id).execute();
   return findRecording(trx, id);
 }
 
-/** A field that is left out keeps its value. */
-export async function editRecording(trx, id, fields, nowMs) {
-  const current = await requireRecording(trx, id);
-  return update(trx, id, detailColumns({ ...current, ...fields }, current.durationSec, nowMs));
+export async function editRecording(trx, id, { names, trimmed, nowMs }) {
+  const { fileKey } = await requireRecording(trx, id);
+  if (trimmed && trimmed.fileKey !== fileKey) throw new Refusal('stale_revision');
+  return update(trx, id, { ...names, ...(trimmed && trimColumns(trimmed)), updated_at: nowMs });
 }
 
-/** The new audio has a file of its own, so the old one is whole until this commits. The trim starts afresh. */
-export async function replaceAudio(trx, id, { fields, audio, limits, nowMs }) {
+/** The new audio has a file of its own, so the old one is whole until this commits. */
+export async function replaceAudio(trx, id, { names, audio, limits, nowMs }) {
   const old = await requireRecording(trx, id);
-  const details = detailColumns(
-    { title: old.title, category: old.category, ...fields },
-    audio.durationSec,
-    nowMs,
-  );
   await requireRoom(trx, old.mosqueId, { added: 0, addedBytes: audio.sizeBytes - old.sizeBytes }, limits);
   await keepFile(trx, audio.fileKey);
   await releaseFile(trx, old.fileKey);
-  return { old, recording: await update(trx, id, { ...details, ...audioColumns(audio) }) };
+  return { old, recording: await update(trx, id, { ...names, ...audioColumns(audio), updated_at: nowMs }) };
 }
 
 async function prayersPlaying(db, id) {

@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 import { createInterface } from 'node:readline';
+import { inputArguments } from '../../core/recordingSound.js';
 import { MAX_RECORDING_SEC } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
 
@@ -9,11 +10,7 @@ const PROBE_TIMEOUT_MS = 45_000;
 /** Enough to get past the damaged first frames of a file that was cut out of a stream. */
 const DECODED_PACKETS = 100;
 
-/** An upload must not lead ffmpeg to the network, to other files or into rare demuxers. */
-const input = (path) => [
-  ...['-v', 'quiet', '-protocol_whitelist', 'file', '-format_whitelist', 'mp3,mov,wav'],
-  ...['-i', `file:${path}`],
-];
+const input = (path) => ['-v', 'quiet', ...inputArguments({ path })];
 
 /** Gives each line of the program's output to `onLine`, which may return false to stop it. */
 function readLines(program, args, onLine) {

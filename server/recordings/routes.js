@@ -3,12 +3,13 @@ import multipart from '@fastify/multipart';
 import { object } from 'yup';
 import { check, id } from '../../core/fields.js';
 import { MAX_RECORDING_SEC } from '../../core/records.js';
-import { recordingSchema } from '../../core/schemas.js';
+import { recordingDetailsSchema, recordingSchema } from '../../core/schemas.js';
 import { requireAccess, route } from '../http/route.js';
 import { changeMosque } from '../members/changeMosque.js';
 import { findMember } from '../members/store.js';
 import * as library from './library.js';
 import { sweepLooseFiles } from './looseFiles.js';
+import { startMeasuring } from './measuring.js';
 import { sendRecordingFile } from './sendFile.js';
 import { listRecordings, toHubRecording } from './store.js';
 import { createUploads, FORM_LIMITS } from './uploads.js';
@@ -18,6 +19,9 @@ const SWEEP_EVERY_MS = 10 * 60_000;
 const mosqueSchema = object({ mosqueId: id() });
 /** Until the audio is read, its length can only be taken to be the longest allowed. */
 const detailsSchema = recordingSchema(MAX_RECORDING_SEC);
+const namesIn = (fields) => check(recordingDetailsSchema.partial(), fields);
+const trimIn = (fields, { durationSec }) =>
+  check(recordingSchema(durationSec).omit(['title', 'category']), fields);
 
 async function keepFolderSwept(app, folder) {
   const sweep = (dueMs) =>
@@ -35,8 +39,19 @@ export async function recordingRoutes(app) {
   await keepFolderSwept(app, folder);
   await app.register(multipart, { limits: FORM_LIMITS, throwFileSizeLimit: false });
   const uploads = createUploads(app, folder);
+  const measure = startMeasuring(app);
 
   const mosqueOfRecording = async ({ params }) => (await library.requireRecording(db, params.id)).mosqueId;
+
+  /** The audio with the trim in `fields`, or else whole, and with how that part sounds. */
+  async function trim(audio, fields) {
+    const trimmed = { ...audio, ...trimIn(fields, audio) };
+    return { ...trimmed, ...(await measure(trimmed)) };
+  }
+
+  async function readUpload(fields, audio) {
+    return { names: namesIn(fields), audio: await trim(audio, fields), limits, nowMs: app.now() };
+  }
 
   /** Fields come in any order. Those that come before the file spare the sender a wasted upload. */
   async function admitNewRecording(request, fields, isWholeForm) {
@@ -69,9 +84,9 @@ export async function recordingRoutes(app) {
     async handler(request) {
       const recording = await uploads.receive(request, {
         precheck: (fields, isWholeForm) => admitNewRecording(request, fields, isWholeForm),
-        save(fields, audio) {
-          const add = (trx, member) =>
-            library.addRecording(trx, member, { fields, audio, limits, nowMs: app.now() });
+        read: readUpload,
+        save(upload) {
+          const add = (trx, member) => library.addRecording(trx, member, upload);
           return changeMosque(request, add, { access: 'editRecordings' });
         },
       });
@@ -91,8 +106,12 @@ export async function recordingRoutes(app) {
     reply: 'Recording',
     async handler(request) {
       const { params, body } = request;
+      const current = await library.requireRecording(db, params.id);
+      const [names, wanted] = [namesIn(body), trimIn({ ...current, ...body }, current)];
+      const isRetrimmed = Object.entries(wanted).some(([end, seconds]) => seconds !== current[end]);
+      const trimmed = isRetrimmed && (await trim(current, wanted));
       const recording = await changeMosque(request, (trx) =>
-        library.editRecording(trx, params.id, body, app.now()),
+        library.editRecording(trx, params.id, { names, trimmed, nowMs: app.now() }),
       );
       await app.hubs.pushConfig(recording.mosqueId);
       return recording;
@@ -137,10 +156,9 @@ export async function recordingRoutes(app) {
     reply: 'Recording',
     async handler(request) {
       const { old, recording } = await uploads.receive(request, {
-        save: (fields, audio) =>
-          changeMosque(request, (trx) =>
-            library.replaceAudio(trx, request.params.id, { fields, audio, limits, nowMs: app.now() }),
-          ),
+        read: readUpload,
+        save: (upload) =>
+          changeMosque(request, (trx) => library.replaceAudio(trx, request.params.id, upload)),
       });
       await app.hubs.pushConfig(recording.mosqueId);
       await app.hubs.prefetch(recording.mosqueId, toHubRecording(recording));

@@ -11,23 +11,25 @@ function toRecording(row) {
     durationSec: row.duration_sec,
     trimStartSec: row.trim_start_sec,
     trimEndSec: row.trim_end_sec,
+    gainDb: row.gain_db ?? 0,
+    mix: row.mix,
+    isSilent: Boolean(row.is_silent),
     createdBy: row.created_by,
     updatedAt: new Date(row.updated_at).toISOString(),
   };
 }
 
+export const soundColumns = ({ gainDb, mix, isSilent }) => ({
+  gain_db: gainDb,
+  mix,
+  is_silent: Number(isSilent),
+});
+
 /** The `recording` of docs/protocol.md. */
-export function toHubRecording({
-  id,
-  title,
-  category,
-  sha256,
-  sizeBytes,
-  durationSec,
-  trimStartSec,
-  trimEndSec,
-}) {
-  return { id, title, category, sha256, sizeBytes, durationSec, trimStartSec, trimEndSec };
+export function toHubRecording(recording) {
+  const { id, title, category, sha256, sizeBytes, durationSec, trimStartSec, trimEndSec, gainDb, mix } =
+    recording;
+  return { id, title, category, sha256, sizeBytes, durationSec, trimStartSec, trimEndSec, gainDb, mix };
 }
 
 export async function findRecordings(db, ids) {

@@ -60,7 +60,7 @@ export function createUploads(app, folder) {
     return { fields, written };
   }
 
-  async function store(request, upload, { precheck, save }) {
+  async function store(request, upload, { precheck, read, save }) {
     const declaredBytes = Number(request.headers['content-length'] ?? 0);
     if (declaredBytes > MAX_UPLOAD_BYTES + MAX_FORM_BYTES)
       throw new Refusal('file_too_large', { field: 'file' });
@@ -69,9 +69,10 @@ export function createUploads(app, folder) {
     requireSender(request);
     const { fields, written } = await readForm(request, upload, precheck);
     const probed = await probeInTurn(() => probeAudio(join(folder, upload.fileKey)));
+    const ready = await read(fields, { fileKey: upload.fileKey, ...written, ...probed });
     // Someone who gave up waiting will send it again, and would then have it twice.
     requireSender(request);
-    return save(fields, { fileKey: upload.fileKey, ...written, ...probed });
+    return save(ready);
   }
 
   async function storeOrDiscard(request, upload, steps) {
@@ -94,7 +95,8 @@ export function createUploads(app, folder) {
 
   /**
    * `precheck(fields, isWholeForm)` may refuse from the fields read so far, before and after the file.
-   * `save(fields, audio)` commits the recording along with `keepFile`. If it does not, the file is removed.
+   * `read(fields, audio)` does the slow work, and `save` commits its result along with `keepFile`.
+   * If it does not, the file is removed.
    */
   async function receive(request, steps) {
     const { userId } = request.session;

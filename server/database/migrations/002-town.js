@@ -22,6 +22,7 @@ const STATEMENTS = [
   // Null until measured.
   'alter table recordings add column gain_db double precision',
   'alter table recordings add column mix text',
+  'alter table recordings add column is_silent integer',
 
   'alter table members add column mail_alerts integer not null default 1',
   // An admin's column holds what is left after a demotion. The role itself gives every permission.
