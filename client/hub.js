@@ -1,10 +1,10 @@
 import { COMMAND_ROUTES } from '../core/commandSchemas.js';
 import { Refusal } from '../core/refusal.js';
 import { path } from './api.js';
-import { LiveSender } from './liveSender.js';
+import { Sender } from './live/sender.js';
 
 /** One mosque's hub, reached through the server. A command resolves to the Hub record once the hub confirms. */
-export function createHubClient(api, mosqueId, { WebSocket = globalThis.WebSocket } = {}) {
+export function createHubClient(api, mosqueId, { WebSocket } = {}) {
   const hubPath = path('mosques', mosqueId, 'hub');
   const command = (name, args = {}) => api.call('POST', `${hubPath}/${COMMAND_ROUTES[name]}`, args);
   let sender = null;
@@ -12,27 +12,31 @@ export function createHubClient(api, mosqueId, { WebSocket = globalThis.WebSocke
   return {
     getStatus: () => api.call('GET', hubPath),
 
-    /** Resolves once on air. See LiveSender for the options. */
-    async goLive(options) {
-      if (sender?.isOpen) throw new Refusal('busy');
-      sender = new LiveSender({ ...options, api, mosqueId, WebSocket });
-      return sender.onAir;
-    },
+    /** For a caller that has its own Opus packets. Resolves to the snapshot once on air. Sender has the options. */
+    goLive: ({ onChange, onReport, ...call } = {}) =>
+      new Promise((resolve, reject) => {
+        if (sender) throw new Refusal('busy');
+        function follow(snapshot) {
+          onChange?.(snapshot);
+          if (snapshot.phase === 'onAir') resolve(snapshot);
+          if (snapshot.phase !== 'ended') return;
+          sender = null;
+          reject(Refusal.fromJSON(snapshot.problem ?? { code: 'stopped' }));
+        }
+        sender = new Sender({ api, mosqueId, WebSocket, call, onChange: follow, onReport });
+        sender.start();
+      }),
 
-    hasLiveSocket: () => Boolean(sender?.isOpen),
+    sendFrames: (packets) => packets.forEach((packet) => sender?.send(packet)),
 
-    sendFrames: (packets) => sender?.send(packets),
+    /** This client's own live broadcast stops behind its last frame, and resolves to its last snapshot. */
+    stop: (options) => sender?.stop(options) ?? command('stop', options),
 
-    /** Ends this client's live broadcast as an error, when its microphone fails. */
-    interrupt: () => sender?.interrupt(),
-
-    /** This client's own live broadcast stops over its socket, behind the last frame, and resolves as `onEnd` does. */
-    stop: (options) => (sender?.isOpen ? sender.stop(options) : command('stop', options)),
-
-    play: (recordingId) => command('play', { recordingId }),
+    play: (recordingId, { to, skipAdhan } = {}) => command('play', { recordingId, to, skipAdhan }),
     soundTest: () => command('soundTest'),
-    acknowledge: () => command('acknowledge'),
+    acknowledge: (errorAt) => command('acknowledge', { errorAt }),
     setMode: (mode) => command('setMode', { mode }),
+    setVolume: (output, percent) => command('setVolume', { output, percent }),
     setDevice: (channel, on) => command('setDevice', { channel, on }),
     putDayTable: (revision, days) => command('putDayTable', { revision, days }),
   };

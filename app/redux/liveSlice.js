@@ -1,53 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { FIRST_SNAPSHOT } from '../../client/live/snapshot.js';
 
-const ACTIVE_PHASES = ['asking', 'connecting', 'onAir', 'stopping'];
-
-// The meters are not here: they move too often to draw the app for. See utils/live/meters.js.
-const initialState = {
-  /** off, one of ACTIVE_PHASES, or failed until the user has seen `problem`. */
-  phase: 'off',
-  mode: null,
-  onAirAtMs: null,
-  status: { warning: null, link: 'good', minutesLeft: null, waitingAdhan: null },
-  /** The prayer whose recorded adhan the speaker has chosen to skip. */
-  skippedPrayer: null,
-  /** A Refusal or a CaptureError, as JSON. */
-  problem: null,
-  /** Whether going live again also acknowledges the hub's error: only one that this user has been shown. */
-  acknowledges: false,
-};
+// The sender's latest snapshot. The phase is `off` with no broadcast, and stays `ended` until the user has seen the
+// problem. The meters are not here: they move too often to draw the app for. See utils/live/meters.js.
+const initialState = { ...FIRST_SNAPSHOT, phase: 'off' };
 
 const liveSlice = createSlice({
   name: 'live',
   initialState,
   reducers: {
-    liveStarted: (state, { payload: { acknowledge } }) => ({
-      ...initialState,
-      phase: 'connecting',
-      acknowledges: acknowledge,
-    }),
-    livePhaseEntered(state, { payload: { phase, mode, atMs } }) {
-      state.phase = phase;
-      if (phase === 'onAir') Object.assign(state, { mode, onAirAtMs: atMs });
-    },
-    liveStatusChanged(state, { payload: status }) {
-      state.status = status;
-    },
-    adhanSkipChosen(state, { payload: prayer }) {
-      state.skippedPrayer = prayer;
-    },
-    liveFailed(state, { payload: problem }) {
-      state.acknowledges ||= state.onAirAtMs !== null || !problem.isLocal;
-      Object.assign(state, { phase: 'failed', problem });
-    },
+    liveChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
     liveCleared: () => initialState,
   },
 });
 
-export const { liveStarted, livePhaseEntered, liveStatusChanged, adhanSkipChosen, liveFailed, liveCleared } =
-  liveSlice.actions;
+export const { liveChanged, liveCleared } = liveSlice.actions;
 
 /** True while this device is starting, sending or stopping a broadcast. */
-export const selectIsLiveHere = (state) => ACTIVE_PHASES.includes(state.live.phase);
+export const selectIsLiveHere = (state) => !['off', 'ended'].includes(state.live.phase);
 
 export default liveSlice.reducer;

@@ -11,3 +11,19 @@ export const openEncoder = () =>
     bitrate: BITRATE,
     vbr: false,
   });
+
+/** The encoder of client/live/voice.js. It takes whole frames. */
+export async function openFrameEncoder() {
+  const opus = await openEncoder();
+  let onPacket;
+  let bitrateInUse = BITRATE;
+  return {
+    open: (listener) => ({ onPacket } = listener),
+    encode(frame, sampleRate, bitrate) {
+      if (bitrate !== bitrateInUse) opus.setBitrate((bitrateInUse = bitrate));
+      onPacket(opus.encodeFloat(frame));
+    },
+    /** Silence pushes out what the encoder and the hub's resampler still hold. */
+    finish: () => onPacket(opus.encodeFloat(new Float32Array(FRAME_SAMPLES))),
+  };
+}

@@ -1,5 +1,6 @@
 import { FRAME_MS, FRAME_SAMPLES, FrameCutter, toFloatSamples } from '../../core/audioFormat.js';
 import { PauseDetector } from '../../hub/audio/live/pauseDetector.js';
+import { findSamples } from './fileFormat.js';
 
 /** No microphone gets this far ahead of the clock, so input that does is a recording. */
 const RECORDING_AHEAD_MS = 3000;
@@ -10,8 +11,11 @@ const MOST_WAITING_FRAMES = 8000 / FRAME_MS;
 /** Kept before the first word, whose first sound may be as soft as the room. */
 const RUN_UP_FRAMES = 200 / FRAME_MS;
 
+/** Input that has not begun by then may be waiting for "On air". Its format is still checked when it comes. */
+const FIRST_BYTES_PATIENCE_MS = 3000;
+
 /**
- * Frames from a stream of raw sound. A microphone's are passed on the moment they are whole; a recording's
+ * The microphone of client/live/voice.js, for a stream. A real microphone's frames are passed on the moment they are whole; a recording's
  * are paced. What was said while connecting is kept: the hub sheds that delay in the pauses that follow.
  */
 export class SoundInput {
@@ -23,17 +27,31 @@ export class SoundInput {
   #hasEnded = false;
   #nextDueMs = null;
   #timer;
-  #receiver = null;
+  /** The first bytes, until they have shown the format. */
+  #head = Buffer.alloc(0);
+  #soundBytesLeft;
+  #listener = null;
+  #onOpen = () => {};
+  #onEnd = null;
+
+  /** Why the input could not be used. */
+  error = null;
 
   constructor(stream) {
     this.#stream = stream;
-    stream.on('data', (bytes) => this.#take(this.#cutter.push(bytes)));
+    stream.on('data', (bytes) => this.#read(bytes));
     stream.on('end', () => this.#end());
-    stream.on('error', (error) => this.#end(error));
+    stream.on('error', (error) => this.#fail(error));
   }
 
-  get isEmpty() {
-    return this.#hasEnded && this.#readMs === 0;
+  async open(listener) {
+    if (this.error) throw this.error;
+    this.#listener = listener;
+    if (!this.#head) return;
+    await new Promise((resolve) => {
+      this.#onOpen = resolve;
+      setTimeout(resolve, FIRST_BYTES_PATIENCE_MS).unref();
+    });
   }
 
   /** Forgets what a microphone heard so far. */
@@ -41,17 +59,45 @@ export class SoundInput {
     if (!this.#isRecording) this.#waiting = [];
   }
 
-  /** Calls `onFrame(samples)` for each frame from now on, then `onEnd(error)` after the last. */
-  start(receiver) {
+  /** Passes on the frames that have waited and those that follow, then calls `onEnd`. */
+  start(onEnd) {
+    if (this.#onEnd) return;
     if (!this.#isRecording) this.#skipQuietStart();
-    this.#receiver = receiver;
+    this.#onEnd = onEnd;
     this.#deliver();
   }
 
   close() {
-    this.#receiver = null;
+    this.#listener = null;
     clearTimeout(this.#timer);
     this.#stream.destroy();
+  }
+
+  #read(bytes) {
+    const sound = (this.#head ? this.#readHead(bytes) : bytes)?.subarray(0, this.#soundBytesLeft);
+    if (!sound) return;
+    this.#soundBytesLeft -= sound.length;
+    this.#take(this.#cutter.push(sound));
+  }
+
+  /** Returns the sound so far, once the format is known to be right. */
+  #readHead(bytes) {
+    const head = (this.#head = Buffer.concat([this.#head, bytes]));
+    try {
+      const samples = findSamples(head, this.#stream.readableEnded);
+      if (!samples) return null;
+      [this.#head, this.#soundBytesLeft] = [null, samples.soundBytes];
+      this.#onOpen();
+      return head.subarray(samples.skipBytes);
+    } catch (error) {
+      return this.#fail(error);
+    }
+  }
+
+  #fail(error) {
+    this.error ??= error;
+    this.#stream.destroy();
+    this.#listener?.onFailure(error);
   }
 
   #take(frames) {
@@ -64,11 +110,14 @@ export class SoundInput {
     else if (surplus > 0) this.#waiting.splice(0, surplus);
   }
 
-  #end(error) {
-    this.error = error;
+  #end() {
+    if (this.#head) this.#read(Buffer.alloc(0));
+    const lastFrames = this.#cutter.flush();
+    if (this.#readMs + lastFrames.length === 0)
+      return this.#fail(new Error('There is no sound on standard input'));
     this.#hasEnded = true;
-    this.#isRecording ||= !this.#receiver;
-    this.#take(this.#cutter.flush());
+    this.#isRecording ||= !this.#onEnd;
+    this.#take(lastFrames);
   }
 
   #skipQuietStart() {
@@ -78,13 +127,13 @@ export class SoundInput {
   }
 
   #deliver() {
-    if (!this.#receiver) return;
+    if (!this.#onEnd || !this.#listener) return;
     clearTimeout(this.#timer);
-    while (this.#waiting.length > 0 && this.#isDue()) this.#receiver?.onFrame(this.#waiting.shift());
+    while (this.#waiting.length > 0 && this.#isDue()) this.#listener?.onSamples(this.#waiting.shift());
     if (this.#waiting.length < MOST_WAITING_FRAMES / 2) this.#stream.resume();
     if (this.#waiting.length > 0) {
       this.#timer = setTimeout(() => this.#deliver(), this.#nextDueMs - performance.now());
-    } else if (this.#hasEnded) this.#receiver?.onEnd(this.error);
+    } else if (this.#hasEnded) this.#onEnd();
   }
 
   #isDue() {

@@ -1,22 +1,38 @@
 // The app's one live broadcast. It lives here and not in a screen, so that leaving Live neither ends nor orphans it.
+import { FIRST_SNAPSHOT } from '../../../client/live/snapshot.js';
 import { TRANSLATORS } from '../../locales/i18n';
-import {
-  liveCleared,
-  liveFailed,
-  livePhaseEntered,
-  liveStarted,
-  liveStatusChanged,
-} from '../../redux/liveSlice';
+import { liveChanged, liveCleared } from '../../redux/liveSlice';
 import { selectLanguage } from '../../redux/selectors';
 import { keepScreenAwake } from '../keepAwake';
 import { QUERY_KEYS } from '../queryClient';
-import { alertOffAir, alertOnStatus } from './alerts';
+import { alertOnChange } from './alerts';
 import { METERS } from './meters';
 import { startBroadcast } from './startBroadcast';
 
-/** The running broadcast's `{ stop }`, or null. */
+/** The running broadcast's `{ act }`, or null. */
 let current = null;
 let stopWatchingAccount = () => {};
+
+/** Plays out what was said, then ends. */
+export const stopLive = () => current?.act('stop');
+export const skipAdhan = (prayer) => current?.act('skip', prayer);
+export const muteLive = (isMuted) => current?.act('mute', isMuted);
+export const jumpToNow = () => current?.act('jumpToNow');
+export const stillHere = () => current?.act('stillHere');
+export const renewLive = () => current?.act('renew');
+
+/** Puts away the problem that a broadcast ended with. */
+export function dismissLive(store) {
+  if (store.getState().live.phase === 'ended') show(store, { phase: 'ended', problem: null });
+}
+
+const translatorOf = (store) => TRANSLATORS[selectLanguage(store.getState())];
+
+function show(store, changes) {
+  const before = store.getState().live;
+  alertOnChange(before, { ...before, ...changes }, translatorOf(store));
+  store.dispatch(changes.phase === 'ended' && !changes.problem ? liveCleared() : liveChanged(changes));
+}
 
 /** Neither a broadcast nor its error outlives the account or the mosque that it belongs to. */
 function watchAccount(store) {
@@ -27,63 +43,45 @@ function watchAccount(store) {
     if (session.token === token && session.mosqueId === mosqueId) return;
     stopWatchingAccount();
     // The user did not choose an expired sign-in, and may still be speaking.
-    if (current && session.hasExpired) alertOffAir();
-    stopLive(store);
+    if (current && session.hasExpired) show(store, { phase: 'ended', problem: { code: 'signed_out' } });
+    const broadcast = current;
     current = null;
+    broadcast?.act('stop');
     store.dispatch(liveCleared());
   });
 }
 
-/** Starts a broadcast, unless one is running. Its progress shows in `state.live`. */
-export function goLive({ store, queryClient, api, mosque, acknowledge = false }) {
+/** Starts a broadcast, unless one is running. `call` is as the Sender's. Its snapshots show in `state.live`. */
+export function goLive({ store, queryClient, api, mosque, ...call }) {
   if (current) return;
-  const { t } = TRANSLATORS[selectLanguage(store.getState())];
-  const refreshHub = () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.hub(mosque.id) });
+  const broadcast = (current = {});
+  const { t } = translatorOf(store);
+  const letScreenSleep = keepScreenAwake('live');
 
-  const reactions = {
-    phase({ phase, mode }) {
-      store.dispatch(livePhaseEntered({ phase, mode, atMs: Date.now() }));
-      if (phase === 'onAir') refreshHub();
-    },
-    levels({ microphone, hub }) {
+  function onChange(snapshot) {
+    if (snapshot.phase === 'ended') letScreenSleep();
+    if (current !== broadcast) return;
+    if (snapshot.phase === 'ended') current = null;
+    const isNewPhase = snapshot.phase !== store.getState().live.phase;
+    show(store, snapshot);
+    if (isNewPhase && ['onAir', 'ended'].includes(snapshot.phase))
+      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.hub(mosque.id) });
+    // A browser's worker has its own API client, which cannot reach the store to sign the user out.
+    if (snapshot.problem?.code === 'signed_out') api.refusalFrom(snapshot.problem);
+  }
+
+  for (const meter of Object.values(METERS)) meter.reset();
+  show(store, { ...FIRST_SNAPSHOT, to: call.to ?? null });
+  broadcast.act = startBroadcast({
+    api,
+    mosqueId: mosque.id,
+    call,
+    notificationTexts: { title: t('live.title'), text: mosque.name, stop: t('live.stop') },
+    onChange,
+    onLevels({ microphone, hub }) {
       METERS.microphone.show(microphone);
       METERS.hub.show(hub);
     },
-    status({ status }) {
-      alertOnStatus(store.getState().live.status, status);
-      store.dispatch(liveStatusChanged(status));
-    },
-    stopPressed: () => stopLive(store),
-    ended({ problem }) {
-      current = null;
-      if (problem) alertOffAir();
-      store.dispatch(problem ? liveFailed(problem) : liveCleared());
-      refreshHub();
-      // A browser's worker has its own API client, which cannot reach the store to sign the user out.
-      if (problem?.code === 'signed_out') api.refusalFrom(problem);
-    },
-  };
-
-  // The broadcast starts first: nothing that follows may delay the microphone.
-  const broadcast = startBroadcast({
-    api,
-    mosqueId: mosque.id,
-    acknowledge,
-    notificationTexts: { title: t('live.phases.onAir'), text: mosque.name, stop: t('live.stop') },
-    onEvent(event) {
-      if (event.type === 'ended') letScreenSleep();
-      if (current === broadcast) reactions[event.type](event);
-    },
   });
-  current = broadcast;
-  const letScreenSleep = keepScreenAwake('live');
-  for (const meter of Object.values(METERS)) meter.reset();
-  store.dispatch(liveStarted({ acknowledge }));
   watchAccount(store);
-}
-
-/** Plays out what was said, then ends. A skip counts only for the prayer that it was chosen for. */
-export function stopLive(store) {
-  const { skippedPrayer, status } = store.getState().live;
-  current?.stop({ skipAdhan: skippedPrayer !== null && skippedPrayer === status.waitingAdhan });
 }

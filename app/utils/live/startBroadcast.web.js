@@ -1,7 +1,7 @@
 // In a browser, encoding and sending run in a worker, where no rendering can hold up a frame. The page keeps only
 // what a worker may not do: opening the microphone.
-import { openMicrophone, whyNoMicrophone } from './browser/microphone.js';
-import { CaptureError } from './CaptureError.js';
+import { Refusal } from '../../../core/refusal.js';
+import { openMicrophone, whyNoMicrophone } from './browser/openMicrophone.js';
 
 let worker = null;
 
@@ -17,32 +17,32 @@ export function prepareBroadcast() {
 
 const askBeforeLeaving = (event) => event.preventDefault();
 
-/** Goes live from a browser, and returns `{ stop(options) }`. Broadcast.js lists the events. */
-export function startBroadcast({ api, mosqueId, acknowledge, onEvent }) {
-  const endWith = (code) => ({ type: 'ended', problem: new CaptureError(code).toJSON() });
+/** Goes live from a browser, as startBroadcast.js does from a phone. */
+export function startBroadcast({ api, mosqueId, call, onChange, onLevels }) {
+  const endedBy = (code) => ({ phase: 'ended', problem: new Refusal(code).toJSON() });
   const obstacle = whyNoMicrophone();
   if (obstacle) {
-    queueMicrotask(() => onEvent(endWith(obstacle)));
-    return { stop() {} };
+    onChange(endedBy(obstacle));
+    return () => {};
   }
 
   const { port1: port, port2: workerPort } = new MessageChannel();
   const microphone = openMicrophone((message, transfer) => port.postMessage(message, transfer));
   const listening = new AbortController();
 
-  function take(event) {
-    if (event.type === 'ended') {
+  function show(snapshot) {
+    if (snapshot.phase === 'ended') {
       listening.abort();
       microphone.close();
       port.close();
     }
-    onEvent(event);
+    onChange(snapshot);
   }
 
   prepareBroadcast();
-  port.onmessage = ({ data }) => take(data);
-  worker.addEventListener('error', () => take(endWith('page_outdated')), { signal: listening.signal });
+  port.onmessage = ({ data: { snapshot, levels } }) => (snapshot ? show(snapshot) : onLevels(levels));
+  worker.addEventListener('error', () => show(endedBy('page_outdated')), { signal: listening.signal });
   window.addEventListener('beforeunload', askBeforeLeaving, { signal: listening.signal });
-  worker.postMessage({ server: api.baseUrl, token: api.token, mosqueId, acknowledge }, [workerPort]);
-  return { stop: (options) => port.postMessage({ type: 'stop', options }) };
+  worker.postMessage({ server: api.baseUrl, token: api.token, mosqueId, call }, [workerPort]);
+  return (action, value) => port.postMessage({ action, value });
 }

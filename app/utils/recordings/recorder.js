@@ -1,7 +1,7 @@
 import { Audio } from 'expo-av';
 import { AppState, Platform } from 'react-native';
 import { MAX_RECORDING_SEC } from '../../../core/records.js';
-import { CaptureError } from '../live/CaptureError';
+import { Refusal } from '../../../core/refusal.js';
 
 const RECORDING_MODE = {
   allowsRecordingIOS: true,
@@ -22,7 +22,7 @@ const METERING_BASE = Platform.OS === 'android' ? Math.E : 10;
  */
 export async function createRecorder() {
   const { granted } = await Audio.requestPermissionsAsync();
-  if (!granted) throw new CaptureError('permission_denied');
+  if (!granted) throw new Refusal('permission_denied');
   let recording, leaving;
   let elapsedSec = 0;
 

@@ -1,8 +1,8 @@
 // The device's sound has one holder at a time: a preview or a recorder. Every change of holder takes its turn here,
 // so that a sound that is still loading cannot come alive after it was released.
-import { createTurns } from '../turns';
+import pLimit from 'p-limit';
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 let holder = null;
 
 async function evictHolder() {

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { MAX_RECORDING_SEC } from '../../../../core/records.js';
 import { usePreview } from '../../../hooks/usePreview';
 import { useRecorder } from '../../../hooks/useRecorder';
-import { liveStarted } from '../../../redux/liveSlice';
+import { liveChanged } from '../../../redux/liveSlice';
 import { createStore } from '../../../redux/store';
 import { releaseAudio } from '../../../utils/recordings/releaseAudio';
 
@@ -30,7 +30,7 @@ const settle = (work) =>
     work();
     await new Promise((resolve) => setTimeout(resolve));
   });
-const goLive = () => settle(() => store.dispatch(liveStarted({ acknowledge: false })));
+const goLive = () => settle(() => store.dispatch(liveChanged({ phase: 'starting' })));
 const show = (useHook) =>
   renderHook(useHook, { wrapper: ({ children }) => <Provider store={store}>{children}</Provider> });
 

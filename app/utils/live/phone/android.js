@@ -1,14 +1,15 @@
 import { AppState } from 'react-native';
 
+import { isDigitalSilence } from '../../../../client/live/signalWatch.js';
 import { msOf, peakOf } from '../../../../core/audioFormat.js';
-import { CaptureError } from '../CaptureError.js';
-import { isDigitalSilence } from '../SignalWatch.js';
+import { Refusal } from '../../../../core/refusal.js';
 
 const INPUT_CHECK_MS = 500;
 /** Longer than the zeros that a microphone gives as it starts. */
 const SILENCED_BY_CALL_MS = 500;
 
-function untilInForeground() {
+/** A permission prompt reports its answer before the app is back in front. */
+function untilInFront() {
   return new Promise((resolve) => {
     if (AppState.currentState === 'active') return resolve();
     const subscription = AppState.addEventListener('change', (state) => {
@@ -20,7 +21,7 @@ function untilInForeground() {
 }
 
 /** What Android needs around the recorder: the microphone service, and watching for calls and new microphones. */
-export function createAndroidHost({ AudioManager, RecordingNotificationManager }, notificationTexts) {
+export function createAndroidHost({ AudioManager, RecordingNotificationManager }, notification) {
   let handlers;
   let subscriptions = [];
   let hasLostFocus = false;
@@ -33,36 +34,28 @@ export function createAndroidHost({ AudioManager, RecordingNotificationManager }
   async function checkInputs() {
     const { availableInputs } = await AudioManager.getDevicesInfo();
     const inputs = availableInputs.map(({ id }) => id).join();
-    if (knownInputs !== null && inputs !== knownInputs) handlers.onRouteChange();
+    if (knownInputs !== null && inputs !== knownInputs) handlers.onNewInput();
     knownInputs = inputs;
   }
 
   return {
-    /** The service runs without this permission too; only its notification is then hidden. */
-    async permit(onAsking) {
-      if ((await AudioManager.checkNotificationPermissions()) === 'Undetermined') {
-        onAsking();
-        await AudioManager.requestNotificationPermissions();
-      }
-      // A permission prompt reports its answer before the app is back in front.
-      await untilInForeground();
-    },
+    untilInFront,
 
     async open(openHandlers) {
       handlers = openHandlers;
       // From the background the service fails with only a log line, and the microphone then gives zeros.
-      if (AppState.currentState !== 'active') throw new CaptureError('app_in_background');
+      if (AppState.currentState !== 'active') throw new Refusal('app_in_background');
       subscriptions = [
         AudioManager.addSystemEventListener('interruption', ({ type }) => (hasLostFocus = type === 'began')),
-        RecordingNotificationManager.addEventListener('recordingNotificationPause', handlers.onStopPressed),
+        RecordingNotificationManager.addEventListener('recordingNotificationPause', notification.onStop),
       ];
       // Exclusive focus also keeps other apps' notification sounds off the air.
       AudioManager.observeAudioInterruptions('gainTransientExclusive');
       await RecordingNotificationManager.show({
-        title: notificationTexts.title,
-        contentText: notificationTexts.text,
+        title: notification.title,
+        contentText: notification.text,
         // The library always shows its Pause button. A broadcast cannot pause, so that button is Stop.
-        pauseActionTitle: notificationTexts.stop,
+        pauseActionTitle: notification.stop,
         usesChronometer: true,
       });
       await checkInputs();
@@ -72,7 +65,7 @@ export function createAndroidHost({ AudioManager, RecordingNotificationManager }
       const elapsedMs = msOf(samples.length);
       // Focus is lost as soon as the phone rings, while the microphone still works. It goes silent on answering.
       silencedMs = hasLostFocus && isDigitalSilence(peakOf(samples)) ? silencedMs + elapsedMs : 0;
-      if (silencedMs >= SILENCED_BY_CALL_MS) handlers.onInterrupted(new CaptureError('phone_call'));
+      if (silencedMs >= SILENCED_BY_CALL_MS) handlers.onFailure(new Refusal('phone_call'));
 
       sinceInputCheckMs += elapsedMs;
       if (sinceInputCheckMs < INPUT_CHECK_MS) return;

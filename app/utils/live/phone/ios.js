@@ -1,16 +1,26 @@
-import { CaptureError } from '../CaptureError.js';
+import { Refusal } from '../../../../core/refusal.js';
 
-/** Other reasons, such as the change of category below, leave the microphone as it is. */
-const MICROPHONE_CHANGES = ['NewDeviceAvailable', 'OldDeviceUnavailable'];
+/**
+ * expo-av remembers the category that it last set and does not set it again, so after `record` its previews would be
+ * silent. This one serves whichever it believes in: playing or recording.
+ */
+const SESSION_FOR_EXPO_AV = {
+  iosCategory: 'playAndRecord',
+  iosMode: 'default',
+  iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP', 'mixWithOthers'],
+};
 
-/** What iOS needs around the recorder: an audio session, which is also what keeps a locked phone running the app. */
+/**
+ * What iOS needs around the recorder: an audio session, which is also what keeps a locked phone running the app.
+ * A new microphone is left to the library, which restarts its own engine. A restart from here would race that one.
+ */
 export function createIosHost({ AudioManager }) {
-  let subscriptions = [];
+  let interruptions;
 
   return {
-    async permit() {},
+    untilInFront() {},
 
-    async open({ onInterrupted, onRouteChange }) {
+    async open({ onFailure }) {
       AudioManager.setAudioSessionOptions({
         iosCategory: 'record',
         iosMode: 'default',
@@ -20,27 +30,25 @@ export function createIosHost({ AudioManager }) {
         iosAllowHaptics: true,
       });
       AudioManager.observeAudioInterruptions(true);
-      subscriptions = [
-        // iOS has stopped the microphone by now, and does not give it back after the call.
-        AudioManager.addSystemEventListener('interruption', ({ type }) => {
-          if (type === 'began') onInterrupted(new CaptureError('phone_call'));
-        }),
-        AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-          if (MICROPHONE_CHANGES.includes(reason)) onRouteChange();
-        }),
-      ];
+      // iOS has stopped the microphone by now, and does not give it back after the call.
+      interruptions = AudioManager.addSystemEventListener('interruption', ({ type }) => {
+        if (type === 'began') onFailure(new Refusal('phone_call'));
+      });
       try {
         await AudioManager.setAudioSessionActivity(true);
-      } catch (cause) {
-        throw new CaptureError('microphone_busy', cause);
+      } catch {
+        throw new Refusal('microphone_busy');
       }
     },
 
     hear() {},
 
     async close() {
-      for (const subscription of subscriptions) subscription.remove();
+      interruptions?.remove();
       AudioManager.observeAudioInterruptions(false);
+      AudioManager.setAudioSessionOptions(SESSION_FOR_EXPO_AV);
+      // The library applies options only to a session that it thinks active, and each route change makes it forget.
+      await AudioManager.setAudioSessionActivity(true);
       await AudioManager.setAudioSessionActivity(false);
     },
   };

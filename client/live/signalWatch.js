@@ -1,4 +1,4 @@
-import { peakOf, SAMPLE_RATE } from '../../../core/audioFormat.js';
+import { peakOf } from '../../core/audioFormat.js';
 
 const METER_STEP_MS = 50;
 const SILENCE_WARNING_MS = 10_000;
@@ -19,8 +19,8 @@ export class SignalWatch {
   #clippedSteps = 0;
   #sinceClippedMs = 0;
 
-  /** Returns `{ peak, warning, elapsedMs }` each time a step of the meter is complete, and null in between. */
-  hear(samples, sampleRate = SAMPLE_RATE) {
+  /** Returns `{ peak, warning }` each time a step of the meter is complete, and null in between. */
+  hear(samples, sampleRate) {
     this.#stepMs += (samples.length * 1000) / sampleRate;
     this.#stepPeak = Math.max(this.#stepPeak, peakOf(samples));
     if (this.#stepMs < METER_STEP_MS) return null;
@@ -29,7 +29,7 @@ export class SignalWatch {
     this.#stepMs = this.#stepPeak = 0;
     this.#silentMs = isDigitalSilence(peak) ? this.#silentMs + elapsedMs : 0;
     this.#countClipping(peak, elapsedMs);
-    return { peak, warning: this.#warning(), elapsedMs };
+    return { peak, warning: this.#warning() };
   }
 
   #countClipping(peak, elapsedMs) {
@@ -41,7 +41,7 @@ export class SignalWatch {
   }
 
   #warning() {
-    if (this.#silentMs >= SILENCE_WARNING_MS) return 'silence';
-    return this.#clippedSteps >= CLIPPED_STEPS_FOR_HINT ? 'clipping' : null;
+    if (this.#silentMs >= SILENCE_WARNING_MS) return 'microphone_silent';
+    return this.#clippedSteps >= CLIPPED_STEPS_FOR_HINT ? 'too_loud' : null;
   }
 }

@@ -36,7 +36,7 @@ async function isAlreadyAllowed() {
 
 /**
  * Opens the microphone on the page and hands its sound to the worker. `tell(message, transfer)` reaches
- * BrowserCapture.receive. Returns `{ close() }`.
+ * WorkerMicrophone.receive. Returns `{ close() }`.
  */
 export function openMicrophone(tell) {
   let isClosed = false;
