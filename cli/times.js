@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { Command, InvalidArgumentError } from 'commander';
 import { ASR_METHODS, CALC_METHODS, HIGH_LATITUDE_RULES, PRAYER_NAMES, PRAYERS } from '../core/records.js';
 import { plainText } from '../core/typed.js';
@@ -41,7 +43,27 @@ async function readSettings(options) {
   });
 }
 
-async function formatTable(days, timezone) {
+/** Says on standard error how the file was read, as the app does before saving. */
+async function importTimetable(file, settings, today) {
+  const [{ MAX_TIMETABLE_BYTES }, { readTimetable }] = await Promise.all([
+    import('../core/timetable.js'),
+    import('../server/timetables/read.js'),
+  ]);
+  const bytes = await buffer(createReadStream(file, { end: MAX_TIMETABLE_BYTES }));
+  const read = await readTimetable(bytes, { settings, today });
+  const { prayer, date, minutes } = read.largestDifference;
+  const columns = PRAYERS.map((name) => `${PRAYER_NAMES[name]} ${read.chosen[name] + 1}`);
+  const lines = [
+    `Timetable: ${read.dayCount} days, ${read.firstDate} to ${read.lastDate}${read.isYearly ? ' of every year' : ''}`,
+    `Columns: ${columns.join(', ')}`,
+    `Largest difference from the calculation: ${minutes} min, ${PRAYER_NAMES[prayer]} on ${date}`,
+    read.shiftedDayCount > 0 && `Days moved by an hour for summer time: ${read.shiftedDayCount}`,
+  ];
+  console.error(lines.filter(Boolean).join('\n'));
+  return read.timetable;
+}
+
+async function formatTable(days, { timezone, timetable }) {
   const { default: moment } = await import('moment-timezone');
   const cell = (day, name) => {
     const time = moment.tz(day[name], timezone);
@@ -57,7 +79,7 @@ async function formatTable(days, timezone) {
   const headings = COLUMNS.map((name) => PRAYER_NAMES[name] ?? 'Sunrise');
   return [
     row('Date', headings),
-    ...days.map((day, index) => row(day.date, cells[index])),
+    ...days.map((day, index) => row(day.date, [...cells[index], timetable ? day.source : ''])),
     hasMark(/\*/) && '* estimated, as the night is short: see --high-latitude-rule',
     hasMark(/[+-]/) && '+1 falls on the next date, -1 on the one before',
   ]
@@ -69,9 +91,10 @@ async function printTimes(options) {
   const { addDays, computeDay, computeDays, mosqueDate } = await import('../core/prayerTimes.js');
   const settings = await readSettings(options);
   const fromDate = options.date ?? mosqueDate(settings.timezone, Date.now());
+  if (options.timetable) settings.timetable = await importTimetable(options.timetable, settings, fromDate);
   const days = computeDays(settings, fromDate, options.days);
   if (days.length > 0) {
-    const text = options.json ? JSON.stringify(days, null, 2) : await formatTable(days, settings.timezone);
+    const text = options.json ? JSON.stringify(days, null, 2) : await formatTable(days, settings);
     // Written out in full before a refusal below ends the process.
     await new Promise((resolve) => process.stdout.write(`${text}\n`, resolve));
   }
@@ -101,6 +124,9 @@ export const timesCommand = new Command('times')
     flag('--days <count>', 'how many days')
       .argParser(numberBetween(1, MAX_DAYS, { whole: true }))
       .default(1),
+  )
+  .addOption(
+    flag('--timetable <file>', "the mosque's own timetable, as CSV or xlsx, for the days that it has"),
   )
   .addOption(flag('--json', 'print JSON, with times as ISO instants'))
   .action(printTimes);

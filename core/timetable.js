@@ -6,8 +6,8 @@ import { plainText } from './typed.js';
 
 export const MAX_TIMETABLE_BYTES = 1024 * 1024;
 export const MAX_TIMETABLE_DAYS = 731;
+export const DAY_MIN = 24 * 60;
 
-const DAY_MIN = 24 * 60;
 const HALF_DAY_MIN = DAY_MIN / 2;
 const EARLIEST_JUMUAH_MIN = 10 * 60;
 const CLOCK_TIME = /^(\d\d?)\s?[:.,h\u066b]\s?([0-5]\d)(?:[:.][0-5]\d)?\s*(?:[ap]\.?\s?m?\.?|[صم])?$/i;
