@@ -2,6 +2,7 @@ import { I18n, useMakePlural as makePluralizer } from 'i18n-js';
 import { ar as arabicPlurals } from 'make-plural';
 import { REFUSALS } from '../../core/refusal.js';
 import arAccount from './ar/account.json';
+import arCentral from './ar/central.json';
 import arCommon from './ar/common.json';
 import arHome from './ar/home.json';
 import arLibrary from './ar/library.json';
@@ -10,6 +11,7 @@ import arLog from './ar/log.json';
 import arRefusals from './ar/refusals';
 import arSchedule from './ar/schedule.json';
 import enAccount from './en/account.json';
+import enCentral from './en/central.json';
 import enCommon from './en/common.json';
 import enHome from './en/home.json';
 import enLibrary from './en/library.json';
@@ -33,6 +35,7 @@ export const TRANSLATIONS = {
     ...enLive,
     ...enLibrary,
     ...enLog,
+    ...enCentral,
     refusals: enRefusals,
   },
   ar: {
@@ -43,6 +46,7 @@ export const TRANSLATIONS = {
     ...arLive,
     ...arLibrary,
     ...arLog,
+    ...arCentral,
     refusals: arRefusals,
   },
 };

@@ -6,6 +6,9 @@ import BackgroundWork from '../components/BackgroundWork';
 import { useApi } from '../hooks/useApi';
 import { MosqueContext, useMosques } from '../hooks/useMosque';
 import { useTranslation } from '../hooks/useTranslation';
+import AudienceScreen from '../screens/AudienceScreen';
+import CallScreen from '../screens/CallScreen';
+import CentralScreen from '../screens/CentralScreen';
 import DeviceEditorScreen from '../screens/DeviceEditorScreen';
 import LiveScreen from '../screens/LiveScreen';
 import MosquePickerScreen from '../screens/MosquePickerScreen';
@@ -25,6 +28,9 @@ const ROUTES = {
     Live: LiveScreen,
     RecordingEditor: RecordingEditorScreen,
     DeviceEditor: DeviceEditorScreen,
+    Central: CentralScreen,
+    Audience: AudienceScreen,
+    Call: CallScreen,
   },
 };
 

@@ -7,6 +7,7 @@ import { newMosqueSchema, redeemSchema } from '../../core/schemas.js';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import FormDialog from '../components/FormDialog';
+import HubSummary from '../components/home/HubSummary';
 import Icon from '../components/Icon';
 import Logo from '../components/Logo';
 import Screen from '../components/Screen';
@@ -26,9 +27,12 @@ function MosqueList({ mosques }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  // The list is kept for offline use, and an old state must never pass for the present.
+  const isOnline = useOnline();
+  const { isFetchedAfterMount } = useMosques();
   if (mosques.length === 0)
     return <EmptyState icon="home" title={t('picker.empty')} text={t('picker.emptyHelp')} />;
-  return mosques.map(({ id, name, role }) => (
+  return mosques.map(({ id, name, role, hub, timezone }) => (
     <Card key={id} testID="mosque" onPress={() => dispatch(mosqueChosen(id))} style={styles.mosque}>
       <Logo size={44} color={colors.primary} />
       <View style={styles.words}>
@@ -36,6 +40,7 @@ function MosqueList({ mosques }) {
         <Text variant="caption" tone="muted">
           {t(`roles.${role}`)}
         </Text>
+        {isOnline && isFetchedAfterMount && <HubSummary hub={hub} timezone={timezone} />}
       </View>
       <Icon name="chevron-right" tone="muted" />
     </Card>

@@ -7,9 +7,11 @@ import MosqueSettings from '../components/account/MosqueSettings';
 import ServerDialog from '../components/account/ServerDialog';
 import Button from '../components/Button';
 import Card from '../components/Card';
+import CentralRow from '../components/central/CentralRow';
 import Choices from '../components/Choices';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import SoundSettings from '../components/sound/SoundSettings';
 import Text from '../components/Text';
 import { THEMES } from '../constants/themes';
 import { useMosque } from '../hooks/useMosque';
@@ -41,6 +43,8 @@ export default function SettingsScreen() {
           onChange={(chosen) => dispatch(preferencesChanged({ theme: chosen }))}
         />
       </Card>
+      {mosque && <SoundSettings />}
+      {mosque && <CentralRow />}
       {mosque && <MosqueSettings disabled={isLiveHere} />}
       {isSignedIn && <AccountSettings disabled={isLiveHere} />}
       <Card title={t('settings.server')}>
