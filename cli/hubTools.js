@@ -4,6 +4,7 @@ import { access, constants } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { promisify } from 'node:util';
 import { Refusal } from '../core/refusal.js';
+import { listCards } from '../hub/audio/outputs/cards.js';
 
 const loadAudio = () => import('../hub/audio/index.js');
 const loadRadioTools = () => import('../hub/drivers/radio/installerTools.js');
@@ -12,8 +13,8 @@ const explain = (error) =>
   error instanceof Refusal && error.cause ? `${error.message}: ${error.cause.message}` : error.message;
 
 async function printDevices() {
-  const names = await (await loadAudio()).listSoundDevices();
-  if (names.length === 0) throw new Error('No sound device was found. A running hub may be holding it');
+  const names = (await listCards()).map(({ name }) => name);
+  if (names.length === 0) throw new Error('No sound device was found');
   console.log(names.join('\n'));
 }
 
@@ -33,7 +34,7 @@ async function checkOutput(output, target, { withSound }) {
   try {
     await audio.check(output);
     if (!withSound) return;
-    const sound = audio.prepare({ output, source: { kind: 'test' } });
+    const sound = audio.prepare({ outputs: [output], source: { kind: 'test' } });
     await sound.ready;
     sound.begin();
     const { failure } = await sound.done;

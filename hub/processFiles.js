@@ -19,8 +19,6 @@ export function statOf(which) {
   return {
     state: fields[0],
     cpuMs: (Number(fields[11]) + Number(fields[12])) * CLOCK_TICK_MS,
-    /** 20 is ordinary, less goes first, and real-time ones are negative. */
-    priority: Number(fields[15]),
   };
 }
 

@@ -1,22 +1,30 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { openCard } from './cards.js';
+import { WavFile } from './wavFile.js';
+
 const FILE_PREFIX = 'file:';
 
-/** The sound library is loaded only where a card is used: it needs the system's ALSA library. */
-async function openOutput(target) {
-  if (!target.startsWith(FILE_PREFIX)) return (await import('./soundDevice.js')).SoundDevice.open(target);
-  return (await import('./wavFile.js')).WavFile.open(target.slice(FILE_PREFIX.length));
-}
+/** A card has one user at a time, so a failed one is let go before it is opened again, unless its driver hangs. */
+const RELEASE_LIMIT_MS = 2000;
+
+const openOutput = (target, onResized) =>
+  target.startsWith(FILE_PREFIX)
+    ? WavFile.open(target.slice(FILE_PREFIX.length))
+    : openCard(target, onResized);
 
 /** One configured output, whose device may come and go. */
 export class OutputSlot {
   #target;
   #onLost;
+  #onResized;
   #opening = null;
+  #released = null;
   output = null;
 
-  constructor({ target, volume = 1 }, onLost) {
+  constructor({ target }, onLost, onResized = () => {}) {
     this.#target = target;
     this.#onLost = onLost;
-    this.volume = volume;
+    this.#onResized = onResized;
   }
 
   /** Resolves with the output once it has shown that it works, opening it first if need be. */
@@ -34,7 +42,7 @@ export class OutputSlot {
     const played = output?.collect();
     if (output?.failure) {
       this.output = null;
-      output.close().catch(() => {});
+      this.#released = Promise.race([output.close(), sleep(RELEASE_LIMIT_MS)]).catch(() => {});
       this.#onLost(output);
     }
     return played;
@@ -42,7 +50,8 @@ export class OutputSlot {
 
   async #open() {
     try {
-      this.output = await openOutput(this.#target);
+      await this.#released;
+      this.output = await openOutput(this.#target, this.#onResized);
     } finally {
       this.#opening = null;
     }
