@@ -3,7 +3,8 @@ import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { FONT } from './fonts';
 
 // Red means on air and nothing else, so warnings and errors are amber.
-const ON_AIR = { onAir: '#C9252D', onOnAir: '#FFFFFF' };
+// Like a traffic light's, these colours are the same in every theme.
+const SIGNALS = { onAir: '#C9252D', onOnAir: '#FFFFFF', offAir: '#FFB020', onOffAir: '#1F1A08' };
 
 const PALETTES = {
   green: {
@@ -78,7 +79,7 @@ function toPaperTheme(palette, { dark }) {
     colors: {
       ...DefaultTheme.colors,
       ...palette,
-      ...ON_AIR,
+      ...SIGNALS,
       onBackground: palette.onSurface,
       onPrimaryContainer: palette.onSurface,
       secondary: palette.primary,

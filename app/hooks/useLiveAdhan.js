@@ -1,14 +1,21 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
-import { comingAdhan } from '../utils/live/comingAdhan';
+import { comingAdhan } from '../utils/adhans';
+import { useCallAdhan } from './useCentral';
+import { useHubStatus } from './useHub';
 import { useMosque } from './useMosque';
 import { useNow } from './useNow';
 
-/** The adhan that waits for this broadcast, as `{ prayer, isWaiting }`, or may come to, as `{ prayer, atMs }`. */
-export function useLiveAdhan() {
+/**
+ * The adhan that the speaker may be calling, as `{ kind, prayer, atMs }`, or null. Its kind is `waiting` for this
+ * broadcast, `coming` during it, or `central`, whose time is that of the last mosque in the audience.
+ */
+export function useLiveAdhan({ to, waitingAdhan }) {
   const { mosque } = useMosque();
+  const adhansDone = useHubStatus().hub?.adhansDone;
   const nowMs = useNow(60_000);
-  const coming = useMemo(() => comingAdhan(mosque, nowMs), [mosque, nowMs]);
-  const prayer = useSelector((state) => state.live.status.waitingAdhan);
-  return prayer ? { prayer, isWaiting: true } : coming;
+  const coming = useMemo(() => comingAdhan(mosque, adhansDone, nowMs), [mosque, adhansDone, nowMs]);
+  const central = useCallAdhan(to);
+  if (central) return { kind: 'central', ...central };
+  if (waitingAdhan) return { kind: 'waiting', prayer: waitingAdhan };
+  return coming && { kind: 'coming', ...coming };
 }

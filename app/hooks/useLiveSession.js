@@ -7,14 +7,14 @@ import { prepareBroadcast } from '../utils/live/startBroadcast';
 import { useApi } from './useApi';
 import { useMosque } from './useMosque';
 
-/** Returns `start({ acknowledge })`, which goes live in the open mosque unless this device already is. */
+/** Returns `start({ errorAt, to, skipAdhan })`, which goes live in the open mosque unless this device already is. */
 export function useGoLive() {
   const store = useStore();
   const queryClient = useQueryClient();
   const api = useApi();
   const { mosque } = useMosque();
   useEffect(prepareBroadcast, []);
-  return ({ acknowledge } = {}) => goLive({ store, queryClient, api, mosque, acknowledge });
+  return (options) => goLive({ store, queryClient, api, mosque, ...options });
 }
 
 /** As `useGoLive`, and opens the Live screen. */

@@ -1,41 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useStore } from 'react-redux';
 import { isAdhanTime } from '../../core/prayerTimes.js';
+import { dismissLive } from '../utils/live/liveSession';
+import { useIsCaller } from './useCentral';
 import { useHubCommand } from './useHub';
 import { useMosque } from './useMosque';
 
-/** Plays a recording to the mosque, then opens Home for its progress and Stop. An adhan out of time waits in `held`. */
+/**
+ * `play` plays a recording, then opens Home for its progress and Stop. At a centre it first asks who will hear, and an
+ * adhan out of time waits in `held`. `send(recording, { to, skipAdhan })` asks nothing.
+ */
 export function usePlayRecording() {
   const navigation = useNavigation();
+  const store = useStore();
   const { mosque } = useMosque();
+  const isCaller = useIsCaller();
   const [held, setHeld] = useState(null);
-  const { mutate, reset, variables, isPending, error } = useHubCommand((hubClient, id) => hubClient.play(id));
+  const { mutate, reset, variables, isPending, error } = useHubCommand((hubClient, { id, call }) =>
+    hubClient.play(id, call),
+  );
 
   const send = useCallback(
-    ({ id }) => {
+    ({ id }, call) => {
+      function onSuccess() {
+        dismissLive(store);
+        if (navigation.isFocused()) navigation.navigate('Sections', { screen: 'Home' }, { pop: true });
+      }
       setHeld(null);
-      mutate(id, { onSuccess: () => navigation.isFocused() && navigation.navigate('Home') });
+      mutate({ id, call }, { onSuccess });
     },
-    [mutate, navigation],
+    [mutate, navigation, store],
   );
 
   const play = useCallback(
     (recording) => {
+      if (isCaller) navigation.navigate('Audience', { recordingId: recording.id });
       // An early Maghrib adhan breaks a town's fast.
-      if (recording.category === 'adhan' && !isAdhanTime(mosque, Date.now())) setHeld(recording);
+      else if (recording.category === 'adhan' && !isAdhanTime(mosque, Date.now())) setHeld(recording);
       else send(recording);
     },
-    [mosque, send],
+    [isCaller, mosque, navigation, send],
   );
 
-  const confirm = () => send(held);
   return {
     play,
+    send,
     held,
-    confirm,
+    confirm: () => send(held),
     dismiss: () => setHeld(null),
     reset,
-    recordingId: variables,
+    recordingId: variables?.id,
     isPending,
     error,
   };

@@ -18,6 +18,7 @@ const TEXT_PAIRS = [
   ...Object.values(TONE_ROLES).flatMap((ink) => GROUNDS.map((ground) => [ink, ground])),
   ['onPrimary', 'primary'],
   ['onOnAir', 'onAir'],
+  ['onOffAir', 'offAir'],
   ['onHeader', 'headerTop'],
   ['onHeader', 'headerBottom'],
   ['background', 'warning'],

@@ -1,108 +1,108 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { accept, app, live, MOSQUE, settle } from '../live/harness';
-import Button from '../../components/Button';
-import Providers from '../../components/Providers';
-import Screen from '../../components/Screen';
-import { useLiveOpener } from '../../hooks/useLiveSession';
-import { MosqueContext } from '../../hooks/useMosque';
-import LiveScreen from '../../screens/LiveScreen';
-import { phone } from '../live/fakePhone';
+import { byId, press, showScreen } from './broadcasting';
+import { THEMES } from '../../constants/themes';
+import * as session from '../../utils/live/liveSession';
 
-jest.mock('../../utils/defaultServer', () => ({ defaultServerUrl: () => 'https://mosque.test' }));
+const AT = '2027-01-07T05:59:00.000Z';
+const RED = { backgroundColor: THEMES.green.colors.onAir };
+const ON_AIR = { phase: 'onAir', broadcastId: 'mine', mode: 'internet', onAirAtMs: Date.parse(AT) };
+const OUTAGE = { link: 'phone', keptSec: 3, isLosing: false, givesUpInSec: 27 };
 
-const Stack = createStackNavigator();
-
-function Home() {
-  const openLive = useLiveOpener();
-  return (
-    <Screen title="Home">
-      <Button label="Go Live" onPress={() => openLive()} />
-    </Screen>
-  );
-}
-
-const during = (work) =>
-  act(async () => {
-    await work();
-    await settle();
-  });
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await during(() => {});
-}
-
-async function openLive() {
-  render(
-    <Providers {...app}>
-      <MosqueContext.Provider value={MOSQUE}>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-            <Stack.Screen name="Sections" component={Home} />
-            <Stack.Screen name="Live" component={LiveScreen} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </MosqueContext.Provider>
-    </Providers>,
-  );
-  await during(() => {});
-  await press('Go Live');
-}
-
-test('a refused microphone is explained, with a way to Settings and back on air', async () => {
-  phone.permissions.microphone = phone.answers.microphone = 'Denied';
-  await openLive();
-  expect(screen.getByText(/Going live needs the microphone/)).toBeOnTheScreen();
-  await press('Open Settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
-
-  phone.permissions.microphone = 'Granted';
-  await press('Try again');
-  expect(screen.getByText('Connecting')).toBeOnTheScreen();
-  await during(accept);
-  expect(screen.getByText('On air')).toBeOnTheScreen();
-});
-
-test('Expo Go is told what it needs, and offered no retry', async () => {
-  phone.isExpoGo = true;
-  await openLive();
-  expect(screen.getByText(/needs a development build/)).toBeOnTheScreen();
-  expect(screen.queryByText('Try again')).toBeNull();
-  await press('Back to Home');
-  expect(screen.getByRole('button', { name: 'Go Live' })).toBeOnTheScreen();
-});
-
-test('leaving the screen keeps the broadcast, and a failure elsewhere leads back to its cause', async () => {
-  await openLive();
-  await during(accept);
-  await press('Back');
-  expect(live().phase).toBe('onAir');
-  expect(screen.getByTestId('on-air-bar')).toHaveTextContent(/On air/);
-
-  await during(() => app.sockets[0].onclose());
-  expect(screen.getByTestId('on-air-bar')).toHaveTextContent(/Off air\sNo connection/);
-  await press(/Off air/);
-  expect(app.sockets).toHaveLength(1);
-  await press('Go live again');
-  await during(accept);
-  expect(app.sockets[1].messages[0].acknowledge).toBe(true);
+const showLive = (live, hub) => showScreen('Live', { live: { ...ON_AIR, ...live }, hub });
+const showEnded = (code, live, hub) => showLive({ phase: 'ended', problem: { code }, ...live }, hub);
+const failedHub = (broadcastId) => ({
+  broadcastState: 'error',
+  error: { code: 'radio_dropped', at: AT, broadcastId },
 });
 
 test.each([
-  ['Stop and play the adhan', false],
-  ['Stop and skip it', true],
-])('Stop asks about a waiting adhan: %s', async (choice, skipAdhan) => {
-  await openLive();
-  await during(accept);
-  const [socket] = app.sockets;
-  await during(() => socket.report({ waitingAdhan: 'maghrib' }));
-  expect(screen.getByText('The Maghrib adhan is waiting')).toBeOnTheScreen();
+  [{ phase: 'reconnecting', outage: OUTAGE }, 'Reconnecting', /server is out of reach.*words are kept/],
+  [{ phase: 'reconnecting', outage: { ...OUTAGE, link: 'mosque' } }, 'Reconnecting', /hub is cut off/],
+  [{ phase: 'reconnecting', outage: { ...OUTAGE, isLosing: true } }, 'Reconnecting', /being lost/],
+  [{ phase: 'stopping', outage: OUTAGE }, 'Finishing', /will not play/],
+  [{ isMuted: true }, 'Muted', /Nobody can hear you/],
+])('%j is not red, and says why', async (change, state, warning) => {
+  const { changeLive } = await showLive();
+  expect(byId('live-disc')).toHaveStyle(RED);
+  await changeLive(change);
+  expect(byId('live-disc')).not.toHaveStyle(RED);
+  expect(byId('live-phase')).toHaveTextContent(state);
+  expect(byId('live-warning')).toHaveTextContent(warning);
+  expect(screen.queryByTestId('live-hint')).toBeNull();
+});
 
+test.each([
+  [{ behindSec: 3, kbps: 24, lostSec: 2 }, /3\ss late · Quality lowered · 2\ss/, 'Jump to now', 'jumpToNow'],
+  [{ minutesLeft: 15 }, /in 15 minutes/, 'Add time', 'renewLive'],
+  [{ minutesLeft: 15, warnings: ['radio_not_unkeyed'] }, /Check it now/, 'Add time', 'renewLive'],
+  [{ minutesLeft: 3, silentEndsInSec: 40, isMuted: true }, /Nobody is speaking/, 'I am here', 'stillHere'],
+  [{}, /Al-Noor can hear you/, 'Mute', 'muteLive'],
+])('%j reads %s and offers "%s"', async (live, text, button, action) => {
+  await showLive(live);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+  await press(button);
+  expect({ ...session }[action]).toHaveBeenCalledTimes(1);
+});
+
+test('a ticked skip is certain only once the hub holds it', async () => {
+  const { changeLive } = await showLive({ waitingAdhan: 'maghrib' });
+  await press(/Skip it/, 'checkbox');
+  expect(session.skipAdhan).toHaveBeenCalledWith('maghrib');
+  await changeLive({ skip: { prayer: 'maghrib', isConfirmed: false } });
+  expect(byId('live-adhan')).toHaveTextContent(/does not know yet/);
+  await changeLive({ skip: { prayer: 'maghrib', isConfirmed: true } });
+  expect(byId('live-adhan')).toHaveTextContent(/will not play/);
+});
+
+test.each([
+  ['Stop and play the adhan', null],
+  ['Stop and skip it', 'maghrib'],
+])('Stop asks about a waiting adhan: %s', async (choice, skipped) => {
+  await showLive({ waitingAdhan: 'maghrib' });
   await press('Stop');
-  expect(live().phase).toBe('onAir');
+  expect(session.stopLive).not.toHaveBeenCalled();
   await press(choice);
-  expect(socket.messages.at(-1)).toMatchObject({ type: 'stop', skipAdhan });
+  expect(session.skipAdhan).toHaveBeenCalledWith(skipped);
+  expect(session.stopLive).toHaveBeenCalled();
+});
+
+test('a refused microphone is explained, with a way to Settings and back on air', async () => {
+  await showEnded('permission_denied', { onAirAtMs: null });
+  expect(screen.getByText(/Going live needs the microphone/)).toBeOnTheScreen();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await press('Try again');
+  expect(session.goLive).toHaveBeenCalledWith(expect.objectContaining({ errorAt: undefined }));
+});
+
+test('Expo Go is told what it needs, and offered no retry', async () => {
+  await showEnded('needs_development_build', { onAirAtMs: null });
+  expect(screen.queryByTestId('live-again')).toBeNull();
+  await press('Back to Home');
+  expect(byId('go-live')).toBeOnTheScreen();
+});
+
+test('the speaker is told who stopped them, what was lost, and of a radio still keyed', async () => {
+  await showEnded(
+    'stopped',
+    { stoppedByName: 'Yusuf', lostSec: 4 },
+    { troubles: [{ code: 'radio_not_unkeyed' }] },
+  );
+  expect(byId('live-problem')).toHaveTextContent(/You are off air.*Yusuf stopped.*4\ss of sound lost/);
+  expect(byId('urgent-trouble')).toHaveTextContent(/Check it now/);
+});
+
+test('going live again clears my own error, and keeps the audience and the skip', async () => {
+  await showEnded('radio_dropped', { to: 'all', skip: { prayer: 'asr' } }, failedHub('mine'));
+  await press('Call them again');
+  expect(session.goLive).toHaveBeenCalledWith(
+    expect.objectContaining({ errorAt: AT, to: 'all', skipAdhan: 'asr' }),
+  );
+});
+
+test("another's error is shown before a tap can acknowledge it", async () => {
+  await showEnded('unacknowledged_error', { onAirAtMs: null }, failedHub('theirs'));
+  expect(byId('hub-error')).toHaveTextContent(/transmitter switched off/);
+  expect(byId('live-again')).toHaveTextContent(/Acknowledge and go live/);
 });

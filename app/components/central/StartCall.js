@@ -31,10 +31,12 @@ export default function StartCall({ to, count, recording, errorAt, disabled }) {
   const adhan = useCallAdhan(to);
   const nowMs = useNow();
   const isAdhanRecording = recording?.category === 'adhan';
-  const [isMarked, setMarked] = useState(isAdhanRecording);
+  const [tick, setTick] = useState(null);
   const [question, setQuestion] = useState(null);
 
   const earlyMs = adhan ? Math.max(0, adhan.atMs - nowMs) : 0;
+  const isNear = earlyMs < TAKEN_FOR_ADHAN_MS;
+  const isMarked = tick ?? (isAdhanRecording && isNear);
   const timing =
     adhan &&
     t(earlyMs > 0 ? 'central.lastReaches' : 'central.allReached', {
@@ -54,7 +56,7 @@ export default function StartCall({ to, count, recording, errorAt, disabled }) {
   }
 
   function askOrStart() {
-    if (earlyMs > 0 && (isMarked || isAdhanRecording || earlyMs < TAKEN_FOR_ADHAN_MS)) setQuestion('early');
+    if (earlyMs > 0 && (isMarked || isAdhanRecording || isNear)) setQuestion('early');
     else if (isAdhanRecording && !isAdhanTime(mosque, nowMs)) setQuestion('offTime');
     else start();
   }
@@ -67,7 +69,7 @@ export default function StartCall({ to, count, recording, errorAt, disabled }) {
           label={t('central.mark', { prayer: t(`prayers.${adhan.prayer}`) })}
           hint={timing}
           value={isMarked}
-          onChange={setMarked}
+          onChange={setTick}
         />
       )}
       <Notice error={playing.error} />

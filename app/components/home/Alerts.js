@@ -5,10 +5,20 @@ import { useMosque } from '../../hooks/useMosque';
 import { useOnline } from '../../hooks/useOnline';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate } from '../../utils/format';
+import { troublesOf, urgentTrouble } from '../../utils/hubStatus';
 import Button from '../Button';
 import Notice from '../Notice';
 
 const DRAFT_SECTIONS = { settings: 'Schedule', device: 'Automation' };
+
+function HeldAdhan({ hub: { waitingAdhan, skippedAdhan, awaitingCall } }) {
+  const { t } = useTranslation();
+  const prayer = waitingAdhan ?? awaitingCall;
+  if (!prayer) return null;
+  const behindBroadcast = prayer === skippedAdhan ? 'home.adhanSkipped' : 'home.adhanWaiting';
+  const text = t(waitingAdhan ? behindBroadcast : 'home.awaitingCall', { prayer: t(`prayers.${prayer}`) });
+  return <Notice testID="held-adhan" tone="info" icon="clock" text={text} />;
+}
 
 function HubAlerts({ hub }) {
   const { t, refusalText } = useTranslation();
@@ -19,13 +29,7 @@ function HubAlerts({ hub }) {
     .map(({ prayer }) => prayerName(prayer));
   return (
     <>
-      {hub.waitingAdhan ? (
-        <Notice
-          tone="info"
-          icon="clock"
-          text={t('home.adhanWaiting', { prayer: prayerName(hub.waitingAdhan) })}
-        />
-      ) : null}
+      <HeldAdhan hub={hub} />
       {!hub.clockTrusted && <Notice icon="clock" title={t('home.clockTitle')} text={t('home.clockText')} />}
       {unheld.length > 0 && (
         <Notice
@@ -69,11 +73,20 @@ function DraftAlert() {
   );
 }
 
-/** What needs someone's attention, apart from the broadcast itself. */
+/** The one trouble that cannot wait to be scrolled to. */
+export function UrgentAlert() {
+  return <Notice testID="urgent-trouble" error={urgentTrouble(useHubStatus().hub)} />;
+}
+
+/** What else needs someone's attention, apart from the broadcast itself. */
 export default function Alerts() {
   const { hub } = useHubStatus();
+  const troubles = troublesOf(hub).filter((trouble) => trouble !== urgentTrouble(hub));
   return (
     <>
+      {troubles.map((trouble) => (
+        <Notice key={trouble.code} testID="hub-trouble" error={trouble} />
+      ))}
       {hub?.online && <HubAlerts hub={hub} />}
       <DraftAlert />
     </>

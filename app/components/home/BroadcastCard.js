@@ -1,112 +1,141 @@
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useHubCommand, useHubStatus } from '../../hooks/useHub';
 import { useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsLiveHere } from '../../redux/liveSlice';
-import { formatWhen } from '../../utils/format';
+import { standingError } from '../../utils/hubStatus';
+import { dismissLive } from '../../utils/live/liveSession';
 import Button from '../Button';
 import Card from '../Card';
+import CallLink from '../central/CallLink';
 import Fact from '../Fact';
+import StopSpeaking from '../live/StopSpeaking';
 import Notice from '../Notice';
 import Text from '../Text';
+import HubError from './HubError';
 import HubLine from './HubLine';
 import OnAirPanel from './OnAirPanel';
 import StartButtons from './StartButtons';
 import StopButton from './StopButton';
 
-const DOUBLE_TAP_MS = 700;
+const selectEndedHereId = ({ live }) => (live.phase === 'ended' ? live.broadcastId : null);
 
-/** Go Live moves up to where Stop or Acknowledge was, so it sits out the second half of a double tap. */
-function useDoubleTapGuard(tappedAtMs) {
-  const [releasedFor, setReleasedFor] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setReleasedFor(tappedAtMs), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [tappedAtMs]);
-  return tappedAtMs > releasedFor;
+/** The word for a hub that has no broadcast to show, or null. */
+function quietStateOf(hub, isChecking, endedHereId) {
+  if (!hub?.online) return isChecking ? 'checking' : 'unknown';
+  if (hub.broadcastState === 'error') return hub.error.continuable ? 'broken' : 'error';
+  if (!hub.broadcast) return 'idle';
+  // This device knows that its broadcast is over before a poll does.
+  return hub.broadcast.id === endedHereId ? 'checking' : null;
 }
 
 function QuietState({ state }) {
   const { t } = useTranslation();
+  const hasFailed = state === 'error' || state === 'broken';
   return (
     <View>
       <Text
         testID="broadcast-state"
         aria-live="polite"
         variant="title"
-        tone={state === 'error' ? 'warning' : 'plain'}
+        tone={hasFailed ? 'warning' : 'plain'}
       >
         {t(`home.state.${state}`)}
       </Text>
-      {state !== 'error' && <Text tone="muted">{t(`home.stateHelp.${state}`)}</Text>}
+      {!hasFailed && <Text tone="muted">{t(`home.stateHelp.${state}`)}</Text>}
     </View>
   );
 }
 
-export default function BroadcastCard() {
+/** The bar under the header gives this device's own state, sooner than a poll could. */
+function OwnBroadcast() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <StopSpeaking testID="stop" />
+      <Button
+        testID="back-to-live"
+        kind="outlined"
+        icon="mic"
+        label={t('home.backToLive')}
+        onPress={() => navigation.navigate('Live')}
+      />
+    </>
+  );
+}
+
+function HubBroadcast() {
   const { colors } = useTheme();
   const { t, refusalText } = useTranslation();
-  const { mosque, member } = useMosque();
+  const store = useStore();
+  const { member } = useMosque();
   const { hub, isChecking, receivedAtMs, whyNot } = useHubStatus();
-  const isLiveHere = useSelector(selectIsLiveHere);
-  const command = useHubCommand((hubClient, { name, options }) => hubClient[name](options));
-  const isHeld = useDoubleTapGuard(command.submittedAt);
+  const quietState = quietStateOf(hub, isChecking, useSelector(selectEndedHereId));
+  const command = useHubCommand((hubClient, { name, argument }) => hubClient[name](argument));
   const isPending = (name) => command.isPending && command.variables.name === name;
-  const unknownState = isChecking ? 'checking' : 'unknown';
-  const state = hub?.online ? hub.broadcastState : unknownState;
+  // Whoever gives a command has dealt with the end of their last broadcast.
+  const send = (name, argument) =>
+    command.mutate({ name, argument }, { onSuccess: () => dismissLive(store) });
   const stopReason = whyNot('stop');
 
   return (
-    <Card testID="broadcast-card">
-      <HubLine hub={hub} isChecking={isChecking} />
-      {hub?.online && hub.broadcast && state !== 'error' ? (
-        <OnAirPanel hub={hub} receivedAtMs={receivedAtMs}>
-          {stopReason ? (
-            <Fact color={state === 'connecting' ? undefined : colors.onOnAir}>
-              {stopReason === 'not_permitted' ? t('home.mayNotStop') : refusalText(stopReason)}
-            </Fact>
-          ) : null}
-          {!stopReason && !isLiveHere && (
-            <StopButton
-              key={hub.broadcast.id}
-              hub={hub}
-              userId={member.userId}
-              isStopping={isPending('stop')}
-              onStop={(options) => command.mutate({ name: 'stop', options })}
-            />
-          )}
-        </OnAirPanel>
+    <>
+      {quietState ? (
+        <QuietState state={quietState} />
       ) : (
-        <QuietState state={state} />
+        <>
+          <OnAirPanel hub={hub} receivedAtMs={receivedAtMs}>
+            {stopReason ? (
+              <Fact color={hub.broadcastState === 'connecting' ? undefined : colors.onOnAir}>
+                {stopReason === 'not_permitted' ? t('home.mayNotStop') : refusalText(stopReason)}
+              </Fact>
+            ) : (
+              <StopButton
+                key={hub.broadcast.id}
+                hub={hub}
+                userId={member.userId}
+                isStopping={isPending('stop')}
+                onStop={(options) => send('stop', options)}
+              />
+            )}
+          </OnAirPanel>
+          {hub.broadcast.audience > 0 && <CallLink broadcastId={hub.broadcast.id} />}
+        </>
       )}
-      {state === 'error' && (
-        <Notice
-          testID="hub-error"
-          title={refusalText(hub.error)}
-          text={t('home.failedAt', { when: formatWhen(t, hub.error.at, mosque.timezone) })}
-        >
+      {standingError(hub) && (
+        <HubError error={hub.error}>
           <Button
             testID="acknowledge"
             kind="outlined"
             label={t('home.acknowledge')}
             disabled={Boolean(whyNot('acknowledge'))}
             loading={isPending('acknowledge')}
-            onPress={() => command.mutate({ name: 'acknowledge' })}
+            onPress={() => send('acknowledge', hub.error.at)}
           />
-        </Notice>
+        </HubError>
       )}
       {command.error?.code !== hub?.error?.code && <Notice error={command.error} />}
       <StartButtons
-        mode={hub?.mode}
+        hub={hub}
         whyNot={whyNot}
-        isLiveHere={isLiveHere}
-        isHeld={isHeld}
         isTesting={isPending('soundTest')}
-        onSoundTest={() => command.mutate({ name: 'soundTest' })}
+        onSoundTest={() => send('soundTest')}
       />
+    </>
+  );
+}
+
+export default function BroadcastCard() {
+  const { hub, isChecking } = useHubStatus();
+  const isLiveHere = useSelector(selectIsLiveHere);
+  return (
+    <Card testID="broadcast-card">
+      <HubLine hub={hub} isChecking={isChecking} />
+      {isLiveHere ? <OwnBroadcast /> : <HubBroadcast />}
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
-import { formatWhen } from '../../utils/format';
 import Fact from '../Fact';
 import Row from '../Row';
+import HubSummary from './HubSummary';
 
 const MODE_ICONS = { radio: 'radio', internet: 'globe' };
 const STAND_INS = ['simulated', 'file'];
@@ -13,14 +13,8 @@ export default function HubLine({ hub, isChecking }) {
   const { t } = useTranslation();
   const { mosque } = useMosque();
   if (!hub) return isChecking && <Fact icon="loader">{t('refusals.checking')}</Fact>;
-  if (!hub.online) {
-    const when = hub.lastSeen && formatWhen(t, hub.lastSeen, mosque.timezone);
-    return (
-      <Fact testID="hub-state" icon="cloud-off" tone="warning">
-        {when ? t('home.hubLastSeen', { when }) : t('home.hubOffline')}
-      </Fact>
-    );
-  }
+  const summary = <HubSummary brief hub={hub} timezone={mosque.timezone} />;
+  if (!hub.online) return summary;
 
   const frequency = hub.mode === 'radio' && hub.radioFrequencyMHz;
   const standIns = STAND_INS.flatMap((kind) => {
@@ -31,9 +25,7 @@ export default function HubLine({ hub, isChecking }) {
   return (
     <>
       <Row wrap style={styles.spread}>
-        <Fact testID="hub-state" icon="check-circle" tone="success">
-          {t('home.hubOnline')}
-        </Fact>
+        {summary}
         <Fact testID="hub-mode" icon={MODE_ICONS[hub.mode]}>
           {frequency ? t('home.radioAt', { frequency }) : t(`modes.${hub.mode}`)}
         </Fact>

@@ -12,22 +12,41 @@ import UserText from '../UserText';
 
 const KIND_ICONS = { live: 'mic', recording: 'play', adhan: 'volume-2', test: 'bell' };
 
+function Bar({ value, max, ink }) {
+  return (
+    <View
+      role="progressbar"
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={Math.floor(value)}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${(100 * value) / max}%`, backgroundColor: ink }]} />
+    </View>
+  );
+}
+
+function Download({ percent, ink }) {
+  const { t } = useTranslation();
+  return (
+    <View testID="download" style={styles.progress}>
+      <Bar value={percent} max={100} ink={ink} />
+      <Text color={ink}>{t('home.downloading', { percent: Math.floor(percent) })}</Text>
+    </View>
+  );
+}
+
+function starterText(t, { centreName, userName }) {
+  if (centreName) return t('central.calledBy', { centre: centreName, name: userName });
+  return userName ? t('home.startedBy', { name: userName }) : t('home.startedBySchedule');
+}
+
 function Progress({ broadcast, receivedAtMs, ink }) {
   const seconds = elapsedSec(broadcast, receivedAtMs, useNow(500));
   const { durationSec } = broadcast;
   return (
     <View testID="progress" style={styles.progress}>
-      {durationSec ? (
-        <View
-          role="progressbar"
-          aria-valuemin={0}
-          aria-valuemax={durationSec}
-          aria-valuenow={Math.floor(seconds)}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${(100 * seconds) / durationSec}%`, backgroundColor: ink }]} />
-        </View>
-      ) : null}
+      {durationSec ? <Bar value={seconds} max={durationSec} ink={ink} /> : null}
       <Row style={styles.spread}>
         <Text variant={durationSec ? 'label' : 'title'} color={ink}>
           {formatDuration(seconds)}
@@ -53,10 +72,7 @@ export default function OnAirPanel({ hub, receivedAtMs, children }) {
     title: broadcast.title ?? '',
     prayer: broadcast.prayer ? t(`prayers.${broadcast.prayer}`) : '',
   });
-  const who = broadcast.userName
-    ? t('home.startedBy', { name: broadcast.userName })
-    : t('home.startedBySchedule');
-  const hasFallenBack = hub.mode === 'radio' && broadcast.output === 'speaker';
+  const hasFallenBack = isOnAir && hub.mode === 'radio' && !broadcast.outputs.includes('radio');
   return (
     <View
       testID="on-air"
@@ -72,10 +88,11 @@ export default function OnAirPanel({ hub, receivedAtMs, children }) {
         <UserText variant="heading" color={ink}>
           {what}
         </UserText>
-        <Text color={ink}>{who}</Text>
+        <Text color={ink}>{starterText(t, broadcast)}</Text>
         {hasFallenBack && <Text color={ink}>{t('home.fellBack')}</Text>}
       </View>
       {isOnAir && <Progress broadcast={broadcast} receivedAtMs={receivedAtMs} ink={ink} />}
+      {broadcast.downloadPercent !== null && <Download percent={broadcast.downloadPercent} ink={ink} />}
       {children}
     </View>
   );

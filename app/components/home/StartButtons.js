@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useIsCaller } from '../../hooks/useCentral';
 import { useLiveOpener } from '../../hooks/useLiveSession';
+import { useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
@@ -18,15 +20,25 @@ function useReasonText(reasons) {
 }
 
 /** Go Live, Play Recording and the sound test, with the reason for whichever is disabled. */
-export default function StartButtons({ mode, whyNot, isLiveHere, isHeld, isTesting, onSoundTest }) {
+export default function StartButtons({ hub, whyNot, isTesting, onSoundTest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLive = useLiveOpener();
+  const isCaller = useIsCaller();
+  const { member } = useMosque();
   const [isAsking, setAsking] = useState(false);
   const reasons = { goLive: whyNot('goLive'), play: whyNot('play'), soundTest: whyNot('soundTest') };
   const reasonText = useReasonText(reasons);
-  const acknowledge = reasons.goLive === 'unacknowledged_error';
-  const startLabel = acknowledge ? 'home.acknowledgeAndGoLive' : 'home.goLive';
+  // The error is on the screen, just above. Another speaker who may yet come back is not cut off in passing.
+  const clearsError =
+    reasons.goLive === 'unacknowledged_error' &&
+    (!hub.error.continuable || hub.error.userId === member.userId);
+
+  function goLive() {
+    const errorAt = clearsError ? hub.error.at : undefined;
+    if (isCaller) navigation.navigate('Audience', { errorAt });
+    else openLive({ errorAt });
+  }
 
   function soundTest() {
     setAsking(false);
@@ -39,9 +51,9 @@ export default function StartButtons({ mode, whyNot, isLiveHere, isHeld, isTesti
         large
         testID="go-live"
         icon="mic"
-        label={t(isLiveHere ? 'home.backToLive' : startLabel)}
-        disabled={!isLiveHere && (isHeld || Boolean(reasons.goLive && !acknowledge))}
-        onPress={() => openLive({ acknowledge })}
+        label={t(clearsError ? 'home.acknowledgeAndGoLive' : 'home.goLive')}
+        disabled={Boolean(reasons.goLive) && !clearsError}
+        onPress={goLive}
       />
       <Row wrap gap={SPACE.sm}>
         <Button
@@ -68,7 +80,7 @@ export default function StartButtons({ mode, whyNot, isLiveHere, isHeld, isTesti
       <ConfirmDialog
         visible={isAsking && !reasons.soundTest}
         title={t('home.soundTest')}
-        text={t(mode === 'radio' ? 'home.soundTestRadio' : 'home.soundTestSpeaker')}
+        text={t(hub?.mode === 'radio' ? 'home.soundTestRadio' : 'home.soundTestSpeaker')}
         confirmLabel={t('home.soundTestConfirm')}
         onConfirm={soundTest}
         onCancel={() => setAsking(false)}

@@ -29,7 +29,9 @@ export default function StopButton({ hub, userId, isStopping, onStop }) {
       <ConfirmDialog
         visible={isAsking}
         title={t('home.stopOtherTitle')}
-        text={t('home.stopOtherText', { name: broadcast.userName })}
+        text={t(broadcast.centreName ? 'central.stopHere' : 'home.stopOtherText', {
+          name: broadcast.userName,
+        })}
         confirmLabel={t('home.stop')}
         onConfirm={stop}
         onCancel={() => setAsking(false)}

@@ -1,31 +1,46 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { useLiveAdhan } from '../../hooks/useLiveAdhan';
 import { useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
-import { adhanSkipChosen } from '../../redux/liveSlice';
 import { formatClock } from '../../utils/format';
+import { skipAdhan } from '../../utils/live/liveSession';
 import CheckRow from '../CheckRow';
-import Notice from '../Notice';
+import Text from '../Text';
 
-/** Says that a scheduled adhan will wait for this broadcast, or is waiting now, and offers to skip it. */
-export default function AdhanNotice({ adhan: { prayer, atMs, isWaiting } }) {
+/** Says that an adhan will wait for this broadcast, or is waiting now. A tick counts once the hub holds it. */
+export default function AdhanNotice({ live }) {
+  const { colors } = useTheme();
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { mosque } = useMosque();
-  const isSkipped = useSelector((state) => state.live.skippedPrayer === prayer);
+  const adhan = useLiveAdhan(live);
+  if (!adhan) return null;
 
-  const name = t(`prayers.${prayer}`);
-  const title = isWaiting
-    ? t('live.adhan.waiting', { prayer: name })
-    : t('live.adhan.coming', { prayer: name, time: formatClock(atMs, mosque.timezone) });
-  const outcome = `${isWaiting ? 'waiting' : 'coming'}${isSkipped ? 'Skipped' : 'Follows'}`;
+  const { prayer, atMs, kind } = adhan;
+  const isTicked = live.skip?.prayer === prayer;
+  const settled = `${kind}.${isTicked ? 'skipped' : 'follows'}`;
   return (
-    <Notice testID="live-adhan" tone="info" icon="clock" title={title} text={t(`live.adhan.${outcome}`)}>
+    <View testID="live-adhan" style={[styles.notice, { backgroundColor: colors.surfaceVariant }]}>
+      <Text role="status" aria-live="polite" variant="label" tone="accent" style={styles.title}>
+        {t(`live.adhan.${kind}.title`, {
+          prayer: t(`prayers.${prayer}`),
+          time: atMs && formatClock(atMs, mosque.timezone),
+        })}
+      </Text>
       <CheckRow
         testID="live-skip-adhan"
-        label={t('live.adhan.skip')}
-        value={isSkipped}
-        onChange={(skips) => dispatch(adhanSkipChosen(skips ? prayer : null))}
+        label={t(live.to ? 'live.adhan.mark' : 'live.adhan.skip')}
+        hint={t(`live.adhan.${isTicked && !live.skip.isConfirmed ? 'unconfirmed' : settled}`)}
+        value={isTicked}
+        disabled={live.phase === 'stopping'}
+        onChange={(skips) => skipAdhan(skips ? prayer : null)}
       />
-    </Notice>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, borderRadius: RADIUS.control },
+  title: { marginBottom: -SPACE.xs },
+});

@@ -7,11 +7,12 @@ import { METERS } from '../../utils/live/meters';
 import Icon from '../Icon';
 import Text from '../Text';
 import Elapsed from './Elapsed';
+import { lookOf } from './looks';
 
 /** Two squares, one turned by 45 degrees, in a box of 100. */
 const STAR =
   'M50 1L64.35 15.35H84.65V35.65L99 50L84.65 64.35V84.65H64.35L50 99L35.65 84.65H15.35V64.35L1 50L15.35 35.65V15.35H35.65Z';
-const DISC_SHARE = 0.68;
+const DISC_SHARE = 0.72;
 const GLOW_SCALE = METERS.microphone.position.interpolate({
   inputRange: [0, 1],
   outputRange: [DISC_SHARE, 1],
@@ -26,45 +27,54 @@ function Star({ size, ...paint }) {
 }
 
 /** The state at a glance: the disc is red only while the mosque can hear, and the star fills with the voice. */
-export default function Medallion({ phase, onAirAtMs, size }) {
+export default function Medallion({ state, onAirAtMs, size }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const isOnAir = phase === 'onAir';
-  const ink = isOnAir ? colors.onOnAir : colors.onSurface;
+  const { fill, ink, icon } = lookOf(state, colors);
+  const isCutOff = state === 'reconnecting';
+  const isTimed = state === 'onAir' || state === 'muted';
   const disc = { width: size * DISC_SHARE, height: size * DISC_SHARE, borderRadius: RADIUS.round };
-  const digits = { fontSize: size / 7.5, lineHeight: size / 5.5 };
-  // The words stay inside the disc however large the phone's text is set.
-  const words = { center: true, color: ink, maxFontSizeMultiplier: 1.15 };
+  const lettering = (share) => ({ fontSize: size * share, lineHeight: size * share * 1.5 });
+  // The words are sized by the disc, and stay inside it however large the phone's text is set.
+  const words = { bold: true, center: true, color: ink, allowFontScaling: false };
 
   return (
-    <View style={[styles.centre, styles.frame, { width: size, height: size }]}>
+    <View style={[styles.centre, styles.layer, { width: size, height: size }]}>
       <View style={styles.layer}>
-        <Star size={size} fill={colors.surface} stroke={colors.primary} />
+        <Star
+          size={size}
+          fill={colors.surface}
+          stroke={colors.primary}
+          {...(isCutOff && { stroke: colors.warning, strokeWidth: 1.2, strokeDasharray: '3 2.07' })}
+        />
       </View>
-      {isOnAir && (
+      {state === 'onAir' && (
         <Animated.View style={[styles.layer, { transform: [{ scale: GLOW_SCALE }] }]}>
           <Star size={size} fill={colors.primary} fillOpacity={0.85} />
         </Animated.View>
       )}
-      <View
-        style={[styles.centre, disc, { backgroundColor: isOnAir ? colors.onAir : colors.surfaceVariant }]}
-      >
-        {isOnAir ? (
-          <Icon name="mic" size={size / 9} color={ink} />
+      <View testID="live-disc" style={[styles.centre, disc, { backgroundColor: fill }]}>
+        {icon ? (
+          <Icon name={icon} size={size / (isTimed ? 8 : 6)} color={ink} />
         ) : (
           <ActivityIndicator aria-hidden size={size / 8} style={styles.spinner} />
         )}
-        <Text testID="live-phase" role="status" aria-live="assertive" variant="heading" {...words}>
-          {t(`live.phases.${phase}`)}
+        <Text
+          testID="live-phase"
+          role="status"
+          aria-live="assertive"
+          style={lettering(isTimed ? 0.115 : 0.09)}
+          {...words}
+        >
+          {t(`live.states.${state}`)}
         </Text>
-        {isOnAir && <Elapsed testID="live-elapsed" sinceMs={onAirAtMs} bold style={digits} {...words} />}
+        {isTimed && <Elapsed testID="live-elapsed" sinceMs={onAirAtMs} style={lettering(0.1)} {...words} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center' },
   centre: { alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute' },
   spinner: { marginBottom: 8 },

@@ -7,7 +7,7 @@ import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
 
-const SEGMENT_GAPS = Array.from({ length: 25 }, (_, index) => index);
+const SEGMENT_GAPS = Array.from({ length: 13 }, (_, index) => index);
 const UNMIRRORED = directionProps(false);
 
 /** One of utils/live/meters.js as a segmented bar. The gaps are drawn over a single moving fill. */
@@ -19,9 +19,9 @@ export default function Meter({ meter, icon, label, color, testID }) {
   );
   return (
     <View style={styles.meter}>
-      <Row gap={SPACE.sm}>
+      <Row gap={SPACE.xs}>
         <Icon name={icon} size={16} tone="muted" />
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" style={styles.label}>
           {label}
         </Text>
       </Row>
@@ -40,7 +40,8 @@ export default function Meter({ meter, icon, label, color, testID }) {
 }
 
 const styles = StyleSheet.create({
-  meter: { gap: SPACE.xs },
+  meter: { flex: 1, gap: SPACE.xs, justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
   track: { height: 14, flexDirection: 'row', justifyContent: 'space-between' },
   fill: { ...StyleSheet.absoluteFillObject, transformOrigin: 'left' },
   gap: { width: 3 },

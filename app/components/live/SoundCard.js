@@ -1,12 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { SPACE } from '../../constants/layout';
+import { SPACE, TOUCH_SIZE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
+import { jumpToNow } from '../../utils/live/liveSession';
 import { METERS } from '../../utils/live/meters';
+import { linkCosts } from '../../utils/live/wording';
+import Button from '../Button';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
+import Touchable from '../Touchable';
 import Meter from './Meter';
 
 const LINK_LOOKS = {
@@ -14,38 +19,87 @@ const LINK_LOOKS = {
   good: { icon: 'wifi', tone: 'success' },
   fair: { icon: 'wifi', tone: 'plain' },
   poor: { icon: 'alert-triangle', tone: 'warning' },
-  stalled: { icon: 'wifi-off', tone: 'warning' },
+  cut: { icon: 'save', tone: 'warning' },
 };
 
-/** The voice's way: this microphone, what the hub reports that it really sounds, and the link between them. */
-export default function SoundCard({ mode, link, isClipping }) {
-  const { colors } = useTheme();
-  const { t } = useTranslation();
-  const { icon, tone } = LINK_LOOKS[link];
+function Line({ icon, tone, text, testID, children }) {
   return (
-    <Card>
-      <Meter
-        testID="meter-microphone"
-        meter={METERS.microphone}
-        icon="mic"
-        label={t('live.meters.microphone')}
-        color={isClipping ? colors.warning : colors.primary}
-      />
-      <Meter
-        testID="meter-hub"
-        meter={METERS.hub}
-        icon={mode === 'radio' ? 'radio' : 'volume-2'}
-        label={t(`live.meters.${mode ?? 'hub'}`)}
-        color={colors.success}
-      />
-      <Row gap={SPACE.sm}>
-        <Icon size={16} name={icon} tone={tone} />
-        <Text testID="live-link" variant="label" tone={tone} style={styles.link}>
-          {t(`live.link.${link}`)}
-        </Text>
-      </Row>
+    <Row gap={SPACE.sm} style={styles.line}>
+      <Icon size={18} name={icon} tone={tone} />
+      <Text testID={testID} variant="label" tone={tone} style={styles.words}>
+        {text}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+function LinkLine({ live, costs }) {
+  const { t } = useTranslation();
+  const { phase, outage, behindSec } = live;
+  const isOnAir = phase === 'onAir';
+  const offAirLink = outage ? 'cut' : 'unknown';
+  const link = isOnAir ? live.link : offAirLink;
+  const text = costs.join(' · ') || t(`live.link.${link}`, { seconds: outage?.keptSec });
+  return (
+    <Line testID="live-link" text={text} {...LINK_LOOKS[costs.length > 0 ? 'poor' : link]}>
+      {isOnAir && behindSec > 0 && (
+        <Button testID="live-jump" kind="outlined" label={t('live.jump')} onPress={jumpToNow} />
+      )}
+    </Line>
+  );
+}
+
+function AudienceLine({ audience, broadcastId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tone = audience.sounding === audience.total ? 'success' : 'warning';
+  return (
+    <Touchable testID="live-audience" onPress={() => navigation.navigate('Call', { broadcastId })}>
+      <Line icon="share-2" tone={tone} text={t('central.sounding', audience)}>
+        <Icon name="chevron-right" tone={tone} />
+      </Line>
+    </Touchable>
+  );
+}
+
+/** The voice's way: this microphone, what the hub reports that it really sounds, and the link between them. */
+export default function SoundCard({ live }) {
+  const { colors } = useTheme();
+  const translator = useTranslation();
+  const { t } = translator;
+  const { phase, mode, warnings, broadcastId } = live;
+  const costs = phase === 'onAir' ? linkCosts(translator, live) : [];
+  const audience = phase === 'onAir' && live.audience;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.meters}>
+        <Meter
+          testID="meter-microphone"
+          meter={METERS.microphone}
+          icon="mic"
+          label={t('live.meters.microphone')}
+          color={warnings.includes('too_loud') ? colors.warning : colors.primary}
+        />
+        <Meter
+          testID="meter-hub"
+          meter={METERS.hub}
+          icon={mode === 'radio' ? 'radio' : 'volume-2'}
+          label={t(mode === 'radio' ? 'live.meters.radio' : 'live.meters.hub')}
+          color={colors.success}
+        />
+      </View>
+      <View>
+        {(!audience || costs.length > 0) && <LinkLine live={live} costs={costs} />}
+        {audience && <AudienceLine audience={audience} broadcastId={broadcastId} />}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ link: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs, gap: SPACE.xs },
+  meters: { flexDirection: 'row', gap: SPACE.md },
+  line: { minHeight: TOUCH_SIZE },
+  words: { flex: 1 },
+});

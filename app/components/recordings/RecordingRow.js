@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useIsCaller } from '../../hooks/useCentral';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatDuration } from '../../utils/format';
 import { playedSec, prayersPlaying } from '../../utils/recordings/library';
@@ -27,6 +28,7 @@ function RecordingRow({
   onEdit,
 }) {
   const { t } = useTranslation();
+  const isCaller = useIsCaller();
   const { title, category, durationSec, trimStartSec, trimEndSec } = recording;
   const prayers = prayersPlaying(schedule, recording.id).map((prayer) => t(`prayers.${prayer}`));
   return (
@@ -75,7 +77,7 @@ function RecordingRow({
         <Button
           testID="play"
           icon="volume-2"
-          label={t('library.play')}
+          label={t(isCaller ? 'central.playTo' : 'library.play')}
           loading={isStarting}
           disabled={!onPlay}
           onPress={() => onPlay(recording)}

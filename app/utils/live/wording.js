@@ -1,11 +1,47 @@
-/** The cause of a failed broadcast, in the user's language. */
-export const problemText = ({ t, refusalText }, problem) =>
-  problem.isLocal ? t(`live.problems.${problem.code}`) : refusalText(problem);
+// What the screens say of `live`, the sender's snapshot.
+import { BITRATE } from '../../../core/audioFormat.js';
+import { LIVE_WARNING_MS } from '../../../core/broadcastState.js';
 
-/** What is wrong with a running broadcast, most urgent first, as `{ key, text }`. */
-export function warningsOf({ t }, { warning, link, minutesLeft }) {
-  const keys = [link === 'stalled' && 'stalled', warning, minutesLeft !== null && 'timeLimit'];
-  return keys
-    .filter(Boolean)
-    .map((key) => ({ key, text: t(`live.warnings.${key}`, { count: minutesLeft ?? 0 }) }));
+/** The one word for the broadcast: asking, connecting, onAir, muted, reconnecting, stopping or ended. */
+export function stateOf({ phase, isAsking, isMuted }) {
+  if (phase === 'starting') return isAsking ? 'asking' : 'connecting';
+  return phase === 'onAir' && isMuted ? 'muted' : phase;
 }
+
+function outageText(t, { link, isLosing, givesUpInSec }) {
+  const words = t(isLosing ? 'live.outage.losing' : 'live.outage.kept', { seconds: givesUpInSec });
+  return `${t(`live.outage.${link}`)} ${words}`;
+}
+
+/** The most urgent thing that is wrong, or null. A speaker has time to read only one. */
+export function warningOf({ t, refusalText }, live) {
+  const { phase, outage, silentEndsInSec, minutesLeft, isMuted, warnings } = live;
+  if (outage) return phase === 'stopping' ? t('live.outage.stopping') : outageText(t, outage);
+  if (phase !== 'onAir') return null;
+  if (silentEndsInSec !== null) return t('live.nobodySpeaking', { seconds: silentEndsInSec });
+  if (isMuted) return t('live.mutedHelp');
+  if (minutesLeft !== null && minutesLeft * 60_000 <= LIVE_WARNING_MS) {
+    return t('live.timeLimit', { count: minutesLeft });
+  }
+  return warnings.length > 0 ? refusalText(warnings[0]) : null;
+}
+
+/** What is said while nothing is wrong. */
+export function hintOf({ t }, live, mosqueName) {
+  if (live.phase !== 'onAir') return t(`live.hints.${stateOf(live)}`);
+  if (live.minutesLeft !== null) return t('live.timeLimit', { count: live.minutesLeft });
+  return t(live.to ? 'live.hints.central' : 'live.hints.onAir', { mosque: mosqueName });
+}
+
+/** What the link has cost the sound so far. Empty while it has cost nothing. */
+export function linkCosts({ t }, { behindSec, kbps, lostSec }) {
+  return [
+    behindSec > 0 && t('live.behind', { seconds: behindSec }),
+    kbps * 1000 < BITRATE && t('live.lowered'),
+    lostSec > 0 && t('live.lost', { seconds: lostSec }),
+  ].filter(Boolean);
+}
+
+/** Why the broadcast did not start, or ended without the speaker asking. */
+export const endingOf = ({ t, refusalText }, { problem, stoppedByName }) =>
+  stoppedByName ? t('live.stoppedBy', { name: stoppedByName }) : refusalText(problem);

@@ -1,45 +1,40 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useTranslation } from '../../hooks/useTranslation';
-import { adhanSkipChosen } from '../../redux/liveSlice';
-import { stopLive } from '../../utils/live/liveSession';
+import { skipAdhan, stopLive } from '../../utils/live/liveSession';
 import Button from '../Button';
 import Dialog from '../Dialog';
 import Text from '../Text';
 
-/** Stops at once, unless an adhan is waiting that the speaker has not decided about. */
-export default function StopButton() {
+/** Stops this device's broadcast at once, unless an adhan is waiting that the speaker has not decided about. */
+export default function StopSpeaking({ testID }) {
   const { t } = useTranslation();
-  const store = useStore();
-  const { phase, status, skippedPrayer } = useSelector((state) => state.live);
+  const { phase, waitingAdhan, skip } = useSelector((state) => state.live);
   const [isAsking, setIsAsking] = useState(false);
-  const { waitingAdhan } = status;
-  const adhanWouldFollow = phase === 'onAir' && waitingAdhan !== null && waitingAdhan !== skippedPrayer;
-  const isStarting = phase === 'asking' || phase === 'connecting';
+  const isStarting = phase === 'starting' || phase === 'connecting';
+  const adhanWouldFollow = !isStarting && waitingAdhan !== null && waitingAdhan !== skip?.prayer;
 
   function stopSkipping(prayer) {
-    store.dispatch(adhanSkipChosen(prayer));
     setIsAsking(false);
-    stopLive(store);
+    skipAdhan(prayer);
+    stopLive();
   }
 
   return (
     <>
       <Button
-        testID="live-stop"
+        testID={testID}
         large
-        kind={isStarting ? 'outlined' : 'onAir'}
+        kind={phase === 'onAir' ? 'onAir' : 'outlined'}
         icon={isStarting ? 'x' : 'stop-circle'}
         label={t(isStarting ? 'common.cancel' : 'live.stop')}
         loading={phase === 'stopping'}
-        onPress={() => (adhanWouldFollow ? setIsAsking(true) : stopLive(store))}
-        style={styles.stop}
+        onPress={adhanWouldFollow ? () => setIsAsking(true) : stopLive}
       />
       {isAsking && adhanWouldFollow && (
         <Dialog
           visible
-          title={t('live.adhan.waiting', { prayer: t(`prayers.${waitingAdhan}`) })}
+          title={t('live.adhan.waiting.title', { prayer: t(`prayers.${waitingAdhan}`) })}
           onDismiss={() => setIsAsking(false)}
         >
           <Text>{t('live.adhan.question')}</Text>
@@ -60,5 +55,3 @@ export default function StopButton() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ stop: { minHeight: 96 } });
