@@ -22,11 +22,13 @@ import { memberRoutes } from './members/routes.js';
 import { mosqueRoutes } from './mosques/routes.js';
 import { recordingRoutes } from './recordings/routes.js';
 import { recordingsFolder } from './recordings/sendFile.js';
+import { timetableRoutes } from './timetables/routes.js';
 
 const SUBJECTS = [
   healthRoute,
   accountRoutes,
   mosqueRoutes,
+  timetableRoutes,
   memberRoutes,
   centralRoutes,
   recordingRoutes,
@@ -64,7 +66,7 @@ export async function buildServer(options) {
   app.decorate('disk', createDisk({ ...options, recordingsDir: app.recordingsDir }, app.limits));
   app.decorate('storeLog', async (batches) => {
     await app.disk.requireRoomForRows();
-    return storeLogBatches(db, batches, { kept: app.limits.logEntriesPerMosque });
+    return storeLogBatches(db, batches, { kept: app.limits.logEntriesPerMosque, nowMs: now() });
   });
   app.decorate('sendMail', options.smtp ? createMailer(options.smtp) : null);
   app.decorate('isBehindProxy', Boolean(trustProxy));

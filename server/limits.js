@@ -48,6 +48,7 @@ const RATES = {
   wrongResetCodeAtAddress: { per: ['address'], max: 300, windowMs: 15 * MINUTE_MS, failuresOnly: true },
   wrongCode: { per: ['user'], max: 10, windowMs: 15 * MINUTE_MS, failuresOnly: true },
   wrongCodeAtAddress: { per: ['address'], max: 100, windowMs: 15 * MINUTE_MS, failuresOnly: true },
+  timetable: { per: ['user'], max: 60, windowMs: 15 * MINUTE_MS },
   change: { per: ['user'], max: 300, windowMs: MINUTE_MS },
 };
 

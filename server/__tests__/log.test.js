@@ -8,7 +8,7 @@ import { ok, startTestServer } from './support/server.js';
 const server = await startTestServer();
 const entry = (id, atMs, changes) => ({
   id: String(id),
-  at: new Date(Date.UTC(2030, 0) + atMs).toISOString(),
+  at: new Date(Date.UTC(2025, 0) + atMs).toISOString(),
   userId: null,
   action: 'play',
   result: 'ok',
@@ -16,7 +16,7 @@ const entry = (id, atMs, changes) => ({
   facts: { prayer: 'fajr' },
   ...changes,
 });
-const store = (mosqueId, entries) => storeLogBatches(server.db, [{ mosqueId, entries }]);
+const store = (mosqueId, entries) => server.app.storeLog([{ mosqueId, entries }]);
 const page = (mosque, query = '') => ok(server.call(mosque.admin, 'GET', `${mosque.path}/log?${query}`));
 const idsOf = ({ entries }) => entries.map(({ id }) => id);
 
@@ -27,6 +27,14 @@ test("an entry comes back whole, with its user's name, to its own mosque only", 
   await store(other.id, [sent]);
   assert.deepEqual(await page(mosque), { entries: [{ ...sent, userName: 'Admin' }], next: null });
   assert.deepEqual(await page(other), { entries: [], next: null });
+});
+
+test('an entry from a clock that is a year fast does not stay on top', async () => {
+  const mosque = await server.newMosque();
+  const inMs = (ms) => ({ at: new Date(Date.now() + ms).toISOString() });
+  await store(mosque.id, [entry('fast', 0, inMs(365 * 24 * 3_600_000))]);
+  await store(mosque.id, [entry('next', 0, inMs(1000))]);
+  assert.deepEqual(idsOf(await page(mosque)), ['next', 'fast']);
 });
 
 test('pages give each entry once, newest first, while more arrive', async () => {
@@ -58,7 +66,10 @@ test("in batches stored together, each mosque's oldest entries make way, and rep
         mosqueId: mosques[owner].id,
         entries: moments.map((atMs) => entry(atMs, atMs)),
       }));
-      assert.deepEqual(await storeLogBatches(server.db, batches, { kept }), batches.map(idsOf));
+      assert.deepEqual(
+        await storeLogBatches(server.db, batches, { kept, nowMs: Date.now() }),
+        batches.map(idsOf),
+      );
     }
     for (const [index, mosque] of mosques.entries()) {
       const sent = groups

@@ -29,7 +29,7 @@ async function saveDevice(trx, mosqueId, id, wanted) {
 export async function deviceRoutes(app) {
   async function withRelayStates(mosqueId, devices) {
     const status = await app.hubs.status(mosqueId);
-    return devices.map((device) => ({ ...device, isOn: status?.channels?.[device.relayChannel] === true }));
+    return devices.map((device) => ({ ...device, isOn: status.channels[device.relayChannel] ?? null }));
   }
 
   route(app, {

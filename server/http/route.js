@@ -28,14 +28,14 @@ async function authenticate(request) {
  *
  * - `access`: `public`; `user`, which sets `request.session`; or `member`, `admin` or a permission, which also set
  *   `request.member` for the mosque that `mosqueId(request)` names, by default the path's `:id`.
- * - `body`, `query`: yup schemas. The handler sees only clean values.
+ * - `body`, `query`: yup schemas. The handler sees only clean values. `bodyLimit` allows a larger body.
  * - `rates`: names from limits.js.
  * - `summary` and `reply`, a name in replies.js, in brackets for a list: for OpenAPI.
  * - `form` (multipart) and `changes` (JSON): schemas for OpenAPI of a body that the handler checks itself.
  * - `handler(request, reply)`: returning nothing answers 204.
  */
 export function route(app, declaration) {
-  const { method, url, access, body, changes, query, rates = [], handler } = declaration;
+  const { method, url, access, body, bodyLimit, changes, query, rates = [], handler } = declaration;
   const { mosqueId = (request) => request.params.id } = declaration;
 
   async function admit(request) {
@@ -52,6 +52,7 @@ export function route(app, declaration) {
   app.route({
     method,
     url,
+    bodyLimit,
     config: { declaration },
     onRequest: access === 'public' ? [] : [authenticate],
     async handler(request, reply) {

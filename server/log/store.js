@@ -1,13 +1,12 @@
 import { LOG_ACTIONS } from '../../core/records.js';
 import { cleanName } from '../../core/typed.js';
 import { valueById } from '../database/valueById.js';
-import { scaledLimits } from '../limits.js';
 
 const ID = /^[\w.:-]{1,128}$/;
 const MAX_DETAIL_LENGTH = 500;
 const MAX_FACTS_LENGTH = 1000;
-const MAX_TIME_MS = Date.UTC(9999, 0);
-const DEFAULT_KEPT = scaledLimits().logEntriesPerMosque;
+/** An entry dated further ahead comes from a wrong clock, and would sit above every real one. */
+const MAX_AHEAD_MS = 2 * 24 * 60 * 60_000;
 
 const isId = (value) => typeof value === 'string' && ID.test(value);
 
@@ -19,20 +18,19 @@ function factsText(facts) {
 }
 
 /** Null for an entry that is malformed or belongs to another mosque. */
-function toRow(entry, mosqueId) {
+function toRow(entry, mosqueId, nowMs) {
   const at = typeof entry.at === 'string' ? Date.parse(entry.at) : entry.at;
   const isValid =
     (entry.mosqueId ?? mosqueId) === mosqueId &&
     Number.isInteger(at) &&
     at >= 0 &&
-    at <= MAX_TIME_MS &&
     LOG_ACTIONS.includes(entry.action) &&
     ['ok', 'failed'].includes(entry.result);
   if (!isValid) return null;
   return {
     mosque_id: mosqueId,
     id: entry.id,
-    at,
+    at: at > nowMs + MAX_AHEAD_MS ? nowMs : at,
     user_id: isId(entry.userId) ? entry.userId : null,
     action: entry.action,
     result: entry.result,
@@ -83,9 +81,9 @@ const identified = (entries) => entries.filter((entry) => isId(entry?.id));
  * batch's ids to acknowledge. Those include repeats and entries that can never be stored, which would otherwise
  * hold up the hub's queue for good.
  */
-export async function storeLogBatches(db, batches, { kept = DEFAULT_KEPT } = {}) {
+export async function storeLogBatches(db, batches, { kept, nowMs }) {
   const rows = batches
-    .flatMap(({ mosqueId, entries }) => identified(entries).map((entry) => toRow(entry, mosqueId)))
+    .flatMap(({ mosqueId, entries }) => identified(entries).map((entry) => toRow(entry, mosqueId, nowMs)))
     .filter(Boolean);
   if (rows.length > 0) await db.transaction().execute((trx) => insertRows(trx, rows, kept));
   return batches.map(({ entries }) => identified(entries).map((entry) => entry.id));

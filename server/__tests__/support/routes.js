@@ -18,6 +18,7 @@ function row(allowed, make = () => ({}), more = {}) {
 
 const sending = (body) => () => ({ body });
 const read = ({ server, mosque }, path) => ok(server.call(mosque.admin, 'GET', mosque.path + path));
+const timetable = { text: 'Date,Fajr,Dhuhr,Asr,Maghrib,Isha\n15 March,4:39,12:05,15:29,18:03,19:21' };
 const wrongCode = { email: 'imam@example.org', code: '22222222', password: 'long enough' };
 
 export const ROUTES = {
@@ -59,6 +60,9 @@ export const ROUTES = {
       schedule: [{ prayer: 'fajr', autoPlay: true, recordingId: scene.recording.id, volume: 50, waitMin: 2 }],
     }),
   })),
+  'POST /mosques/{id}/timetable/preview': row(['automation'], sending(timetable)),
+  'PUT /mosques/{id}/timetable': row(['automation'], sending(timetable)),
+  'DELETE /mosques/{id}/timetable': row(['automation']),
   'GET /mosques/{id}/log': row('any member'),
 
   'GET /mosques/{id}/members': row(['manageUsers']),
