@@ -1,6 +1,7 @@
 // What the app may say of the adhans around now.
 import { LIVE_LIMIT_MS } from '../../core/broadcastState.js';
 import { playsAutomatically, prayersAround } from '../../core/prayerTimes.js';
+import { troublesOf } from './hubStatus';
 
 const MINUTE_MS = 60_000;
 /** A call this soon after a prayer's time may still be its adhan. */
@@ -22,14 +23,14 @@ export function comingAdhan(mosque, adhansDone, nowMs) {
 
 /** What will happen at the prayer `due`, as a key of `home.adhan`. Only the hub's own word makes it a promise. */
 export function adhanOutlook(mosque, hub, due) {
-  if (hub && !hub.hasSettings) return 'notReceived';
+  if (hub?.hasSettings === false) return 'notReceived';
   if (!playsAutomatically(mosque, due)) return 'manual';
   if (!hub) return 'unchecked';
   if (isDone(hub.adhansDone, due)) return 'done';
   const { recordingId, waitMin } = mosque.schedule.find(({ prayer }) => prayer === due.prayer);
-  if (hub.missingRecordings?.includes(recordingId)) return 'noRecording';
+  if (hub.missingRecordings.includes(recordingId)) return 'noRecording';
   if (!hub.online) return 'hubOffline';
-  if (!hub.clockTrusted || hub.troubles.some(({ code }) => SILENCING_TROUBLES.includes(code)))
+  if (!hub.clockTrusted || troublesOf(hub).some(({ code }) => SILENCING_TROUBLES.includes(code)))
     return 'atRisk';
   return waitMin > 0 ? 'afterWait' : 'automatic';
 }

@@ -33,7 +33,12 @@ test.each([
 });
 
 test.each([
-  [{ behindSec: 3, kbps: 24, lostSec: 2 }, /3\ss late · Quality lowered · 2\ss/, 'Jump to now', 'jumpToNow'],
+  [
+    { behindSec: 3, kbps: 24, lostSec: 2 },
+    /3\ss\sbehind · Lower\squality · 2\ss/,
+    'Jump to now',
+    'jumpToNow',
+  ],
   [{ minutesLeft: 15 }, /in 15 minutes/, 'Add time', 'renewLive'],
   [{ minutesLeft: 15, warnings: ['radio_not_unkeyed'] }, /Check it now/, 'Add time', 'renewLive'],
   [{ minutesLeft: 3, silentEndsInSec: 40, isMuted: true }, /Nobody is speaking/, 'I am here', 'stillHere'],

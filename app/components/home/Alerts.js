@@ -75,7 +75,9 @@ function DraftAlert() {
 
 /** The one trouble that cannot wait to be scrolled to. */
 export function UrgentAlert() {
-  return <Notice testID="urgent-trouble" error={urgentTrouble(useHubStatus().hub)} />;
+  const { refusalText } = useTranslation();
+  const trouble = urgentTrouble(useHubStatus().hub);
+  return <Notice testID="urgent-trouble" icon="radio" title={trouble && refusalText(trouble)} />;
 }
 
 /** What else needs someone's attention, apart from the broadcast itself. */

@@ -72,7 +72,7 @@ export default function OnAirPanel({ hub, receivedAtMs, children }) {
     title: broadcast.title ?? '',
     prayer: broadcast.prayer ? t(`prayers.${broadcast.prayer}`) : '',
   });
-  const hasFallenBack = isOnAir && hub.mode === 'radio' && !broadcast.outputs.includes('radio');
+  const hasFallenBack = isOnAir && hub.mode === 'radio' && broadcast.output === 'speaker';
   return (
     <View
       testID="on-air"
@@ -92,7 +92,7 @@ export default function OnAirPanel({ hub, receivedAtMs, children }) {
         {hasFallenBack && <Text color={ink}>{t('home.fellBack')}</Text>}
       </View>
       {isOnAir && <Progress broadcast={broadcast} receivedAtMs={receivedAtMs} ink={ink} />}
-      {broadcast.downloadPercent !== null && <Download percent={broadcast.downloadPercent} ink={ink} />}
+      {broadcast.downloadPercent != null && <Download percent={broadcast.downloadPercent} ink={ink} />}
       {children}
     </View>
   );

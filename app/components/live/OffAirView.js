@@ -14,8 +14,9 @@ import Icon from '../Icon';
 import Text from '../Text';
 import { lookOf } from './looks';
 
-/** Trying again cannot help with these. */
+/** After these, trying again cannot help or is not wanted. */
 const DEAD_ENDS = [
+  'stopped_cut_off',
   'needs_development_build',
   'unsupported_browser',
   'insecure_page',
@@ -85,7 +86,14 @@ export function OffAirButtons({ onLeave }) {
           />
         </>
       )}
-      <Button testID="live-leave" kind="text" label={t('live.backHome')} onPress={onLeave} />
+      {/* It covers the place of Stop, where a thumb may already be on its way. */}
+      <Button
+        testID="live-leave"
+        kind="outlined"
+        large={Boolean(onAirAtMs)}
+        label={t('live.backHome')}
+        onPress={onLeave}
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ const LINK_LOOKS = {
   good: { icon: 'wifi', tone: 'success' },
   fair: { icon: 'wifi', tone: 'plain' },
   poor: { icon: 'alert-triangle', tone: 'warning' },
-  cut: { icon: 'save', tone: 'warning' },
+  cut: { icon: 'clock', tone: 'warning' },
 };
 
 function Line({ icon, tone, text, testID, children }) {
@@ -38,9 +38,9 @@ function LinkLine({ live, costs }) {
   const { t } = useTranslation();
   const { phase, outage, behindSec } = live;
   const isOnAir = phase === 'onAir';
-  const offAirLink = outage ? 'cut' : 'unknown';
+  const offAirLink = phase === 'reconnecting' ? 'cut' : 'unknown';
   const link = isOnAir ? live.link : offAirLink;
-  const text = costs.join(' · ') || t(`live.link.${link}`, { seconds: outage?.keptSec });
+  const text = costs.join(' · ') || t(`live.link.${link}`, { ...outage });
   return (
     <Line testID="live-link" text={text} {...LINK_LOOKS[costs.length > 0 ? 'poor' : link]}>
       {isOnAir && behindSec > 0 && (

@@ -29,7 +29,7 @@ function RecordingRow({
 }) {
   const { t } = useTranslation();
   const isCaller = useIsCaller();
-  const { title, category, durationSec, trimStartSec, trimEndSec } = recording;
+  const { title, category, durationSec, trimStartSec, trimEndSec, isSilent } = recording;
   const prayers = prayersPlaying(schedule, recording.id).map((prayer) => t(`prayers.${prayer}`));
   return (
     <Card testID="recording" role="group" aria-label={title}>
@@ -49,6 +49,11 @@ function RecordingRow({
               <Fact icon="scissors">{t('library.trimmedFrom', { length: formatDuration(durationSec) })}</Fact>
             )}
           </Row>
+          {isSilent && (
+            <Fact testID="silent" icon="volume-x" tone="warning">
+              {t('sound.silentRecording')}
+            </Fact>
+          )}
           {prayers.length > 0 && (
             <Fact icon="clock">
               {t('library.playsAt', { prayers: prayers.join(t('common.listSeparator')) })}
@@ -79,7 +84,7 @@ function RecordingRow({
           icon="volume-2"
           label={t(isCaller ? 'central.playTo' : 'library.play')}
           loading={isStarting}
-          disabled={!onPlay}
+          disabled={!onPlay || isSilent}
           onPress={() => onPlay(recording)}
           style={styles.play}
         />

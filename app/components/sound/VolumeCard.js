@@ -9,7 +9,7 @@ import VolumeControl from './VolumeControl';
 export default function VolumeCard() {
   const { t } = useTranslation();
   const { hub, whyNot } = useHubStatus();
-  if (!hub?.online) return null;
+  if (!hub?.online || !hub.volumes) return null;
   return (
     <Card>
       <Text variant="label" tone="muted">

@@ -8,10 +8,8 @@ export function stateOf({ phase, isAsking, isMuted }) {
   return phase === 'onAir' && isMuted ? 'muted' : phase;
 }
 
-function outageText(t, { link, isLosing, givesUpInSec }) {
-  const words = t(isLosing ? 'live.outage.losing' : 'live.outage.kept', { seconds: givesUpInSec });
-  return `${t(`live.outage.${link}`)} ${words}`;
-}
+const outageText = (t, { link, isLosing }) =>
+  [link, isLosing ? 'losing' : 'kept'].map((key) => t(`live.outage.${key}`)).join(' ');
 
 /** The most urgent thing that is wrong, or null. A speaker has time to read only one. */
 export function warningOf({ t, refusalText }, live) {
@@ -38,7 +36,7 @@ export function linkCosts({ t }, { behindSec, kbps, lostSec }) {
   return [
     behindSec > 0 && t('live.behind', { seconds: behindSec }),
     kbps * 1000 < BITRATE && t('live.lowered'),
-    lostSec > 0 && t('live.lost', { seconds: lostSec }),
+    lostSec > 0 && t('live.lostSoFar', { seconds: lostSec }),
   ].filter(Boolean);
 }
 
