@@ -13,14 +13,12 @@ const NAMES = {
 };
 const CONGREGATION = /[jc][ae]m[aā]\W?[aāht]|i[qk][aā]m|kamet|congreg|[اإ]قام|جماع/i;
 
-// Each doubt about a column counts as this many minutes away from the calculation.
+// A doubt about a column counts as this many minutes away from the calculation.
 const UNNAMED_MIN = 30;
-const WRONG_SIDE_OF_NOON_MIN = 25;
 const CONGREGATION_MIN = 120;
 
 const FARTHEST_MIN = 150;
-const TOO_CLOSE_TO_CALL_MIN = 10;
-const SUNRISE_MIN = 15;
+const NEAR_MIN = 10;
 
 function distanceMin({ index }, days, name) {
   const distances = days.map(({ clocksMin, shiftMin, guide }) => {
@@ -30,46 +28,57 @@ function distanceMin({ index }, days, name) {
   return mean(distances.filter(Number.isFinite));
 }
 
-function isCongregation({ index, heading }, days) {
-  const isRound = days.length >= 5 && days.every(({ clocksMin }) => !(clocksMin[index] % 5));
-  return (
-    CONGREGATION.test(heading) || (isRound && distanceMin({ index }, days, 'dhuhr') > TOO_CLOSE_TO_CALL_MIN)
-  );
+/** How far a column is from being this prayer's, or Infinity. `isAfterNoon` is by its place in the table. */
+function costMin(prayer, column, days, isAfterNoon) {
+  const awayMin = distanceMin(column, days, prayer);
+  const clocksMin = days.map((day) => day.clocksMin[column.index]).filter(Number.isFinite);
+  const named = PRAYERS.filter((name) => NAMES[name].test(column.heading));
+  const isNamed = named.includes(prayer);
+  const isCongregation = CONGREGATION.test(column.heading);
+  const isRound =
+    clocksMin.length >= 5 && clocksMin.every((minute) => minute % 5 === 0) && awayMin > NEAR_MIN;
+  // On a 12-hour clock, only its place tells sunrise from Maghrib.
+  const isEvening = isAfterNoon || clocksMin.some((minute) => minute >= 13 * 60);
+
+  const isRuledOut =
+    awayMin > (isCongregation ? NEAR_MIN : FARTHEST_MIN) ||
+    (prayer === 'fajr' && distanceMin(column, days, 'sunrise') <= NEAR_MIN) ||
+    (!isNamed && (named.length > 0 || (prayer !== 'dhuhr' && isEvening === (prayer === 'fajr'))));
+  if (isRuledOut) return Infinity;
+  return awayMin + (isNamed ? 0 : UNNAMED_MIN) + (isCongregation || isRound ? CONGREGATION_MIN : 0);
 }
 
-/** The columns that could be this prayer's, best first. `isAfternoon` tells by a column's place in the table. */
-function ranked(prayer, columns, days, isAfternoon) {
-  const isPossible = (column) =>
-    distanceMin(column, days, prayer) <= FARTHEST_MIN &&
-    !(prayer === 'fajr' && distanceMin(column, days, 'sunrise') <= SUNRISE_MIN);
-  const costMin = (column) =>
-    distanceMin(column, days, prayer) +
-    (NAMES[prayer].test(column.heading) ? 0 : UNNAMED_MIN) +
-    (isCongregation(column, days) ? CONGREGATION_MIN : 0) +
-    (prayer !== 'dhuhr' && isAfternoon(column) === (prayer === 'fajr') ? WRONG_SIDE_OF_NOON_MIN : 0);
+/** The columns that could be this prayer's, best first. */
+function ranked(prayer, columns, days, isAfterNoon = () => false) {
   return columns
-    .filter(isPossible)
-    .map((column) => ({ index: column.index, costMin: costMin(column) }))
+    .map((column) => ({ index: column.index, costMin: costMin(prayer, column, days, isAfterNoon(column)) }))
+    .filter((column) => column.costMin < Infinity)
     .sort((first, second) => first.costMin - second.costMin);
+}
+
+/** 1 if the day runs from left to right, or -1 if from right to left, as an Arabic table's may. */
+function directionOf(columns, days, noonIndex) {
+  const nearestMin = (name, side) => {
+    const onSide = columns.filter(({ index }) => (index - noonIndex) * side > 0);
+    return Math.min(FARTHEST_MIN, ...onSide.map((column) => distanceMin(column, days, name)));
+  };
+  const misfitMin = (side) =>
+    nearestMin('fajr', -side) + sum(['asr', 'maghrib', 'isha'].map((name) => nearestMin(name, side)));
+  return misfitMin(1) <= misfitMin(-1) ? 1 : -1;
 }
 
 /** Each prayer's column index, or null where there is none or two are as likely. */
 export function chooseColumns(columns, days) {
   const noonIndex = ranked('dhuhr', columns, days)[0]?.index;
-  // An Arabic table may run from right to left.
-  const [forwards, backwards] = [1, -1].map((direction) =>
-    PRAYERS.map((prayer) =>
-      ranked(prayer, columns, days, ({ index }) => (index - noonIndex) * direction > 0),
-    ),
-  );
-  const totalMin = (rankings) => sum(rankings.map(([first]) => first?.costMin ?? 0));
-  const rankings = totalMin(forwards) <= totalMin(backwards) ? forwards : backwards;
+  const direction = directionOf(columns, days, noonIndex);
+  const isAfterNoon = ({ index }) => (index - noonIndex) * direction > 0;
+  const rankings = PRAYERS.map((prayer) => ranked(prayer, columns, days, isAfterNoon));
 
   const choices = rankings.map(([first, second]) => {
     const isAnotherPrayers = rankings.some(
       ([other]) => other?.index === first?.index && other?.costMin < first?.costMin,
     );
-    const isTooClose = second?.costMin - first?.costMin <= TOO_CLOSE_TO_CALL_MIN;
+    const isTooClose = second?.costMin - first?.costMin <= NEAR_MIN;
     return !first || isAnotherPrayers || isTooClose ? null : first.index;
   });
   return Object.fromEntries(PRAYERS.map((prayer, at) => [prayer, choices[at]]));

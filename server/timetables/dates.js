@@ -2,6 +2,7 @@
 // that is 'YYYY-MM-DD', 'MM-DD' where no year is given, or null.
 import { Refusal } from '../../core/refusal.js';
 import { monthsIn } from './monthNames.js';
+import { holdsTimes } from './rows.js';
 import { fitToSun, mean } from './sunGuide.js';
 
 const HIJRI_HEADING = /hi[jc]r|islamic|rama[dz]|هجر|رمضان/i;
@@ -75,16 +76,29 @@ function readingUnderTitles(days, column, thisYear) {
   return { columns: [column], keys };
 }
 
+const isDatePart = (cell) => /^\d\d?$/.test(cell) || (!/\d/.test(cell) && monthsIn(cell).length > 0);
+
 /** The readings of the plainest kind that the table has: whole dates, a month beside a day, or day numbers alone. */
 function possibleReadings(days, headings, thisYear) {
-  const columns = [...headings.keys()].filter((at) => !HIJRI_HEADING.test(headings[at]));
-  const isDatePart = (cell = '') => /^\d\d?$/.test(cell) || (!/\d/.test(cell) && monthsIn(cell).length > 0);
-  const parts = columns.filter((at) => isDatePart(days[0].cells[at]));
+  const columns = [...headings.keys()].filter(
+    (at) => !HIJRI_HEADING.test(headings[at]) && !holdsTimes(days, at),
+  );
+  const parts = columns.filter(
+    (at) =>
+      mean(
+        days
+          .map(({ cells }) => cells[at])
+          .filter(Boolean)
+          .map(isDatePart),
+      ) > 0.5,
+  );
   const pairs = parts.flatMap((first) => parts.filter((at) => at > first).map((second) => [first, second]));
   const kinds = [
     () => columns.flatMap((at) => readingsOf(days, [at], thisYear)),
     () => pairs.flatMap((pair) => readingsOf(days, pair, thisYear)),
     () => columns.map((at) => readingUnderTitles(days, at, thisYear)),
+    // Dates such as 13.02 look like times.
+    () => readingsOf(days, [0], thisYear),
   ];
   for (const readKind of kinds) {
     const readings = readKind().filter(({ keys }) => new Set(keys.filter(Boolean)).size >= days.length / 2);

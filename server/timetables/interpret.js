@@ -5,7 +5,7 @@ import { Refusal } from '../../core/refusal.js';
 import { MAX_TIMETABLE_DAYS, parseClockTime, timetableSpan } from '../../core/timetable.js';
 import { chooseColumns, requireColumns } from './columns.js';
 import { readDates } from './dates.js';
-import { isDay, isTime } from './rows.js';
+import { holdsTimes, isDay, isTime } from './rows.js';
 import { createSunGuide, fitToSun, mean, minuteNear } from './sunGuide.js';
 
 const HEADER_ROWS = 2;
@@ -114,11 +114,9 @@ export function interpretRows(rows, { settings, today, wanted }) {
   const dates = readDates(timed, { headings, thisYear, guideFor });
   const days = datedDays(timed, dates.keys, guideFor);
 
-  const columns = headings.flatMap((heading, index) => {
-    const times = days.map(({ cells }) => cells[index] ?? '').filter(isTime);
-    const holdsTimes = times.length >= days.length / 2 && !dates.columns.includes(index);
-    return holdsTimes ? [{ index, heading, firstTime: times[0] }] : [];
-  });
+  const columns = headings
+    .map((heading, index) => ({ index, heading, firstTime: days[0].cells[index] ?? '' }))
+    .filter(({ index }) => holdsTimes(days, index) && !dates.columns.includes(index));
   const chosen = { ...chooseColumns(columns, days), ...wanted };
   try {
     requireColumns(chosen, columns);

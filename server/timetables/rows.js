@@ -1,6 +1,7 @@
 // A file's bytes as rows of text, each { number, cells }.
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
+import { PRAYERS } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
 import { DAY_MIN, formatClockTime, parseClockTime } from '../../core/timetable.js';
 import { plainText } from '../../core/typed.js';
@@ -11,6 +12,11 @@ const SAMPLE_LENGTH = 20_000;
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 export const isTime = (cell) => !Number.isNaN(parseClockTime(cell));
+export const isDay = (cells) => cells.filter(isTime).length >= PRAYERS.length;
+
+export function holdsTimes(rows, column) {
+  return rows.filter(({ cells }) => isTime(cells[column] ?? '')).length >= rows.length / 2;
+}
 
 function cellText(value) {
   if (value instanceof Date) {
@@ -32,10 +38,12 @@ function cellText(value) {
 /** Text copied from a page or a PDF has only spaces. Each time is a cell, and the rest of the line is the first. */
 function splitAtSpaces(text) {
   const lines = text.split('\n').map((line) => line.trim().split(/\s+(?!\s|[ap]\.?m\b|[صم](?:\s|$))/i));
-  const timeCount = lines.reduce((most, words) => Math.max(most, words.filter(isTime).length), 0);
+  const firstDay = lines.find(isDay) ?? [''];
+  const timeCount = firstDay.filter(isTime).length;
   return lines.map((words) => {
     const isHeader = !/\d/.test(words.join()) && [1, 2].includes(words.length - timeCount);
-    const isColumn = (word, at) => (isHeader ? at >= words.length - timeCount : isTime(word));
+    const isOverTime = (at) => (isTime(firstDay[0]) ? at < timeCount : at >= words.length - timeCount);
+    const isColumn = (word, at) => (isHeader ? isOverTime(at) : isTime(word));
     return [words.filter((word, at) => !isColumn(word, at)).join(' '), ...words.filter(isColumn)];
   });
 }
@@ -58,15 +66,24 @@ function splitText(text) {
   return SPLITTERS[counts.indexOf(Math.max(...counts))](text);
 }
 
-export function isDay(cells) {
-  return cells.filter(isTime).length >= 5;
+/** A spreadsheet takes the times 4.30 and 5.00 for the numbers 4.3 and 5. */
+function restoreZeros(rows) {
+  const isDotted = Array.from({ length: MAX_COLUMNS }, (_, at) =>
+    rows.some(({ cells }) => /^\d\d?[.,]\d\d$/.test(cells[at])),
+  );
+  const restored = (cell, at) =>
+    isDotted[at] && /^\d\d?([.,]\d)?$/.test(cell)
+      ? Number(cell.replace(',', '.')).toFixed(2)
+      : cell.replace(/\.0$/, '');
+  return rows.map(({ number, cells }) => ({ number, cells: cells.map(restored) }));
 }
 
 function numbered(grid) {
-  return grid.flatMap((values, index) => {
+  const rows = grid.flatMap((values, index) => {
     const cells = values.slice(0, MAX_COLUMNS).map(cellText);
     return cells.some(Boolean) ? [{ number: index + 1, cells }] : [];
   });
+  return restoreZeros(rows);
 }
 
 /** Empty rows are left out. A workbook's sheets follow one another, each under its name, which may be its month. */
