@@ -1,11 +1,6 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { Refusal } from '../../core/refusal.js';
 import { PlayoutProcess } from './playoutProcess.js';
 import { remoteSound } from './remoteSound.js';
-
-const PRINT_DEVICES = fileURLToPath(new URL('./outputs/printDevices.js', import.meta.url));
 
 /** A playout process that keeps dying is restarted no faster than this, unless a sound needs it. */
 const RESTART_MS = 1000;
@@ -80,13 +75,6 @@ export async function openAudio({ outputs, logger = NO_LOGGER }) {
 
   await Promise.allSettled(Object.keys(configured).map(check));
   return { check, prepare, setVolume, close };
-}
-
-/** The names that an output's target may have. A card that a running hub holds may be left out. */
-export async function listSoundDevices() {
-  const { stdout } = await promisify(execFile)(process.execPath, [PRINT_DEVICES]);
-  // The library prints its own remarks first.
-  return JSON.parse(stdout.trim().split('\n').at(-1));
 }
 
 /** Whether this computer's default sound device plays. */

@@ -20,14 +20,14 @@ const NO_SLOT = { acquire: () => Promise.reject(new Error('This hub has no such 
 // The callback takes the error of writing to a hub that has just died; 'disconnect' follows.
 const send = (message) => process.send(message, () => {});
 
-function reportLoss(name, { failure, needsNewProcess }) {
-  send({ type: 'lost', output: name, cause: failure.message, needsNewProcess });
-}
-
 const HANDLERS = {
   configure({ outputs }) {
     for (const [name, settings] of Object.entries(outputs)) {
-      const slot = new OutputSlot(settings, (output) => reportLoss(name, output));
+      const slot = new OutputSlot(
+        settings,
+        ({ failure }) => send({ type: 'lost', output: name, cause: failure.message }),
+        (bufferMs) => send({ type: 'resized', output: name, bufferMs }),
+      );
       slots.set(name, slot);
       volumes.set(name, { ceiling: settings.volume ?? 1, fraction: settings.fraction ?? 1 });
       // A device that is missing now is tried again, and reported, when it is next needed.
@@ -87,7 +87,7 @@ function beat() {
 // Slabs that packets share would outlive the quick garbage collections, and pile up.
 Buffer.poolSize = 0;
 
-// The sound card is fed by a thread that the library starts.
+// Each sound card is fed by a thread of its own.
 raisePriority({ inherit: true });
 
 // Ctrl-C and service managers signal the whole group; the hub ends the sound first, then this process.

@@ -28,7 +28,6 @@ export class PlayoutProcess {
   #jobs = new Map();
   #nextId = 1;
   #looksLeft = STARTING_LOOKS;
-  #isSpent = false;
   isUsable = true;
 
   constructor({ outputs, logger }) {
@@ -79,9 +78,10 @@ export class PlayoutProcess {
     this.#looksLeft = HUNG_LOOKS;
     if (message.type === 'lost') {
       this.#logger.warn({ output: message.output, cause: message.cause }, 'A sound output was lost');
-      this.#isSpent ||= message.needsNewProcess;
+    } else if (message.type === 'resized') {
+      const { output, bufferMs } = message;
+      this.#logger.warn({ output, bufferMs }, "A sound card's buffer was resized to suit this machine");
     }
     if (this.#jobs.get(message.id)?.(message)) this.#jobs.delete(message.id);
-    if (this.#isSpent && this.isUsable && this.#jobs.size === 0) this.close();
   }
 }

@@ -13,6 +13,8 @@ const MARGIN_SAMPLES = samplesIn(5);
 /** Lateness that keeps coming back is waited for up to this; a longer stall is better heard as a pause. */
 const MOST_JITTER_SAMPLES = samplesIn(500);
 
+const recurringOf = (readings) => descending(readings)[RECURRING_SECONDS - 1];
+
 /**
  * Learns how late frames come. A frame's transit is the card's position when it arrives, less its own
  * position in the stream. Transits share an unknown constant, so only their differences mean anything.
@@ -26,10 +28,13 @@ export class JitterMeter {
 
   /** The transit that playout should allow for: the worst of just now, or the worst that recurs. */
   get allowance() {
-    const { highs } = this.#transits;
+    const { highs, lows } = this.#transits;
     const justNow = Math.max(...highs.slice(-2));
+    if (highs.length < RECURRING_SECONDS) return justNow + MARGIN_SAMPLES;
     const recurring = Math.min(
-      descending(highs)[RECURRING_SECONDS - 1] ?? justNow,
+      recurringOf(highs),
+      // After a card's underrun, or on a shorter route, every transit is lower, and only the old spreads still hold.
+      Math.max(...lows.slice(-2)) + recurringOf(highs.map((high, second) => high - lows[second])),
       justNow + MOST_JITTER_SAMPLES,
     );
     return Math.max(justNow, recurring) + MARGIN_SAMPLES;

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { FRAME_SAMPLES, FrameCutter, samplesIn } from '../../../core/audioFormat.js';
+import { FRAME_SAMPLES, FrameCutter, peakOf, samplesIn } from '../../../core/audioFormat.js';
 import { decodingArguments } from '../../../core/recordingSound.js';
 
 /** ffmpeg is held back once this much is decoded, so a recording of any length takes the same memory. */
@@ -7,6 +7,9 @@ const DECODED_AHEAD_SAMPLES = samplesIn(2000);
 
 /** An ffmpeg that gives nothing for this long, though there is room, is stuck. */
 const STUCK_MS = 10_000;
+
+/** -46 dBFS. A recording that never gets louder was heard by nobody. */
+const AUDIBLE_PEAK = 0.005;
 
 /**
  * Streams a trimmed recording through ffmpeg, and resolves once its first sound is decoded.
@@ -21,7 +24,8 @@ export function openFile({ source, levelling, feeders, signal, onFailure }) {
   const cutter = new FrameCutter(Uint8Array, FRAME_SAMPLES * Float32Array.BYTES_PER_ELEMENT);
   const stuck = setTimeout(() => ffmpeg.kill('SIGKILL'), STUCK_MS);
   let complaint = '';
-  let hasSound = false;
+  let hasSamples = false;
+  let isAudible = false;
 
   const isFarAhead = () => [...feeders].every(({ lead }) => lead >= DECODED_AHEAD_SAMPLES);
 
@@ -32,9 +36,13 @@ export function openFile({ source, levelling, feeders, signal, onFailure }) {
 
   return new Promise((ready, fail) => {
     function add(frames) {
-      for (const feeder of feeders) for (const { buffer } of frames) feeder.add(new Float32Array(buffer));
-      hasSound ||= frames.length > 0;
-      if (hasSound) ready({ tick });
+      for (const { buffer } of frames) {
+        const block = new Float32Array(buffer);
+        for (const feeder of feeders) feeder.add(block);
+        isAudible ||= peakOf(block) > AUDIBLE_PEAK;
+      }
+      hasSamples ||= frames.length > 0;
+      if (hasSamples) ready({ tick });
     }
     ffmpeg.stdout.on('data', (bytes) => {
       stuck.refresh();
@@ -47,8 +55,10 @@ export function openFile({ source, levelling, feeders, signal, onFailure }) {
       clearTimeout(stuck);
       add(cutter.flush());
       const error = new Error(complaint.trim() || 'ffmpeg gave no more sound');
-      if (!hasSound) return fail(error);
-      if (exitCode !== 0 && !signal.aborted) onFailure('file_unreadable', error);
+      if (!hasSamples) return fail(error);
+      if (signal.aborted) return;
+      if (exitCode !== 0) onFailure('file_unreadable', error);
+      else if (!isAudible) onFailure('no_sound', new Error('The recording holds only silence'));
       for (const feeder of feeders) feeder.finish();
     });
   });
