@@ -26,7 +26,7 @@ export const TIMETABLE_REFUSALS = {
   timetable_date_twice: [400, '%{date} comes again in row %{row}, with other times'],
   timetable_unclear_column: [
     400,
-    'It is not clear which column is %{prayer}. Choose it, or write “%{prayer}” above that column alone',
+    'It is not clear which column is %{prayers}. Choose it, or write “%{prayers}” above that column alone',
   ],
   timetable_bad_time: [400, 'Row %{row} has no time in column %{column}, but “%{text}”'],
   timetable_wrong_place: [

@@ -41,11 +41,13 @@ function costMin(prayer, column, days, isAfterNoon) {
   const isEvening = isAfterNoon || clocksMin.some((minute) => minute >= 13 * 60);
 
   const isRuledOut =
-    awayMin > (isCongregation ? NEAR_MIN : FARTHEST_MIN) ||
+    awayMin > (isCongregation || (named.length > 0 && !isNamed) ? NEAR_MIN : FARTHEST_MIN) ||
     (prayer === 'fajr' && distanceMin(column, days, 'sunrise') <= NEAR_MIN) ||
-    (!isNamed && (named.length > 0 || (prayer !== 'dhuhr' && isEvening === (prayer === 'fajr'))));
+    (prayer !== 'dhuhr' && !isNamed && isEvening === (prayer === 'fajr'));
   if (isRuledOut) return Infinity;
-  return awayMin + (isNamed ? 0 : UNNAMED_MIN) + (isCongregation || isRound ? CONGREGATION_MIN : 0);
+  // Between "Asr" and "Hanafi", the madhhab decides and not the name.
+  const unnamedMin = isNamed || prayer === 'asr' ? 0 : UNNAMED_MIN;
+  return awayMin + unnamedMin + (isCongregation || isRound ? CONGREGATION_MIN : 0);
 }
 
 /** The columns that could be this prayer's, best first. */
@@ -86,5 +88,6 @@ export function chooseColumns(columns, days) {
 
 export function requireColumns(chosen, columns) {
   const prayer = PRAYERS.find((name) => !columns.some(({ index }) => index === chosen[name]));
-  if (prayer) throw new Refusal('timetable_unclear_column', { prayer: PRAYER_NAMES[prayer] });
+  if (prayer)
+    throw new Refusal('timetable_unclear_column', { prayers: PRAYER_NAMES[prayer], prayerKeys: [prayer] });
 }
