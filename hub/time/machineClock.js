@@ -1,6 +1,6 @@
 // What Linux knows about whether its own clock is right.
 import { execFile } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 /** A hardware clock with no battery starts before this. */
@@ -8,6 +8,13 @@ const EARLIEST_PLAUSIBLE_MS = Date.UTC(2026, 0, 1);
 const HARDWARE_CLOCK_TOLERANCE_MS = 5000;
 
 const read = (path) => readFile(path, 'utf8').catch(() => null);
+
+async function agreesWithSystem(hardwareClock) {
+  const hardwareMs = Number(await read(`${hardwareClock}/since_epoch`)) * 1000;
+  return (
+    hardwareMs > EARLIEST_PLAUSIBLE_MS && Math.abs(hardwareMs - Date.now()) < HARDWARE_CLOCK_TOLERANCE_MS
+  );
+}
 
 export const machineClock = {
   bootId: () => read('/proc/sys/kernel/random/boot_id'),
@@ -21,11 +28,13 @@ export const machineClock = {
     return answer?.stdout.trim() === 'yes';
   },
 
-  /** A Pi without one restores the time of its last shutdown, which looks plausible and is wrong. */
-  async hasHardwareTime() {
-    const hardwareMs = Number(await read('/sys/class/rtc/rtc0/since_epoch')) * 1000;
-    return (
-      hardwareMs > EARLIEST_PLAUSIBLE_MS && Math.abs(hardwareMs - Date.now()) < HARDWARE_CLOCK_TOLERANCE_MS
-    );
+  /**
+   * A Pi without one restores the time of its last shutdown, which looks plausible and is wrong. Any of the clocks
+   * will do: a Pi 5's own has no battery as sold, and an added one comes second.
+   */
+  async hasHardwareTime(folder = '/sys/class/rtc') {
+    const clocks = await readdir(folder).catch(() => []);
+    const agreements = await Promise.all(clocks.map((name) => agreesWithSystem(`${folder}/${name}`)));
+    return agreements.includes(true);
   },
 };
