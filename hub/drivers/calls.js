@@ -1,4 +1,5 @@
 // What all drivers share: one call at a time, a time limit, and failures that users can be told.
+import pLimit from 'p-limit';
 import { Refusal } from '../../core/refusal.js';
 
 /** Counted from the call, waiting included, and chosen so that every call settles within 3 s. */
@@ -8,7 +9,7 @@ const LAST_START_MS = CALL_LIMIT_MS - 300;
 
 /** A refusal for users, with the detail that an installer needs as its cause. */
 export function refusalFor(code, detail) {
-  return Object.assign(new Refusal(code), { cause: detail instanceof Error ? detail : new Error(detail) });
+  return Object.assign(new Refusal(code), { cause: typeof detail === 'string' ? new Error(detail) : detail });
 }
 
 /** Settles as `promise` does, or rejects as soon as `signal` aborts. */
@@ -27,16 +28,15 @@ export function unlessAborted(promise, signal) {
  *   aborts, and one whose time ran out in the queue never starts: nothing switches after its caller was told no.
  */
 export function createCallQueue(failureCode) {
-  let previous = Promise.resolve();
+  const inTurn = pLimit(1);
   return async (task) => {
     const limit = new AbortController();
     const timer = setTimeout(() => limit.abort(new Error('No answer in time')), CALL_LIMIT_MS);
     const calledAtMs = performance.now();
-    const result = previous.then(() => {
+    const result = inTurn(() => {
       if (performance.now() - calledAtMs > LAST_START_MS) throw new Error('No answer in time');
       return task(limit.signal);
     });
-    previous = result.catch(() => {});
     try {
       return await unlessAborted(result, limit.signal);
     } catch (error) {

@@ -22,6 +22,7 @@ const SETTINGS = {
   baud: ['baudRate', 9600, (text) => wholeNumber('baud', text, 1200, 921_600)],
   parity: ['parity', 'none', (text) => oneOf('parity', text, ['none', 'even', 'odd'])],
   'stop-bits': ['stopBits', 1, (text) => wholeNumber('stop-bits', text, 1, 2)],
+  ptt: ['ptt', 'on', (text) => oneOf('ptt', text, ['on', 'mic', 'data'])],
   'active-low': [
     'activeLow',
     false,
@@ -59,7 +60,7 @@ function readLines(address, maxCount) {
 }
 
 function readPath(address) {
-  if (!address) throw new Error('it needs a serial device, such as /dev/ttyUSB0');
+  if (!address) throw new Error('it needs a serial device, such as /dev/serial/by-id/NAME');
   return { path: address };
 }
 
@@ -69,7 +70,11 @@ function readNothing(address) {
 }
 
 const KEYERS = {
-  rigctld: { form: 'rigctld://HOST:PORT', read: (address) => readHost(address, RIGCTLD_PORT) },
+  rigctld: {
+    form: 'rigctld://HOST:PORT',
+    read: (address) => readHost(address, RIGCTLD_PORT),
+    settings: ['ptt'],
+  },
   gpio: { form: 'gpio:CHIP/LINE', read: (address) => readLines(address, 1), settings: ['active-low'] },
   'always-on': { form: 'always-on', read: readNothing },
   simulated: { form: 'simulated', read: readNothing },
@@ -78,6 +83,11 @@ const KEYERS = {
 const BOARDS = {
   'modbus-tcp': {
     form: 'modbus-tcp://HOST:PORT',
+    read: (address) => readHost(address, MODBUS_PORT),
+    settings: ['unit', 'channels'],
+  },
+  'modbus-rtu-tcp': {
+    form: 'modbus-rtu-tcp://HOST:PORT',
     read: (address) => readHost(address, MODBUS_PORT),
     settings: ['unit', 'channels'],
   },

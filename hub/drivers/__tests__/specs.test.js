@@ -8,8 +8,14 @@ it('reads keyers as people type them', () => {
     kind: 'rigctld',
     host: 'localhost',
     port: 4532,
+    ptt: 'on',
   });
-  assert.deepEqual(parseKeyerSpec('rigctld://[::1]:٤٥٣٣'), { kind: 'rigctld', host: '::1', port: 4533 });
+  assert.deepEqual(parseKeyerSpec('rigctld://[::1]:٤٥٣٣?PTT=Data'), {
+    kind: 'rigctld',
+    host: '::1',
+    port: 4533,
+    ptt: 'data',
+  });
   for (const chip of ['0', 'gpiochip0', '/dev/gpiochip0']) {
     const expected = { kind: 'gpio', chip: 'gpiochip0', lines: [17], activeLow: true };
     assert.deepEqual(parseKeyerSpec(`gpio:${chip}/17?active-low`), expected);
@@ -18,15 +24,20 @@ it('reads keyers as people type them', () => {
 
 it('reads boards as people type them', () => {
   assert.deepEqual(parseBoardSpec('gpio:gpiochip0/5, 6 ,13').lines, [5, 6, 13]);
-  assert.deepEqual(parseBoardSpec('modbus-rtu:/dev/ttyUSB0?Baud=19200&parity=Even&unit=255&channels=4'), {
-    kind: 'modbus-rtu',
-    path: '/dev/ttyUSB0',
-    unitId: 255,
-    channelCount: 4,
-    baudRate: 19_200,
-    parity: 'even',
-    stopBits: 1,
-  });
+  assert.deepEqual(
+    parseBoardSpec(
+      'modbus-rtu:/dev/serial/by-id/usb-1a86_USB2.0-Serial-if00-port0?Baud=19200&parity=Even&unit=255&channels=4',
+    ),
+    {
+      kind: 'modbus-rtu',
+      path: '/dev/serial/by-id/usb-1a86_USB2.0-Serial-if00-port0',
+      unitId: 255,
+      channelCount: 4,
+      baudRate: 19_200,
+      parity: 'even',
+      stopBits: 1,
+    },
+  );
 });
 
 it('says what is wrong with a spec, and what to type', () => {

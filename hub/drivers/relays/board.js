@@ -35,6 +35,7 @@ function openSimulatedRelays({ channelCount }) {
 const RELAYS = {
   'modbus-tcp': openModbusRelays,
   'modbus-rtu': openModbusRelays,
+  'modbus-rtu-tcp': openModbusRelays,
   gpio: openGpioRelays,
   simulated: openSimulatedRelays,
 };

@@ -18,8 +18,9 @@ class Coils(ModbusSequentialDataBlock):
         if address != 6: super().setValues(address, values)
 board = ModbusSlaveContext(co=Coils(0, [False] * 8), zero_mode=True)
 shared = dict(context=ModbusServerContext(slaves={5: board}, single=False), ignore_missing_slaves=True)
+if "rtu" in sys.argv[2]: shared["framer"] = ModbusRtuFramer
 if sys.argv[1].isdigit(): StartTcpServer(address=("127.0.0.1", int(sys.argv[1])), allow_reuse_address=True, **shared)
-else: StartSerialServer(port=sys.argv[1], baudrate=19200, framer=ModbusRtuFramer, **shared)
+else: StartSerialServer(port=sys.argv[1], baudrate=19200, **shared)
 `;
 
 function start(t, command, args) {
@@ -30,9 +31,9 @@ function start(t, command, args) {
   return { child, kill };
 }
 
-/** @param where a TCP port, or a serial device */
-export function startModbusServer(t, where) {
-  const { child, kill } = start(t, '/usr/bin/python3', ['-c', SERVER, String(where)]);
+/** `where` is a TCP port or a serial device, and `spec` says how frames are sent. */
+export function startModbusServer(t, where, spec) {
+  const { child, kill } = start(t, '/usr/bin/python3', ['-c', SERVER, String(where), spec]);
   let output = '';
   child.stdout.on('data', (text) => (output += text));
   return {
