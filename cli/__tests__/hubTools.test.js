@@ -45,7 +45,7 @@ describe("the installer's commands", { concurrency: 2 }, () => {
   });
 
   it('check --key finds a radio with no keying set up', async (t) => {
-    const { flags } = await install(t, { pttType: 'NONE' });
+    const { flags } = await install(t, { pttType: 'None' });
     assert.match((await runCommand(`hub check ${flags} --key`)).stdout, /FAILED +ptt .*--ptt-type/);
     // After a failed keying the guard stays until it has unkeyed twice, for which it needs the radio.
     await sleep(3000);

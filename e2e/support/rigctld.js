@@ -38,10 +38,10 @@ async function connectTo(port) {
   return (command) => (previous = previous.catch(() => {}).then(() => exchange(command)));
 }
 
-/** Pass the `port` of one that was killed to bring it back. `pttType: 'NONE'` is a radio with no keying. */
+/** Pass the `port` of one that was killed to bring it back. `pttType: 'None'` is a radio with no keying. */
 export async function startRigctld({ port, pttType = 'RIG' } = {}) {
   port ??= await freePort();
-  const child = spawn('rigctld', ['-m', '1', '-P', pttType, '-T', HOST, '-t', String(port)], {
+  const child = spawn('rigctld', ['-m', '1', '-C', `ptt_type=${pttType}`, '-T', HOST, '-t', String(port)], {
     stdio: 'ignore',
   });
   await once(child, 'spawn');
@@ -58,7 +58,8 @@ export async function startRigctld({ port, pttType = 'RIG' } = {}) {
     pid: child.pid,
     frequencyHz,
     setFrequencyHz: (hz) => ask(`F ${hz}`),
-    isKeyed: async () => (await ask('t')) === '1',
+    isKeyed: async () => Number(await ask('t')) > 0,
+    isKeyedForData: async () => (await ask('t')) === '3',
     setKeyed: (on) => ask(`T ${on ? 1 : 0}`),
     freeze: () => freeze(child),
     thaw: () => child.kill('SIGCONT'),

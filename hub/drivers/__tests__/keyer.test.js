@@ -40,6 +40,18 @@ describe("a keyer on Hamlib's rigctld", { concurrency: 3 }, () => {
     assert.equal(await radio.isKeyed(), false);
   });
 
+  it('keys for data, which takes sound from the rear socket, only when set to', async (t) => {
+    const radio = await startRigctld({ pttType: 'RIGMICDATA' });
+    t.after(radio.kill);
+    for (const setting of ['', '?ptt=data']) {
+      const keyer = openKeyer(`${radio.url}${setting}`);
+      await keyer.key();
+      assert.deepEqual([await keyer.isKeyed(), await radio.isKeyedForData()], [true, setting !== '']);
+      await keyer.close();
+      assert.equal(await radio.isKeyed(), false);
+    }
+  });
+
   it('unkeys on opening and on closing, and stays closed', async (t) => {
     const radio = await startRigctld();
     await radio.setKeyed(true);
@@ -68,7 +80,7 @@ describe("a keyer on Hamlib's rigctld", { concurrency: 3 }, () => {
   });
 
   it('refuses to key a radio that has no keying set up', async (t) => {
-    const { keyer } = await openWithRigctld(t, { pttType: 'NONE' });
+    const { keyer } = await openWithRigctld(t, { pttType: 'None' });
     await assert.rejects(keyer.key(), { code: 'radio_did_not_key' });
   });
 

@@ -37,9 +37,11 @@ async function waitOut(mark) {
   while (existsSync(mark) && Math.abs(Date.now() - madeAtMs) < MARK_LIFE_MS) await sleep(POLL_MS);
 }
 
-export function createClaim(description) {
-  const path = pathFor(description, 'guard');
-  const markOf = (signer) => pathFor([description, signer], 'unkeying');
+export function createClaim({ host, port, chip, lines }) {
+  // The address alone, since a hub may be restarted with other settings for the same radio.
+  const radio = [host, port, chip, lines];
+  const path = pathFor(radio, 'guard');
+  const markOf = (signer) => pathFor([radio, signer], 'unkeying');
   const read = () => attempt(() => readFileSync(path, 'utf8'));
   let signature = null;
 

@@ -8,20 +8,25 @@ import { createUnkeyRetries } from './unkeyRetries.js';
 
 const NO_GUARD = { async arm() {}, disarm() {}, close() {} };
 
-/** Unkeys at once, in the background. Throws only for a malformed `spec`, never for an absent radio. */
-export function openKeyer(spec, { frequencyMHz, logger } = {}) {
+/**
+ * Unkeys at once, in the background. Throws only for a malformed `spec`, never for an absent radio.
+ * `onUnkeyed` is called when retries have made good an unkey that failed.
+ */
+export function openKeyer(spec, { frequencyMHz, logger, onUnkeyed } = {}) {
   const description = parseKeyerSpec(spec);
   const radio = openRadio(description, frequencyMHz);
   const call = createCallQueue('radio_no_answer');
   // Calls wait in a queue, so each asks at its end whether it is still the latest word on the key.
   let latestOrder = { on: false };
   let closing = null;
+  let guardAlarm = null;
 
   const retries = createUnkeyRetries({
     unkey: () => call(radio.unkey),
     onUnkeyed() {
       guard.disarm();
       logger?.info('The transmitter is confirmed unkeyed');
+      onUnkeyed?.();
     },
   });
 
@@ -29,6 +34,7 @@ export function openKeyer(spec, { frequencyMHz, logger } = {}) {
 
   function onAlarm(reason) {
     logger?.error(`${reason}: unkeying the transmitter`);
+    guardAlarm = reason;
     unkeyQuietly();
   }
 
@@ -55,6 +61,7 @@ export function openKeyer(spec, { frequencyMHz, logger } = {}) {
       await call(async (signal) => {
         await radio.tune(signal);
         await guard.arm(signal);
+        if (latestOrder === order) guardAlarm = null;
         await radio.key(signal);
       });
     } catch (error) {
@@ -66,6 +73,13 @@ export function openKeyer(spec, { frequencyMHz, logger } = {}) {
       }
       throw error;
     }
+  }
+
+  async function isKeyed() {
+    const isOn = await call(radio.isKeyed);
+    // The hub itself unkeyed, so the radio is not to blame.
+    if (guardAlarm) throw refusalFor('guard_failed', guardAlarm);
+    return isOn;
   }
 
   async function close() {
@@ -81,7 +95,7 @@ export function openKeyer(spec, { frequencyMHz, logger } = {}) {
     simulated: description.kind === 'simulated',
     check: () => call(radio.check),
     key,
-    isKeyed: () => call(radio.isKeyed),
+    isKeyed,
     unkey,
     close: () => (closing ??= close()),
   };

@@ -8,12 +8,15 @@ const [EINVAL, ENIMPL, ERJCTED, ENAVAIL, EDOM] = [1, 4, 9, 11, 17];
 const UNSUPPORTED = [ENIMPL, ENAVAIL];
 const DECLINED = [EINVAL, ERJCTED, EDOM];
 
+/** Hamlib's ptt_t. A radio keyed for data takes its sound from the rear socket, not from the microphone. */
+const KEY_COMMANDS = { on: 'T 1', mic: 'T 2', data: 'T 3' };
+
 /** Radios round to their tuning step; the narrowest channels are 6250 Hz apart. */
 const FREQUENCY_TOLERANCE_HZ = 100;
 const READ_BACK_TRIES = 5;
 const READ_BACK_PAUSE_MS = 150;
 
-export function openRigctldRadio({ host, port }, frequencyMHz) {
+export function openRigctldRadio({ host, port, ptt }, frequencyMHz) {
   const connection = createRigctldConnection({ host, port });
   const frequencyHz = frequencyMHz ? Math.round(frequencyMHz * 1e6) : null;
   let lastCommandedOn = false;
@@ -46,8 +49,8 @@ export function openRigctldRadio({ host, port }, frequencyMHz) {
   }
 
   async function isKeyed(signal) {
-    const ptt = await read('t', signal);
-    return ptt === null ? lastCommandedOn : ptt !== 0;
+    const state = await read('t', signal);
+    return state === null ? lastCommandedOn : state !== 0;
   }
 
   /** Some radios take a moment to change over. */
@@ -69,7 +72,7 @@ export function openRigctldRadio({ host, port }, frequencyMHz) {
     },
 
     async key(signal) {
-      const { code } = await send('T 1', signal);
+      const { code } = await send(KEY_COMMANDS[ptt], signal);
       if (code !== OK) {
         throw refusalFor('radio_did_not_key', `Hamlib error ${code}: check rigctld's --ptt-type`);
       }

@@ -3,5 +3,5 @@ import { openKeyer } from '../../index.js';
 
 const keyer = openKeyer(process.argv[2]);
 await keyer.key();
-process.on('message', async () => process.send(await keyer.isKeyed()));
+process.on('message', async () => process.send(await keyer.isKeyed().catch(({ code }) => code)));
 process.send('keyed');
