@@ -138,7 +138,8 @@ export class Uplink {
 
   #takeMessage(socket, message) {
     const isNew = socket.state === 'waiting';
-    if (message.type === 'ended' && isNew && this.#hasBegun && PASSING_CAUSES.includes(message.reason)) {
+    const isRefusedRedial = message.type === 'ended' && isNew && this.#hasBegun;
+    if (isRefusedRedial && (this.isAnswering || PASSING_CAUSES.includes(message.reason))) {
       this.#dialledAtMs += REDIAL_UNANSWERED_MS;
       return this.#drop(socket);
     }

@@ -39,6 +39,8 @@ export async function uploadRecording({ api }, mosqueId, bytes, fields = {}) {
 /**
  * @param options.radio a keyer for `--ptt`, such as `simulated` or a rigctld's url
  * @param options.detached gives each process a session, and so a share of the CPU, of its own, as a service has
+ * @param options.hubRoute turns the server's address into the one that the hub dials, such as a proxy's
+ * @param options.serverUrl a running server to use, instead of starting one
  * @param options.pair false leaves the hub unpaired, with its code in `pairingCode`; otherwise `admin` has added
  *   "Test Mosque", which is `mosque`
  */
@@ -51,6 +53,9 @@ export async function startStack({
   speaker,
   pair = true,
   detached,
+  hubRoute = (url) => url,
+  serverUrl,
+  name = 'Test Mosque',
 } = {}) {
   const dir = await mkdtemp(join(tmpdir(), 'mosque-'));
   const [speakerFile, radioFile] = [join(dir, 'speaker.wav'), join(dir, 'radio.wav')];
@@ -58,7 +63,9 @@ export async function startStack({
     ? ['--radio', radioOutput ?? `file:${radioFile}`, '--ptt', radio, '--frequency', '454.1']
     : [];
   const senders = [];
+  const otherStacks = [];
   let port = '0';
+  let hubUrl;
   let clockOffsetMs = 0;
 
   async function moveHubClock(message) {
@@ -87,9 +94,10 @@ export async function startStack({
 
     /** Again after `stack.hub.stop()`, with the same data and clock. */
     async startHub() {
+      hubUrl ??= await hubRoute(stack.url);
       const args = [
         '--server',
-        stack.url,
+        hubUrl,
         '--data',
         join(dir, 'hub'),
         '--speaker',
@@ -152,11 +160,18 @@ export async function startStack({
       return withHub(account);
     },
 
+    /** Another mosque on this server, with its own hub and admin, as a stack that closes with this one. */
+    async addMosque(options) {
+      const other = await startStack({ env, serverUrl: stack.url, ...options });
+      otherStacks.push(other);
+      return other;
+    },
+
     upload: (bytes, fields) => uploadRecording(stack.admin, stack.mosque.id, bytes, fields),
 
     /** `mosque-broadcast live`, with `child.stdin` open for raw samples. */
-    startLive(account = stack.admin) {
-      const sender = startProcess(['live', '--server', stack.url, '--mosque', stack.mosque.id], {
+    startLive(account = stack.admin, { server = stack.url, args = [] } = {}) {
+      const sender = startProcess(['live', '--server', server, '--mosque', stack.mosque.id, ...args], {
         env: { ...env, MOSQUE_BROADCAST_TOKEN: account.token },
         stdin: 'pipe',
       });
@@ -165,6 +180,7 @@ export async function startStack({
     },
 
     async close() {
+      await Promise.all(otherStacks.map((other) => other.close()));
       await Promise.all([...senders.map((sender) => sender.stop('SIGKILL')), stack.hub?.stop()]);
       await stack.server?.stop();
       await rm(dir, { recursive: true, force: true, maxRetries: 3 });
@@ -172,12 +188,13 @@ export async function startStack({
   };
 
   try {
-    await stack.startServer();
+    if (serverUrl) stack.url = serverUrl;
+    else await stack.startServer();
     await stack.startHub();
     stack.pairingCode = await stack.hub.printed(/Pairing code: (\w+)\n/);
     if (!pair) return stack;
     const admin = await signUp(stack.url);
-    stack.mosque = await admin.api.addMosque({ pairingCode: stack.pairingCode, name: 'Test Mosque' });
+    stack.mosque = await admin.api.addMosque({ pairingCode: stack.pairingCode, name });
     stack.admin = withHub(admin);
     await stack.waitForStatus({ online: true });
     return stack;
