@@ -1,3 +1,4 @@
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = process.env.MOSQUE_BROADCAST_APP_ID ?? 'org.mosquebroadcast.app';
@@ -26,12 +27,21 @@ const ANDROID_LIVE_PERMISSIONS = [
   'android.permission.POST_NOTIFICATIONS',
 ];
 
-// Expo's template asks for these, and the app uses none of them.
+// Expo's template and the push half of expo-notifications ask for these, and the app uses none of them.
 const ANDROID_UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'com.google.android.c2dm.permission.RECEIVE',
 ];
+
+/** The app's notifications are all local, and a free Apple account cannot sign an app that claims push. */
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
 
 export default {
   name: SYSTEM_TEXTS.en.CFBundleDisplayName,
@@ -69,12 +79,14 @@ export default {
     serverUrl: process.env.MOSQUE_BROADCAST_SERVER_URL,
   },
   plugins: [
+    withoutPush,
     'expo-asset',
     'expo-font',
     ['expo-av', { microphonePermission: SYSTEM_TEXTS.en.NSMicrophoneUsageDescription }],
     // Debug builds switch plain HTTP back on in a manifest of their own.
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
-    ['expo-localization', { supportsRTL: true, supportedLocales: Object.keys(SYSTEM_TEXTS) }],
+    // No `supportsRTL`: at each start it would put the phone's direction in place of the one that the user chose.
+    ['expo-localization', { supportedLocales: Object.keys(SYSTEM_TEXTS) }],
     [
       'expo-location',
       {
@@ -93,6 +105,8 @@ export default {
       {
         iosBackgroundMode: true,
         androidForegroundService: true,
+        // Otherwise swiping the app away would take the microphone with no word to the speaker.
+        androidFSStopWithTask: false,
         androidFSTypes: ['microphone'],
         androidPermissions: ANDROID_LIVE_PERMISSIONS,
         // Both would download prebuilt libraries, a second libopus among them.

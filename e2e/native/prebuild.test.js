@@ -69,6 +69,7 @@ describe('the projects that expo prebuild generates', () => {
     const [application] = (await readManifest()).application;
     const service = application.service.find(({ $ }) => $['android:name'].endsWith('ForegroundService'));
     assert.equal(service.$['android:foregroundServiceType'], 'microphone');
+    assert.equal(service.$['android:stopWithTask'], 'false');
     assert.equal(application.$['android:supportsRtl'], 'true');
     assert.equal(application.$['android:usesCleartextTraffic'], 'false');
     assert.match(await read('android/app/src/debug/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
@@ -78,6 +79,12 @@ describe('the projects that expo prebuild generates', () => {
     const plist = await readInfoPlist();
     assert.deepEqual(plist.UIBackgroundModes, ['audio']);
     assert.equal(plist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+  });
+
+  test('neither platform resets the chosen direction at its start, and iOS claims no push', async () => {
+    assert.equal((await readInfoPlist()).ExpoLocalization_supportsRTL, undefined);
+    assert.doesNotMatch(await read('android/app/src/main/res/values/strings.xml'), /supportsRTL/);
+    assert.doesNotMatch(await read('ios/MosqueBroadcast/MosqueBroadcast.entitlements'), /aps-environment/);
   });
 
   test('iOS explains the microphone and the location in both languages, and asks for nothing else', async () => {

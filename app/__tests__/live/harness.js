@@ -2,7 +2,7 @@
 // answers, as on a locked Android phone, so whatever passes here needs neither.
 import { Vibration } from 'react-native';
 import { createApi } from '../../../client/api.js';
-import { framePacket } from '../../../core/protocol/frames.js';
+import { encodeReceipt, readFrames } from '../../../core/protocol/frames.js';
 import { signedIn, signedOut, mosqueChosen } from '../../redux/sessionSlice';
 import { createStore } from '../../redux/store';
 import { goLive } from '../../utils/live/liveSession';
@@ -16,19 +16,12 @@ jest.mock('mosque-opus', () => ({
     return state.isExpoGo ? null : fakeOpus;
   },
 }));
+jest.mock('expo-notifications', () => require('./fakePhone').fakeNotifications);
 jest.mock('../../utils/recordings/releaseAudio', () => ({
   releaseAudio: async () => require('./fakePhone').phone.calls.push('release expo-av'),
 }));
 
 export const MOSQUE = { id: 'm1', name: 'Test Mosque', role: 'admin', perms: [], lat: null, schedule: [] };
-const QUIET_REPORT = {
-  level: 0.3,
-  bufferMs: 20,
-  jitterMs: 1,
-  concealedMs: 0,
-  droppedMs: 0,
-  waitingAdhan: null,
-};
 
 /** `{ store, queryClient, sockets }`, fresh for each test. */
 export const app = {};
@@ -37,6 +30,7 @@ export const app = {};
 class ScriptedSocket {
   readyState = 0;
   messages = [];
+  /** By sequence number. */
   frames = [];
 
   constructor() {
@@ -44,8 +38,9 @@ class ScriptedSocket {
   }
   send(data) {
     if (typeof data === 'string')
-      this.messages.push({ ...JSON.parse(data), afterFrames: this.frames.length });
-    else this.frames.push(data);
+      return this.messages.push({ ...JSON.parse(data), afterFrames: this.frames.length });
+    const { sequence, packets } = readFrames(data);
+    packets.forEach((packet, index) => (this.frames[sequence + index] = packet));
   }
   close() {
     this.readyState = 3;
@@ -59,12 +54,14 @@ class ScriptedSocket {
     this.onmessage({ data: JSON.stringify(message) });
   }
   report(fields) {
-    this.hear({ type: 'report', received: this.frames.length, remainingMs: 3e6, ...QUIET_REPORT, ...fields });
+    const received = this.frames.length;
+    if (received > 0) this.onmessage({ data: encodeReceipt(received - 1).buffer });
+    this.hear({ type: 'report', received, relayed: received, bufferMs: 20, remainingMs: 3e6, ...fields });
   }
 
   /** Every sample that was sent, in order. */
   get samples() {
-    const frameNumber = (frame) => new DataView(framePacket(frame).slice().buffer).getUint32(0);
+    const frameNumber = (frame) => new DataView(frame.slice().buffer).getUint32(0);
     return this.frames.flatMap((frame) => [...phone.encodedFrames[frameNumber(frame)]]);
   }
 }
@@ -84,10 +81,10 @@ export async function tapGoLive(options) {
 }
 
 /** The hub takes the latest socket on air. */
-export async function accept() {
+export async function accept(received = 0) {
   const socket = app.sockets.at(-1);
   socket.open();
-  socket.hear({ type: 'onAir', broadcastId: 'b1', mode: 'internet' });
+  socket.hear({ type: 'onAir', broadcastId: 'b1', mode: 'internet', received });
   await settle();
   return socket;
 }
@@ -97,9 +94,16 @@ export async function goOnAir(options) {
   return accept();
 }
 
+/** The hub confirms the end on every socket. */
+export async function confirmEnd(reason = 'stopped') {
+  for (const socket of app.sockets) socket.hear({ type: 'ended', reason });
+  await settle();
+}
+
 /** Speaks in steps of 200 ms, with the hub's report after each unless `report` is null. */
 export async function speakFor(seconds, { level, report = {} } = {}) {
   for (let step = 0; step < seconds * 5; step++) {
+    jest.setSystemTime(Date.now() + 200);
     speak(voice(9600, level));
     if (report) app.sockets.at(-1).report(report);
     await settle();
@@ -112,6 +116,7 @@ beforeEach(() => {
   globalThis.WebSocket = ScriptedSocket;
   globalThis.fetch = jest.fn(() => new Promise(() => {}));
   jest.spyOn(Vibration, 'vibrate').mockReset();
+  jest.spyOn(Vibration, 'cancel').mockReset();
   Object.assign(app, { store: createStore(), queryClient: createQueryClient(), sockets: [] });
   app.store.dispatch(signedIn({ token: 'token', user: { id: 'u1' } }));
   app.store.dispatch(mosqueChosen(MOSQUE.id));
@@ -120,7 +125,6 @@ beforeEach(() => {
 afterEach(async () => {
   app.store.dispatch(signedOut());
   await settle();
-  for (const socket of app.sockets) socket.onclose();
-  await settle();
+  await confirmEnd();
   jest.clearAllTimers();
 });

@@ -16,15 +16,14 @@ function answerLater(permission) {
 test('in Expo Go it asks for a development build, without loading the capture library', async () => {
   phone.isExpoGo = true;
   await tapGoLive();
-  expect(live().problem).toEqual({ code: 'needs_development_build', isLocal: true });
+  expect(live().problem.code).toBe('needs_development_build');
   expect(app.sockets).toHaveLength(0);
   expect(phone.calls).toEqual([]);
 });
 
-test('the microphone and the socket open side by side, and "On air" waits for the hub', async () => {
+test('the microphone opens first, and "On air" waits for the hub', async () => {
   await tapGoLive();
   expect(phone.recorder.format).toMatchObject({ sampleRate: 48000, channelCount: 1, bufferLength: 480 });
-  expect(phone.opusBitrate).toBe(64000);
   expect(live().phase).toBe('connecting');
 
   const socket = await accept();
@@ -36,7 +35,7 @@ test('expo-av lets go first, and the phone is made ready for the background befo
   await goOnAir();
   expect(phone.calls).toEqual(['release expo-av', 'session', 'start']);
   const ready = {
-    android: { isServiceRunning: true, notification: { title: 'On air', pauseActionTitle: 'Stop' } },
+    android: { isServiceRunning: true, notification: { title: 'Live broadcast', pauseActionTitle: 'Stop' } },
     ios: { isSessionActive: true, session: { category: 'record', options: [], allowHaptics: true } },
   };
   expect(phone).toMatchObject(ready[Platform.OS]);
@@ -45,7 +44,7 @@ test('expo-av lets go first, and the phone is made ready for the background befo
 test('the hub hears nothing while the user is being asked', async () => {
   const answer = answerLater('microphone');
   await tapGoLive();
-  expect(live().phase).toBe('asking');
+  expect(live()).toMatchObject({ phase: 'starting', isAsking: true });
   expect(app.sockets).toHaveLength(0);
 
   await answer('Granted');
@@ -57,11 +56,7 @@ test('a refused microphone blocks Live and leaves the hub alone', async () => {
   const answer = answerLater('microphone');
   await tapGoLive();
   await answer('Denied');
-  expect(live()).toMatchObject({
-    phase: 'failed',
-    problem: { code: 'permission_denied' },
-    acknowledges: false,
-  });
+  expect(live()).toMatchObject({ phase: 'ended', problem: { code: 'permission_denied' } });
   expect(app.sockets).toHaveLength(0);
   expect(phone.recorder).toBeNull();
 });
@@ -69,7 +64,7 @@ test('a refused microphone blocks Live and leaves the hub alone', async () => {
 test("cancelling during the prompt starts nothing later, and stops nobody else's broadcast", async () => {
   const answer = answerLater('microphone');
   await tapGoLive();
-  stopLive(app.store);
+  stopLive();
   await answer('Granted');
   expect(live().phase).toBe('off');
   expect(app.sockets).toHaveLength(0);
@@ -77,11 +72,11 @@ test("cancelling during the prompt starts nothing later, and stops nobody else's
   expect(fetch).not.toHaveBeenCalled();
 });
 
-test('a busy microphone withdraws the start', async () => {
+test('a busy microphone never puts the hub on air', async () => {
   phone.isMicrophoneBusy = true;
   await tapGoLive();
   expect(live().problem.code).toBe('microphone_busy');
-  expect(app.sockets[0]).toMatchObject({ readyState: 3, messages: [] });
+  expect(app.sockets).toHaveLength(0);
   expect(phone.notification).toBeNull();
 });
 
@@ -93,6 +88,11 @@ test("the hub's refusal is shown, and the microphone closes", async () => {
   expect(live().problem.code).toBe('busy');
   expect(phone.recorder).toBeNull();
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test('going live clears only the error that the user saw', async () => {
+  const errorAt = '2027-01-06T12:00:00.000Z';
+  expect((await goOnAir({ errorAt })).messages[0]).toMatchObject({ acknowledge: true, errorAt });
 });
 
 test('a second tap starts no second broadcast', async () => {

@@ -3,9 +3,10 @@ import { LIVE_WARNING_MS } from '../../../core/broadcastState.js';
 import { clearAlert, raiseAlert } from './deviceAlert';
 
 /** What a snapshot must tell the speaker, by a name that stays the same while it lasts. */
-function concernsOf({ phase, problem, outage, warnings, minutesLeft }, { t, refusalText }) {
+function concernsOf({ phase, problem, onAirAtMs, outage, warnings, minutesLeft }, { t, refusalText }) {
   if (phase === 'ended') {
-    return problem ? { offAir: { title: t('live.titles.offAir'), body: refusalText(problem) } } : {};
+    const title = t(onAirAtMs === null ? 'live.titles.notStarted' : 'live.titles.offAir');
+    return problem ? { offAir: { title, body: refusalText(problem) } } : {};
   }
   const texts = Object.fromEntries(
     warnings.filter((code) => code !== 'too_loud').map((code) => [code, refusalText(code)]),

@@ -76,7 +76,12 @@ export function goLive({ store, queryClient, api, mosque, ...call }) {
     api,
     mosqueId: mosque.id,
     call,
-    notificationTexts: { title: t('live.title'), text: mosque.name, stop: t('live.stop') },
+    notificationTexts: {
+      title: t('live.title'),
+      text: mosque.name,
+      stop: t('live.stop'),
+      alertNames: { warning: t('live.title'), offAir: t('live.titles.offAir') },
+    },
     onChange,
     onLevels({ microphone, hub }) {
       METERS.microphone.show(microphone);

@@ -15,6 +15,15 @@ const M4A = { isMeteringEnabled: true, android: { ...android, ...SPEECH }, ios: 
 const STATUS_INTERVAL_MS = 60;
 /** On Android, expo-av works out its decibels with the natural logarithm. */
 const METERING_BASE = Platform.OS === 'android' ? Math.E : 10;
+/** iOS's port types, best first. */
+const GOOD_INPUTS = ['USBAudio', 'LineIn', 'MicrophoneWired', 'MicrophoneBuiltIn'];
+
+/** expo-av always allows Bluetooth on iOS, so a headset or a car nearby would record at telephone quality. */
+async function avoidBluetooth(recording) {
+  const inputs = await recording.getAvailableInputs();
+  const [best] = GOOD_INPUTS.flatMap((type) => inputs.filter((input) => input.type === type));
+  if (best) await recording.setInput(best.uid);
+}
 
 /**
  * Asks for the microphone. Resolves to `{ maxSec, start({ onProgress, onInterrupted }), finish() }`.
@@ -28,7 +37,11 @@ export async function createRecorder() {
 
   async function start({ onProgress, onInterrupted }) {
     await Audio.setAudioModeAsync(RECORDING_MODE);
-    ({ recording } = await Audio.Recording.createAsync(M4A, null, STATUS_INTERVAL_MS));
+    recording = new Audio.Recording();
+    await recording.prepareToRecordAsync(M4A);
+    if (Platform.OS === 'ios') await avoidBluetooth(recording);
+    await recording.startAsync();
+    recording.setProgressUpdateInterval(STATUS_INTERVAL_MS);
     recording.setOnRecordingStatusUpdate(({ isRecording, durationMillis, metering = -160 }) => {
       // A call pauses the recorder on iOS.
       if (!isRecording) return onInterrupted();

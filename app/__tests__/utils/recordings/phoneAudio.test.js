@@ -14,7 +14,7 @@ jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('expo-av', () => ({
   Audio: {
     Sound: jest.fn(),
-    Recording: { createAsync: jest.fn() },
+    Recording: jest.fn(),
     RecordingOptionsPresets: jest.requireActual('expo-av/build/Audio/RecordingConstants')
       .RecordingOptionsPresets,
     requestPermissionsAsync: jest.fn(),
@@ -57,12 +57,18 @@ beforeEach(() => {
     session: { token: 'secret', user: { id: 'me' } },
   });
   recording = {
+    prepareToRecordAsync: async () => {},
+    getAvailableInputs: async () =>
+      ['BluetoothHFP', 'MicrophoneBuiltIn', 'CarAudio'].map((type) => ({ type, uid: type })),
+    setInput: async (uid) => (recording.input = uid),
+    startAsync: async () => (recording.startedOn = recording.input),
+    setProgressUpdateInterval() {},
     getURI: () => 'file:///take.m4a',
     stopAndUnloadAsync: jest.fn(async () => ({ durationMillis: 0 })),
     setOnRecordingStatusUpdate: (listener) => (recording.report = listener),
   };
   Audio.Sound.mockImplementation(fakeSound);
-  Audio.Recording.createAsync.mockResolvedValue({ recording });
+  Audio.Recording.mockImplementation(() => recording);
   Audio.requestPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
@@ -158,6 +164,11 @@ describe('a recording', () => {
     expect(recording.stopAndUnloadAsync).toHaveBeenCalledTimes(1);
   });
 
+  test('on iOS is not made through a Bluetooth microphone', async () => {
+    await startRecording();
+    expect(recording.startedOn).toBe('MicrophoneBuiltIn');
+  });
+
   test('closes the microphone with its screen', async () => {
     const { unmount } = await startRecording();
     await settle(unmount);
@@ -170,6 +181,6 @@ describe('a recording', () => {
     expect(result.current.note).toBe('permission_denied');
     await goLive();
     await settle(result.current.start);
-    expect(Audio.Recording.createAsync).not.toHaveBeenCalled();
+    expect(Audio.Recording).not.toHaveBeenCalled();
   });
 });

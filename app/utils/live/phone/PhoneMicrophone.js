@@ -25,7 +25,7 @@ export class PhoneMicrophone {
   #isHostOpen = false;
   #closed;
 
-  /** `notification` is Android's, as `{ title, text, stop, onStop }`. */
+  /** `notification` has the words and the button of the phone's own: `{ title, text, alertNames, stop, onStop }`. */
   constructor(notification) {
     this.#notification = notification;
   }
@@ -73,7 +73,8 @@ export class PhoneMicrophone {
       const answer = await AudioManager.requestRecordingPermissions();
       if (answer !== 'Granted') throw new Refusal('permission_denied');
     }
-    await permitAlerts(onAsking);
+    // Live must work without its notifications.
+    await permitAlerts(this.#notification.alertNames, onAsking).catch(() => {});
     await this.#host.untilInFront();
   }
 
