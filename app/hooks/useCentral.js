@@ -7,8 +7,10 @@ import { useApi } from './useApi';
 import { useMosque } from './useMosque';
 import { useNow } from './useNow';
 
-const CALL_POLL_MS = 3_000;
 const followersKey = (mosqueId) => ['followers', mosqueId];
+
+/** A city's list is hundreds of kilobytes, on the link that also carries the voice. */
+const callPollMs = (call) => Math.max(3_000, 3 * (call?.mosques.length ?? 0));
 
 /** Whether this user chooses an audience before going live or playing. */
 export function useIsCaller() {
@@ -23,6 +25,8 @@ export function useFollowers(options) {
     queryKey: followersKey(mosqueId),
     queryFn: () => api.listFollowers(mosqueId),
     refetchInterval: useIsFocused() && REFRESH_MS,
+    // Yesterday's list would give the wrong hubs and times.
+    gcTime: REFRESH_MS,
     ...options,
   });
 }
@@ -52,7 +56,7 @@ export function useCall(broadcastId) {
   return useQuery({
     queryKey: ['call', mosqueId, broadcastId],
     queryFn: () => api.getCall(mosqueId, broadcastId),
-    refetchInterval: ({ state }) => state.data?.running !== false && CALL_POLL_MS,
+    refetchInterval: ({ state }) => state.data?.running !== false && callPollMs(state.data),
     // An old list must never pass for the present.
     gcTime: 0,
   });

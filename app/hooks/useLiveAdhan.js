@@ -15,7 +15,7 @@ export function useLiveAdhan({ to, waitingAdhan }) {
   const nowMs = useNow(60_000);
   const coming = useMemo(() => comingAdhan(mosque, adhansDone, nowMs), [mosque, adhansDone, nowMs]);
   const central = useCallAdhan(to);
+  if (waitingAdhan && waitingAdhan !== central?.prayer) return { kind: 'waiting', prayer: waitingAdhan };
   if (central) return { kind: 'central', ...central };
-  if (waitingAdhan) return { kind: 'waiting', prayer: waitingAdhan };
   return coming && { kind: 'coming', ...coming };
 }

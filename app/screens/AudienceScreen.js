@@ -15,6 +15,8 @@ import { useTranslation } from '../hooks/useTranslation';
 
 const SCOPES = ['here', 'all', 'chosen'];
 const NOBODY = [];
+/** A hub that comes or goes must not move a tick box under the finger. */
+const unranked = () => 0;
 
 /** Where Go Live and Play lead at a centre. Each visit starts from this mosque alone, so no town is called by habit. */
 export default function AudienceScreen({ route }) {
@@ -72,6 +74,7 @@ export default function AudienceScreen({ route }) {
     >
       <MosqueList
         mosques={followers}
+        rankOf={scope === 'chosen' ? unranked : undefined}
         renderRow={renderRow}
         header={
           <>

@@ -5,6 +5,7 @@ import ModeCard from '../components/home/ModeCard';
 import NextPrayerCard from '../components/home/NextPrayerCard';
 import Screen from '../components/Screen';
 import VolumeCard from '../components/sound/VolumeCard';
+import TimetableEndsBanner from '../components/timetable/TimetableEndsBanner';
 import { useMosque } from '../hooks/useMosque';
 
 export default function HomeScreen() {
@@ -15,6 +16,7 @@ export default function HomeScreen() {
       <NextPrayerCard />
       <BroadcastCard />
       <Alerts />
+      <TimetableEndsBanner />
       <ModeCard />
       <VolumeCard />
       <DeviceTiles />

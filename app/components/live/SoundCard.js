@@ -98,7 +98,7 @@ export default function SoundCard({ live }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs, gap: SPACE.xs },
+  card: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
   meters: { flexDirection: 'row', gap: SPACE.md },
   line: { minHeight: TOUCH_SIZE },
   words: { flex: 1 },

@@ -11,7 +11,7 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import Medallion from './Medallion';
 
-const MEDALLION = { smallest: 140, largest: 288 };
+const MEDALLION = { smallest: 128, largest: 288 };
 const CORNER_WIDTH = 56;
 
 function CornerButton({ icon, label, isOn, style, ...props }) {
