@@ -30,9 +30,9 @@ async function authenticate(request) {
  *   `request.member` for the mosque that `mosqueId(request)` names, by default the path's `:id`.
  * - `body`, `query`: yup schemas. The handler sees only clean values. `bodyLimit` allows a larger body.
  * - `rates`: names from limits.js.
- * - `summary` and `reply`, a name in replies.js, in brackets for a list: for OpenAPI.
+ * - `summary` and `reply`, a name in replies.js, in brackets for a list. With no `reply` it answers 204.
  * - `form` (multipart) and `changes` (JSON): schemas for OpenAPI of a body that the handler checks itself.
- * - `handler(request, reply)`: returning nothing answers 204.
+ * - `handler(request, reply)`: returns the reply's body.
  */
 export function route(app, declaration) {
   const { method, url, access, body, bodyLimit, changes, query, rates = [], handler } = declaration;
@@ -58,7 +58,8 @@ export function route(app, declaration) {
     async handler(request, reply) {
       await admit(request);
       const result = await app.withinRates(rates, request, reply, () => handler(request, reply));
-      return result === undefined ? reply.code(204).send() : result;
+      // A handler that sends a file has answered already.
+      return declaration.reply ? (result ?? reply) : reply.code(204).send();
     },
   });
 }
