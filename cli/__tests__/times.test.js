@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { computeDays } from '../../core/prayerTimes.js';
+import { openSite } from '../../e2e/support/operator.js';
 import { runCommand } from './runCommand.js';
 
 describe('times', { concurrency: 2 }, () => {
@@ -20,6 +23,16 @@ describe('times', { concurrency: 2 }, () => {
     const place = { lat: -33.9, lng: 18.42, timezone: 'Africa/Johannesburg' };
     const settings = { ...place, calcMethod: 'Karachi', asrMethod: 'hanafi', offsets: { isha: -5 } };
     assert.deepEqual(JSON.parse(stdout), computeDays(settings, '2027-03-01', 3));
+  });
+
+  it('takes the days that a timetable has, without offsets, and says how it was read', async (t) => {
+    const file = join((await openSite(t)).dir, 'times.csv');
+    await writeFile(file, 'Date,Fajr,Zuhr,Asr,Maghrib,Isha\n28 March,4.12,12.18,3.42,6.38,8.03');
+    const flags =
+      '--lat 52.48 --lng -1.9 --timezone Europe/London --date 2027-03-28 --days 2 --isha-offset 9';
+    const { stdout, stderr } = await runCommand(['times', ...flags.split(' '), '--timetable', file]);
+    assert.match(stdout, /03-28 +05:12 +06:52 +13:18 +16:42 +19:38 +21:03 +timetable\n.*calculation\n/);
+    assert.match(stderr, /Columns: Fajr 2, Dhuhr 3.*moved by an hour for summer time: 1/s);
   });
 
   it('marks estimated times and those after midnight', async () => {

@@ -1,3 +1,5 @@
+import moment from 'moment-timezone';
+import { computeDays } from '../../core/prayerTimes.js';
 import { PRAYERS } from '../../core/records.js';
 
 export const CAIRO = {
@@ -9,6 +11,12 @@ export const CAIRO = {
   highLatitudeRule: 'angle',
   offsets: Object.fromEntries(PRAYERS.map((prayer) => [prayer, 0])),
 };
+
+/** A timetable's rows, each its date and five clock times. */
+export function printedRows(settings, firstDate, count) {
+  const clocks = (day) => PRAYERS.map((prayer) => moment.tz(day[prayer], settings.timezone).format('HH:mm'));
+  return computeDays(settings, firstDate, count).map((day) => [day.date, ...clocks(day)]);
+}
 
 /** Uploads an adhan, sets it to play for one prayer, and waits until the hub holds the file. */
 export async function scheduleAdhan(stack, prayer, bytes, settings = CAIRO) {

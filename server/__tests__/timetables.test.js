@@ -1,22 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import moment from 'moment-timezone';
 import { addDays, computeDays } from '../../core/prayerTimes.js';
 import { MAX_MESSAGE_BYTES } from '../../core/protocol/sockets.js';
-import { PRAYERS } from '../../core/records.js';
 import { MAX_TIMETABLE_BYTES, MAX_TIMETABLE_DAYS } from '../../core/timetable.js';
-import { CAIRO } from '../../e2e/support/schedule.js';
+import { CAIRO, printedRows } from '../../e2e/support/schedule.js';
 import { ok, startTestServer } from './support/server.js';
 import { workbook } from './support/workbook.js';
 
 const server = await startTestServer();
 const TODAY = new Date().toISOString().slice(0, 10);
 const PUBLISHER = { ...CAIRO, offsets: { fajr: 17 } };
-
-function table(firstDate, count) {
-  const clocks = (day) => PRAYERS.map((prayer) => moment.tz(day[prayer], CAIRO.timezone).format('HH:mm'));
-  return computeDays(PUBLISHER, firstDate, count).map((day) => [day.date, ...clocks(day)]);
-}
+const table = (firstDate, count) => printedRows(PUBLISHER, firstDate, count);
 
 async function locatedMosque() {
   const mosque = await server.newMosque();
