@@ -1,55 +1,45 @@
-// When one device's automation rules want it on.
+// When one device's automation rules want it on. An event is { id, atMs, on, prayer }, and keeps its id when its
+// prayer's time is moved.
 
 const MINUTE_MS = 60_000;
 
 function windowOf(day, { prayer, onBeforeMin, offAfterMin }) {
-  const prayerAtMs = Date.parse(day[prayer]);
-  return {
-    onAtMs: prayerAtMs - onBeforeMin * MINUTE_MS,
-    offAtMs: prayerAtMs + offAfterMin * MINUTE_MS,
-    onPrayer: prayer,
-    offPrayer: prayer,
-  };
+  const event = (on, afterMin) => ({
+    id: `${day.date} ${prayer} ${afterMin}`,
+    atMs: Date.parse(day[prayer]) + afterMin * MINUTE_MS,
+    on,
+    prayer,
+  });
+  return [event(true, -onBeforeMin), event(false, offAfterMin)];
 }
 
 /**
  * Windows that overlap or touch become one, so a relay never clicks off and on between them.
- * @returns {{ onAtMs, offAtMs, onPrayer, offPrayer }[]} in order; on from `onAtMs`, off from `offAtMs`
+ * @returns the windows in order, each as [on event, off event]
  */
 export function ruleWindows(days, rules) {
   const enabledRules = rules.filter((rule) => rule.enabled);
   const windows = days
     .flatMap((day) => enabledRules.map((rule) => windowOf(day, rule)))
-    .filter(({ onAtMs, offAtMs }) => onAtMs < offAtMs)
-    .sort((first, second) => first.onAtMs - second.onAtMs);
+    .filter(([on, off]) => on.atMs < off.atMs)
+    .sort(([first], [second]) => first.atMs - second.atMs);
 
   const merged = [];
-  for (const window of windows) {
+  for (const [on, off] of windows) {
     const open = merged[merged.length - 1];
-    if (!open || window.onAtMs > open.offAtMs) {
-      merged.push(window);
-    } else if (window.offAtMs > open.offAtMs) {
-      open.offAtMs = window.offAtMs;
-      open.offPrayer = window.offPrayer;
-    }
+    if (!open || on.atMs > open[1].atMs) merged.push([on, off]);
+    else if (off.atMs > open[1].atMs) open[1] = off;
   }
   return merged;
 }
 
-function eventsOf(windows) {
-  return windows.flatMap((window) => [
-    { atMs: window.onAtMs, on: true, prayer: window.onPrayer },
-    { atMs: window.offAtMs, on: false, prayer: window.offPrayer },
-  ]);
-}
-
-/** The switching at or last before `nowMs`, as { atMs, on, prayer }, or null. */
+/** The event at or last before `nowMs`, or null. */
 export function lastRuleEvent(windows, nowMs) {
-  const past = eventsOf(windows).filter(({ atMs }) => atMs <= nowMs);
+  const past = windows.flat().filter(({ atMs }) => atMs <= nowMs);
   return past.pop() ?? null;
 }
 
-/** The first switching after `nowMs`, as { atMs, on, prayer }, or null. */
+/** The first event after `nowMs`, or null. */
 export function nextRuleEvent(windows, nowMs) {
-  return eventsOf(windows).find(({ atMs }) => atMs > nowMs) ?? null;
+  return windows.flat().find(({ atMs }) => atMs > nowMs) ?? null;
 }

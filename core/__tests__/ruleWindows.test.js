@@ -11,17 +11,19 @@ const rule = (prayer, onBeforeMin, offAfterMin) => ({ prayer, onBeforeMin, offAf
 
 it("merges one day's Isha with the next day's Fajr, and names the prayer at each end", () => {
   const days = [
-    { fajr: '2027-06-20T01:30:00Z', isha: '2027-06-20T22:30:00Z' },
-    { fajr: '2027-06-21T01:30:00Z', isha: '2027-06-21T22:30:00Z' },
+    { date: '2027-06-20', fajr: '2027-06-20T01:30:00Z', isha: '2027-06-20T22:30:00Z' },
+    { date: '2027-06-21', fajr: '2027-06-21T01:30:00Z', isha: '2027-06-21T22:30:00Z' },
   ];
   const windows = ruleWindows(days, [rule('isha', 10, 120), rule('fajr', 60, 20)]);
   assert.equal(windows.length, 3);
   assert.deepEqual(lastRuleEvent(windows, at('21T00:30')), {
+    id: '2027-06-20 isha -10',
     atMs: at('20T22:20'),
     on: true,
     prayer: 'isha',
   });
   assert.deepEqual(nextRuleEvent(windows, at('21T00:30')), {
+    id: '2027-06-21 fajr 20',
     atMs: at('21T01:50'),
     on: false,
     prayer: 'fajr',

@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/refusal.js';
-import { lastRuleEvent, nextRuleEvent, ruleWindows } from '../../core/ruleWindows.js';
+import { nextRuleEvent, ruleWindows } from '../../core/ruleWindows.js';
 import { Relay } from './relay.js';
-import { restingMemory, updatedMemory } from './relayMemory.js';
+import { manualMemory, memoriesSchema, restingMemory, updatedMemory } from './relayMemory.js';
 
 /** Finds a board that lost power and came back with every relay off. */
 const READ_BACK_MS = 60_000;
@@ -9,27 +9,47 @@ const RETRY_MS = 5000;
 
 /**
  * Keeps each relay in the state that is due now. That state is worked out from the rules and what
- * `store.state.relays` remembers of each channel, and never from events seen, so a restart, an outage or a jump
+ * the hub remembers of each channel, and never from events seen, so a restart, an outage or a jump
  * of the clock needs no special case.
  */
 export class Automation {
-  #parts;
+  #hasBoard;
+  #memories;
+  #config;
+  #days;
+  #troubles;
+  #time;
+  #clock;
+  #openRelay;
   #relays = new Map();
-  #events = new WeakMap();
+  #windows = new WeakMap();
   #heldOn = new Set();
   #timer;
   #retryTimer;
   #isStopped = false;
 
-  /** @param parts { board, store, outbox, timetable, time, clock, onChange } */
-  constructor(parts) {
-    this.#parts = parts;
+  /** `board` is null on a hub without relays. */
+  constructor({ board, store, config, outbox, days, troubles, time, clock, onChange }) {
+    this.#hasBoard = Boolean(board);
+    this.#memories = store.fact('relays', {}, memoriesSchema);
+    this.#config = config;
+    this.#days = days;
+    this.#troubles = troubles;
+    this.#time = time;
+    this.#clock = clock;
+    this.#openRelay = (channel) => new Relay(channel, { board, outbox, clock, onChange });
+    // The first release did not note which device a memory was of.
+    for (const { id, relayChannel } of this.devices) {
+      const memory = this.#memories.value[relayChannel];
+      if (memory && !memory.deviceId) this.#remember(relayChannel, { ...memory, deviceId: id });
+    }
   }
 
   get devices() {
-    return (this.#parts.board && this.#parts.store.state.config?.devices) || [];
+    return (this.#hasBoard && this.#config.current?.devices) || [];
   }
 
+  /** The state of each channel that the board has told. */
   get channels() {
     const known = [...this.#relays.values()].filter(({ isOn }) => isOn !== null);
     return Object.fromEntries(known.map(({ channel, isOn }) => [channel, isOn]));
@@ -37,15 +57,14 @@ export class Automation {
 
   stop() {
     this.#isStopped = true;
-    this.#parts.clock.clearTimeout(this.#timer);
-    this.#parts.clock.clearTimeout(this.#retryTimer);
+    this.#clock.clearTimeout(this.#timer);
+    this.#clock.clearTimeout(this.#retryTimer);
   }
 
   update() {
-    if (!this.#parts.board || this.#isStopped) return;
-    const remembered = Object.keys(this.#parts.store.state.relays).map(Number);
+    if (!this.#hasBoard || this.#isStopped) return;
     this.#sleepUntilNextEvent();
-    this.#alignAll([...new Set([...this.devices.map(({ relayChannel }) => relayChannel), ...remembered])]);
+    this.#alignAll(this.#channelsInUse);
   }
 
   /** Keeps a device on whatever its rules say. Resolves to its Relay once on, or to null if it is not. */
@@ -63,31 +82,35 @@ export class Automation {
 
   /** Lasts until the device's next rule event. A switch that fails is refused, and does not happen later. */
   async switchByHand(channel, on, { userId, isOverdue }) {
-    const { store, time } = this.#parts;
     const device = this.#deviceOn(channel);
     if (!device) throw new Refusal('not_found');
     if (!on) this.#heldOn.delete(channel);
     const relay = this.#relay(channel);
     let undo = () => {};
+    let saving;
 
     const refusal = await relay.align(() => {
       if (isOverdue()) return null;
-      const before = store.state.relays[channel];
+      const before = this.#memories.value[channel];
       undo = () => this.#remember(channel, before);
-      const atMs = time.isTrusted ? time.now() : null;
-      store.state.relays[channel] = { deviceName: device.name, on, byHand: true, atMs };
+      saving = this.#remember(channel, manualMemory(device, on, this.#rulesNow(device)));
       return { on, userId, facts: { deviceName: device.name } };
     });
     const failure = refusal ?? (relay.isOn === on ? null : new Refusal('relay_no_answer'));
-    // The relay has switched, so a disk that fails only keeps the override from outlasting a restart.
-    if (!failure) return void (await store.save());
+    // Waits for the disk, but the relay has switched: a failed save only keeps that from outlasting a restart.
+    if (!failure) return void (await saving);
     undo();
     this.update();
     throw failure;
   }
 
+  get #channelsInUse() {
+    const remembered = Object.keys(this.#memories.value).map(Number);
+    return [...new Set([...this.devices.map(({ relayChannel }) => relayChannel), ...remembered])];
+  }
+
   #relay(channel) {
-    if (!this.#relays.has(channel)) this.#relays.set(channel, new Relay(channel, this.#parts));
+    if (!this.#relays.has(channel)) this.#relays.set(channel, this.#openRelay(channel));
     return this.#relays.get(channel);
   }
 
@@ -96,21 +119,21 @@ export class Automation {
   }
 
   #remember(channel, memory) {
-    const { store } = this.#parts;
-    if (memory === store.state.relays[channel]) return;
-    if (memory) store.state.relays[channel] = memory;
-    else delete store.state.relays[channel];
-    store.save();
+    const { [channel]: before, ...others } = this.#memories.value;
+    if (memory !== before) return this.#memories.set(memory ? { ...others, [channel]: memory } : others);
   }
 
   /** Only the stuck ones are tried again: behind all the others on a slow board, they would never get a turn. */
   async #alignAll(channels) {
-    const { clock } = this.#parts;
     await Promise.all(channels.map((channel) => this.#align(channel)));
-    const stuck = [...this.#relays.values()].filter(({ isStuck }) => isStuck).map(({ channel }) => channel);
-    clock.clearTimeout(this.#retryTimer);
+    const relays = this.#channelsInUse.map((channel) => this.#relay(channel));
+    const stuck = relays.filter(({ needsAnotherTry }) => needsAnotherTry).map(({ channel }) => channel);
+    if (relays.length > 0 && relays.every(({ isSilent }) => isSilent))
+      this.#troubles.raise('relay_no_answer');
+    else this.#troubles.clear('relay_no_answer');
+    this.#clock.clearTimeout(this.#retryTimer);
     if (stuck.length > 0 && !this.#isStopped)
-      this.#retryTimer = clock.setTimeout(() => this.#alignAll(stuck), RETRY_MS);
+      this.#retryTimer = this.#clock.setTimeout(() => this.#alignAll(stuck), RETRY_MS);
   }
 
   async #align(channel) {
@@ -123,10 +146,9 @@ export class Automation {
 
   /** What `Relay.align` should do with a channel now. */
   #wanted(channel) {
-    const { store, time } = this.#parts;
     const device = this.#deviceOn(channel);
     if (device) this.#remember(channel, this.#currentMemory(device));
-    const memory = store.state.relays[channel];
+    const memory = this.#memories.value[channel];
     if (!memory) return null;
 
     const facts = { deviceName: device?.name ?? memory.deviceName };
@@ -134,7 +156,7 @@ export class Automation {
     // Nobody could switch a removed device off from the app.
     if (!device) return { on: isHeld, facts };
     // Without the time, nobody knows whether the rule still holds.
-    const isInDoubt = memory.on && !memory.byHand && !time.isTrusted;
+    const isInDoubt = memory.on && !memory.byHand && !this.#time.isTrusted;
     if (isHeld && (!memory.on || isInDoubt)) return { on: true, facts };
     if (isInDoubt) return null;
     if (memory.byHand) return { on: memory.on, facts };
@@ -142,33 +164,29 @@ export class Automation {
   }
 
   #currentMemory(device) {
-    const { store, time } = this.#parts;
-    const { name: deviceName, relayChannel } = device;
-    let memory = store.state.relays[relayChannel];
-    if (time.isTrusted) {
-      const nowMs = time.now();
-      const event = this.#eventsAround(device, nowMs).last;
-      memory = updatedMemory(memory, { deviceName, event, nowMs });
-    }
-    return memory ?? restingMemory(deviceName, this.#relay(relayChannel).isOn ?? false);
+    const stored = this.#memories.value[device.relayChannel];
+    // A new device is left as it is found, unless another device left the channel so.
+    const isFoundOn = !stored && this.#relay(device.relayChannel).isOn === true;
+    const memory = stored?.deviceId === device.id ? stored : restingMemory(device, isFoundOn);
+    return this.#time.isTrusted ? updatedMemory(memory, device, this.#rulesNow(device)) : memory;
   }
 
-  /** The device's `last` and `next` rule events, either of which may be null. */
-  #eventsAround(device, nowMs) {
-    const around = this.#parts.timetable.around(nowMs);
-    const known = this.#events.get(device);
-    if (known?.around === around && known.last?.atMs <= nowMs && nowMs < known.next?.atMs) return known;
-    const windows = ruleWindows(around?.days ?? [], device.rules);
-    const events = { around, last: lastRuleEvent(windows, nowMs), next: nextRuleEvent(windows, nowMs) };
-    this.#events.set(device, events);
-    return events;
+  /** The device's rule `windows` around `nowMs`, which is null until the clock is trusted. */
+  #rulesNow(device) {
+    if (!this.#time.isTrusted) return { windows: [], nowMs: null };
+    const nowMs = this.#time.now();
+    const around = this.#days.around(nowMs);
+    if (this.#windows.get(device)?.around !== around)
+      this.#windows.set(device, { around, windows: ruleWindows(around?.days ?? [], device.rules) });
+    return { windows: this.#windows.get(device).windows, nowMs };
   }
 
   #sleepUntilNextEvent() {
-    const { clock, time } = this.#parts;
-    const nowMs = time.now();
-    const eventsMs = this.devices.map((device) => this.#eventsAround(device, nowMs).next?.atMs ?? Infinity);
-    clock.clearTimeout(this.#timer);
-    this.#timer = clock.setTimeout(() => this.update(), Math.min(nowMs + READ_BACK_MS, ...eventsMs) - nowMs);
+    const waitsMs = this.devices.map((device) => {
+      const { windows, nowMs } = this.#rulesNow(device);
+      return (nextRuleEvent(windows, nowMs)?.atMs ?? Infinity) - nowMs;
+    });
+    this.#clock.clearTimeout(this.#timer);
+    this.#timer = this.#clock.setTimeout(() => this.update(), Math.min(READ_BACK_MS, ...waitsMs));
   }
 }

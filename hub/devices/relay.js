@@ -1,25 +1,36 @@
+import pLimit from 'p-limit';
 import { Refusal } from '../../core/refusal.js';
 
-/** One channel of the board: its last known state, and switching that is read back and logged. */
+/** One channel of the board: its state as read, and switching that is read back and logged. */
 export class Relay {
-  #parts;
-  #queue = Promise.resolve();
+  #board;
+  #outbox;
+  #clock;
+  #onChange;
+  #oneAtATime = pLimit(1);
+  #wasLastOn = null;
   #failedToBe = null;
 
-  /** As last read back; null until then. */
-  isOn = null;
+  /** Whether the board left the latest question about it unanswered. */
+  isSilent = false;
   /** The uptime when the hub switched it on. One that was found on has been on for long enough. */
   onSinceMs = -Infinity;
 
-  /** @param parts { board, outbox, clock, onChange } */
-  constructor(channel, parts) {
+  constructor(channel, { board, outbox, clock, onChange }) {
     this.channel = channel;
-    this.#parts = parts;
+    this.#board = board;
+    this.#outbox = outbox;
+    this.#clock = clock;
+    this.#onChange = onChange;
   }
 
-  /** Whether the last try left it in the wrong state. */
-  get isStuck() {
-    return this.#failedToBe !== null;
+  /** Null unless the board has said: a silent one may have lost power, or switched without confirming. */
+  get isOn() {
+    return this.isSilent ? null : this.#wasLastOn;
+  }
+
+  get needsAnotherTry() {
+    return this.isSilent || this.#failedToBe !== null;
   }
 
   /**
@@ -27,23 +38,22 @@ export class Relay {
    * or { on, action, userId, facts }. Resolves to null, or to the Refusal that stopped it.
    */
   align(decide) {
-    return (this.#queue = this.#queue.then(() => this.#align(decide)));
+    return this.#oneAtATime(() => this.#align(decide));
   }
 
   async #align(decide) {
-    const { board, clock, outbox } = this.#parts;
     let wanted = null;
     const log = (result, more) => {
       const { on, action = on ? 'device_on' : 'device_off', userId, facts } = wanted;
-      outbox.add({ action, result, userId, facts: { ...facts, on, ...more } });
+      this.#outbox.add({ action, result, userId, facts: { ...facts, on, ...more } });
     };
     try {
-      this.#note(await board.read(this.channel));
+      this.#note(await this.#board.read(this.channel));
       wanted = decide();
       const needsSwitching = wanted && wanted.on !== this.isOn;
       if (needsSwitching) {
-        await board.set(this.channel, wanted.on);
-        if (wanted.on) this.onSinceMs = clock.uptime();
+        await this.#board.set(this.channel, wanted.on);
+        if (wanted.on) this.onSinceMs = this.#clock.uptime();
         this.#note(wanted.on);
       }
       if (needsSwitching || wanted?.userId) log('ok');
@@ -51,8 +61,9 @@ export class Relay {
       return null;
     } catch (error) {
       const refusal = Refusal.from(error);
+      this.#note(this.#wasLastOn, refusal.code === 'relay_no_answer');
       wanted ??= decide();
-      if (!wanted || (wanted.on === this.isOn && !wanted.userId)) {
+      if (!wanted || (wanted.on === this.#wasLastOn && !wanted.userId)) {
         this.#failedToBe = null;
         return refusal;
       }
@@ -63,9 +74,10 @@ export class Relay {
     }
   }
 
-  #note(isOn) {
-    if (isOn === this.isOn) return;
-    this.isOn = isOn;
-    this.#parts.onChange();
+  #note(isOn, isSilent = false) {
+    if (isOn === this.#wasLastOn && isSilent === this.isSilent) return;
+    this.#wasLastOn = isOn;
+    this.isSilent = isSilent;
+    this.#onChange();
   }
 }

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { addDays } from '../../core/prayerTimes.js';
-import { PRAYERS } from '../../core/records.js';
-import { adhansOf, DAY_MS, keyOf } from './adhanTimes.js';
+import { MINUTE_MS } from '../time/clock.js';
+import { AdhanDuty } from './adhanDuty.js';
+import { AdhanLedger } from './adhanLedger.js';
+import { adhansOf, keyOf } from './adhanTimes.js';
 import { DueAdhan } from './dueAdhan.js';
 
 /** Time to end a recording, start the decoder and note the adhan on disk. Lead-in and warm-up come on top. */
@@ -9,91 +10,150 @@ const PREPARE_MS = 2000;
 /** The longest that a radio takes to prove dead. */
 const RADIO_CHECK_MS = 3000;
 const FETCH_AGAIN_MS = 5000;
-const LONGEST_SLEEP_MS = 10 * 60_000;
-const CATCH_UP_DAYS = 30;
+const LONGEST_SLEEP_MS = 10 * MINUTE_MS;
+/** A live call this early still counts, since the times of a district's mosques differ by minutes. */
+const EARLY_CALL_MS = 5 * MINUTE_MS;
 
-const isAdhanByHand = (plan) => plan?.kind === 'recording' && plan.recording.category === 'adhan';
-const outranksAdhan = (plan) => plan?.kind === 'live' || plan?.kind === 'adhan' || isAdhanByHand(plan);
+const isAdhanByHand = (holder) => holder?.kind === 'recording' && holder.category === 'adhan';
+const outranksAdhan = (holder) =>
+  holder?.kind === 'live' || holder?.kind === 'adhan' || isAdhanByHand(holder);
 
 /** Starts each scheduled adhan on time, or logs why it did not. Call `update` whenever anything changes. */
 export class AdhanScheduler {
-  #parts;
+  #ledger;
+  #duty;
+  #days;
+  #config;
+  #mode;
+  #controller;
+  #amplifier;
+  #cache;
+  #time;
+  #clock;
+  #leadInMs;
+  #onChange;
+
   #memo = { adhans: [] };
   /** A DueAdhan for each adhan whose turn has come, by key. */
   #due = new Map();
-  #waiting = null;
+  #awaitingCall = null;
   #startedUptimeMs;
   #timer;
 
-  /** @param parts { store, ledger, timetable, controller, amplifier, cache, time, clock, leadInMs, onChange } */
-  constructor(parts) {
-    this.#parts = parts;
-    this.#startedUptimeMs = parts.clock.uptime();
-    parts.controller.on('adhanEnded', (ended) => this.#onEnded(ended));
+  /** The adhan whose time has come, and which waits for a broadcast to end. */
+  waiting = null;
+
+  constructor({
+    store,
+    outbox,
+    days,
+    config,
+    mode,
+    controller,
+    amplifier,
+    cache,
+    time,
+    clock,
+    leadInMs,
+    onChange,
+  }) {
+    this.#ledger = new AdhanLedger({ store, outbox, time, clock });
+    this.#duty = new AdhanDuty({ store, clock });
+    this.#days = days;
+    this.#config = config;
+    this.#mode = mode;
+    this.#controller = controller;
+    this.#amplifier = amplifier;
+    this.#cache = cache;
+    this.#time = time;
+    this.#clock = clock;
+    this.#leadInMs = leadInMs;
+    this.#onChange = onChange;
+    this.#startedUptimeMs = clock.uptime();
+    controller.on('adhanEnded', (ended) => this.#onEnded(ended));
+    controller.on('calledLive', (adhan, userId) => {
+      if (this.#isOpen(adhan, time.now())) this.#ledger.skip(adhan, 'called_live', userId);
+    });
   }
 
-  /** The prayer whose adhan is due and waits for a broadcast to end. */
-  get waitingPrayer() {
-    return this.#waiting?.prayer ?? null;
+  get status() {
+    const { around, adhans } = this.#memo;
+    const nowMs = this.#time.now();
+    const done = adhans.filter(
+      (adhan) => adhan.date >= addDays(around.today, -1) && !this.#ledger.isOpen(adhan, nowMs),
+    );
+    return {
+      waitingAdhan: this.waiting?.prayer ?? null,
+      awaitingCall: this.#awaitingCall?.prayer ?? null,
+      adhanAlerts: this.#ledger.alerts,
+      adhansDone: done.map(({ date, prayer }) => ({ date, prayer })),
+    };
   }
 
-  skipWaiting(userId) {
-    if (this.#waiting) this.#parts.ledger.skip(this.#waiting, 'called_live', userId);
-    this.#waiting = null;
+  /** The adhan that a live call for this prayer would stand for now, or null. */
+  currentAdhan(prayer) {
+    const nowMs = this.#time.now();
+    const isCurrent = ({ atMs, overMs }) => atMs - EARLY_CALL_MS <= nowMs && nowMs < overMs;
+    return this.#memo.adhans.find((adhan) => adhan.prayer === prayer && isCurrent(adhan)) ?? null;
+  }
+
+  forgetMosque() {
+    this.#duty.forgetMosque();
+    this.#ledger.forgetAlerts();
   }
 
   stop() {
-    this.#parts.clock.clearTimeout(this.#timer);
+    this.#clock.clearTimeout(this.#timer);
   }
 
   update() {
-    const { clock, time, onChange } = this.#parts;
     this.stop();
-    if (!time.isTrusted) return;
-    const nowMs = time.now();
-    this.#arm(nowMs);
+    if (!this.#time.isTrusted) return;
+    const nowMs = this.#time.now();
+    this.#duty.followClock(nowMs);
+    this.#duty.followSwitches(this.#days.settings && this.#config.current, nowMs);
     this.#reconsider(nowMs);
     this.#catchUp(nowMs);
 
-    const waited = this.#waiting;
-    this.#waiting = null;
+    const [waited, awaited] = [this.waiting, this.#awaitingCall];
+    this.waiting = this.#awaitingCall = null;
     if (waited) this.#dueFor(waited).heldUntil(nowMs);
-    const open = this.#adhans(nowMs).filter((adhan) => this.#isOpen(adhan, nowMs));
-    const wakeMs = Math.min(nowMs + LONGEST_SLEEP_MS, ...open.map((adhan) => this.#attend(adhan, nowMs)));
+    const open = this.#adhans(nowMs).filter((adhan) => adhan.row && this.#isOpen(adhan, nowMs));
+    const wakesMs = open.map((adhan) => this.#attend(adhan, nowMs) - nowMs);
     this.#forgetAllBut([...open, this.#calling]);
-    if (this.#waiting?.prayer !== waited?.prayer) onChange();
-    this.#timer = clock.setTimeout(() => this.update(), wakeMs - nowMs);
+    if (this.waiting !== waited || this.#awaitingCall !== awaited) this.#onChange();
+    const sleepMs = Math.min(this.#duty.doubtLeftMs || LONGEST_SLEEP_MS, ...wakesMs);
+    this.#timer = this.#clock.setTimeout(() => this.update(), sleepMs);
   }
 
   /** The adhan that is connecting or playing, if any. */
   get #calling() {
-    return this.#parts.controller.current?.plan.adhan;
+    return this.#controller.holder?.adhan;
   }
 
   get #leadMs() {
-    const { store, amplifier, leadInMs } = this.#parts;
-    if (store.state.mode !== 'radio') return PREPARE_MS + amplifier.warmUpMs;
-    return PREPARE_MS + Math.max(leadInMs, RADIO_CHECK_MS + amplifier.warmUpMs);
+    const { warmUpMs } = this.#amplifier;
+    if (this.#mode.current !== 'radio') return PREPARE_MS + warmUpMs;
+    return PREPARE_MS + Math.max(this.#leadInMs, RADIO_CHECK_MS + warmUpMs);
   }
 
   #adhans(nowMs) {
-    const around = this.#parts.timetable.around(nowMs);
-    if (this.#memo.around === around) return this.#memo.adhans;
-    const wereAhead = this.#memo.adhans.filter(({ atMs }) => atMs > nowMs).map(keyOf);
-    const adhans = adhansOf(around?.days ?? []);
-    for (const adhan of adhans) adhan.wasMovedToPast = adhan.atMs < nowMs && wereAhead.includes(keyOf(adhan));
-    this.#memo = { around, adhans };
+    const [around, config] = [this.#days.around(nowMs), this.#config.current];
+    if (this.#memo.around === around && this.#memo.config === config) return this.#memo.adhans;
+    const adhans = around ? adhansOf(around.days, config) : [];
+    for (const before of this.#memo.adhans.filter((adhan) => this.#isOpen(adhan, nowMs))) {
+      const moved = adhans.find((adhan) => keyOf(adhan) === keyOf(before) && adhan.startMs < before.startMs);
+      if (!moved) continue;
+      this.#duty.extendTo(moved);
+      this.#dueFor(moved).obstacle = 'not_due';
+    }
+    this.#memo = { around, config, adhans };
     return adhans;
   }
 
-  #recordingFor(prayer) {
-    const { store, timetable } = this.#parts;
-    const row = timetable.settings && store.state.config.schedule.find((other) => other.prayer === prayer);
-    return row?.autoPlay ? row.recording : null;
-  }
-
   #dueFor(adhan) {
-    if (!this.#due.has(keyOf(adhan))) this.#due.set(keyOf(adhan), new DueAdhan());
+    if (!this.#due.has(keyOf(adhan)))
+      this.#due.set(keyOf(adhan), new DueAdhan(this.#ledger.heldUntilMs(adhan)));
     return this.#due.get(keyOf(adhan));
   }
 
@@ -103,134 +163,127 @@ export class AdhanScheduler {
   }
 
   #isOpen(adhan, nowMs) {
-    const { store, ledger } = this.#parts;
-    const armedSinceMs = store.state.armedSinceMs[adhan.prayer];
-    const isArmed = armedSinceMs !== undefined && (adhan.atMs >= armedSinceMs || adhan.wasMovedToPast);
-    return isArmed && ledger.isOpen(adhan, nowMs);
-  }
-
-  /** Switching auto-play on in the afternoon neither calls the morning's adhans nor reports them missed. */
-  #arm(nowMs) {
-    const { store } = this.#parts;
-    const { armedSinceMs } = store.state;
-    for (const prayer of PRAYERS) {
-      const sinceMs = this.#recordingFor(prayer) ? Math.min(armedSinceMs[prayer] ?? nowMs, nowMs) : undefined;
-      if (sinceMs === armedSinceMs[prayer]) continue;
-      armedSinceMs[prayer] = sinceMs;
-      store.save();
-    }
+    const hasWaited = this.#ledger.heldUntilMs(adhan) > adhan.atMs;
+    return (hasWaited || this.#duty.covers(adhan)) && this.#ledger.isOpen(adhan, nowMs);
   }
 
   /** Undoes what a fast clock settled too soon. */
   #reconsider(nowMs) {
-    const { controller, ledger } = this.#parts;
     // One that is still connecting finds out by itself that it is no longer due.
-    const connectingKey = this.#calling && !controller.hasSounded && keyOf(this.#calling);
-    for (const adhan of this.#adhans(nowMs))
-      if (adhan.atMs > nowMs && keyOf(adhan) !== connectingKey) ledger.reconsider(adhan, nowMs);
+    const connectingKey = this.#calling && !this.#controller.holder.hasSounded && keyOf(this.#calling);
+    const ahead = this.#adhans(nowMs).filter((adhan) => adhan.atMs > nowMs && keyOf(adhan) !== connectingKey);
+    for (const adhan of ahead) {
+      this.#ledger.reopenIfMissed(adhan);
+      if (this.#duty.doubtLeftMs === 0) this.#ledger.reportIfEarly(adhan, nowMs);
+    }
   }
 
-  /** Logs the adhans of the days when the hub was off, up to where the timetable's own days begin. */
+  /** Logs the adhans of the days when the hub was off, up to where the days around now begin. */
   #catchUp(nowMs) {
-    const { store, ledger, timetable } = this.#parts;
-    const today = timetable.around(nowMs)?.today;
-    const settledDate = store.state.settledDate ?? today;
-    if (!today || store.state.settledDate === today) return;
-    const daysOff = Math.min(CATCH_UP_DAYS, (Date.parse(today) - Date.parse(settledDate)) / DAY_MS);
-    const days = daysOff > 1 ? timetable.days(addDays(today, -daysOff - 1), daysOff - 1) : [];
-    for (const adhan of adhansOf(days))
-      if (this.#isOpen(adhan, nowMs)) ledger.logMissed(adhan, 'hub_not_ready');
-    store.state.settledDate = today;
-    store.save();
+    const today = this.#days.around(nowMs)?.today;
+    const daysOff = today ? this.#duty.settle(today) : 0;
+    if (daysOff <= 1) return;
+    const days = this.#days.from(addDays(today, -daysOff - 1), daysOff - 1);
+    for (const adhan of adhansOf(days, this.#config.current))
+      if (this.#isOpen(adhan, nowMs)) this.#ledger.logMissed(adhan, 'hub_not_ready');
   }
 
   /** Does what one adhan needs now, and returns when to look at it again. A change always brings us back. */
   #attend(adhan, nowMs) {
-    const { cache, controller, ledger, onChange } = this.#parts;
-    const prepareAtMs = adhan.atMs - this.#leadMs;
-    if (nowMs < prepareAtMs) {
+    const prepareAtMs = adhan.startMs - this.#leadMs;
+    const turnMs = Math.min(adhan.atMs, prepareAtMs);
+    if (nowMs < turnMs) {
       this.#due.delete(keyOf(adhan));
-      return prepareAtMs;
+      return turnMs;
     }
 
     // One that a wrong clock had settled is from here on like any other, and may wait or be missed.
-    ledger.release(adhan);
+    this.#ledger.release(adhan);
     const due = this.#dueFor(adhan);
-    if (nowMs >= due.tooLateMs(adhan)) {
-      ledger.miss(adhan, adhan.wasMovedToPast ? 'not_due' : due.obstacle);
-      onChange();
-      return Infinity;
+    if (nowMs >= due.tooLateMs(adhan)) return this.#giveUp(adhan, due);
+    if (outranksAdhan(this.#controller.holder)) return this.#giveWay(adhan, nowMs);
+    if (nowMs < prepareAtMs) {
+      this.#awaitingCall = adhan;
+      return prepareAtMs;
     }
-    if (outranksAdhan(controller.current?.plan)) return this.#giveWay(adhan, nowMs);
     if (nowMs < due.notBeforeMs) return due.notBeforeMs;
 
-    const recording = this.#recordingFor(adhan.prayer);
-    if (!cache.has(recording)) {
+    if (!this.#cache.has(adhan.row.recording)) {
       // The hub stays free meanwhile, so that someone can call it live.
       due.obstacle = 'download_failed';
-      cache.fetch(recording).then(onChange, () => {});
+      this.#cache.fetch(adhan.row.recording).then(this.#onChange, () => {});
       return Math.min(nowMs + FETCH_AGAIN_MS, due.tooLateMs(adhan));
     }
-    if (controller.current) controller.cut('gave_way_to_adhan');
-    else this.#call(adhan, recording, due);
+    if (this.#controller.holder) this.#controller.cut('gave_way_to_adhan');
+    else this.#call(adhan, due);
+    return Infinity;
+  }
+
+  #giveUp(adhan, due) {
+    if (this.#duty.doubtLeftMs > 0) return Infinity;
+    const { holder } = this.#controller;
+    if (holder?.calledPrayer === adhan.prayer) this.#ledger.skip(adhan, 'called_live', holder.userId);
+    else this.#ledger.miss(adhan, due.obstacle);
+    this.#onChange();
     return Infinity;
   }
 
   #giveWay(adhan, nowMs) {
-    const { controller, ledger } = this.#parts;
     if (nowMs < adhan.atMs) return adhan.atMs;
-    const { plan, status } = controller.current;
-    if (isAdhanByHand(plan) && controller.hasSounded && !status.ending) {
-      ledger.skip(adhan, 'adhan_already_playing');
+    const { holder } = this.#controller;
+    if (isAdhanByHand(holder) && holder.hasSounded && !holder.isEnding) {
+      this.#ledger.skip(adhan, 'adhan_already_playing');
+      this.#onChange();
       return Infinity;
     }
-    this.#waiting = adhan;
-    return adhan.overMs;
+    this.waiting = adhan;
+    return Math.min(adhan.overMs, this.#ledger.hold(adhan, nowMs));
   }
 
-  #call(adhan, recording, due) {
-    const { clock, controller, ledger, time } = this.#parts;
-    const { date, prayer, atMs } = adhan;
-    const wasDueBeforeStart = time.now() - atMs > clock.uptime() - this.#startedUptimeMs;
+  #call(adhan, due) {
+    const controller = this.#controller;
+    const { date, prayer, startMs, row } = adhan;
+    const wasDueBeforeStart = this.#time.now() - startMs > this.#clock.uptime() - this.#startedUptimeMs;
 
     async function commit() {
       // With a disk that takes no writes, the hub may have called this one before it restarted.
       if ((await controller.commitAdhan()) === false && wasDueBeforeStart) controller.cut('hub_disk_failed');
     }
 
-    ledger.claim(adhan);
-    controller.start({
-      id: randomUUID(),
-      kind: 'adhan',
-      userId: null,
-      userName: null,
-      recording,
+    this.#ledger.claim(adhan);
+    controller.callAdhan({
+      recording: row.recording,
+      volume: row.volume,
       adhan: {
         date,
         prayer,
         commit,
         msUntilDue: () => this.#msUntilDue(adhan, due),
-        record: { date, prayer, dueMs: atMs, note: due.isDelayed ? 'delayed' : null, isCommitted: false },
+        record: {
+          date,
+          prayer,
+          dueMs: startMs,
+          note: due.isDelayed(adhan) ? 'delayed' : null,
+          isCommitted: false,
+        },
       },
     });
   }
 
   /** By the latest clock and settings. Infinity if they no longer have it due. */
   #msUntilDue(adhan, due) {
-    const { controller, time } = this.#parts;
-    if (controller.hasSounded) return 0;
-    const nowMs = time.now();
+    if (this.#controller.holder?.hasSounded) return 0;
+    const nowMs = this.#time.now();
     const latest = this.#adhans(nowMs).find((other) => keyOf(other) === keyOf(adhan));
-    if (!latest || !this.#recordingFor(adhan.prayer)) return Infinity;
-    const isDue = nowMs >= latest.atMs - this.#leadMs && nowMs < due.tooLateMs(latest);
-    return isDue ? latest.atMs - nowMs : Infinity;
+    if (!latest?.row) return Infinity;
+    const isDue = nowMs >= latest.startMs - this.#leadMs && nowMs < due.tooLateMs(latest);
+    return isDue ? latest.startMs - nowMs : Infinity;
   }
 
   #onEnded({ date, prayer, dueMs, hasSounded, cause, failure }) {
-    const { ledger, time } = this.#parts;
     const adhan = { date, prayer, atMs: dueMs };
-    if (cause === 'not_due') return ledger.release(adhan);
-    if (!hasSounded && this.#dueFor(adhan).retryAfter(cause, time.now())) ledger.release(adhan);
-    if (failure) ledger.alert(adhan, 'failed', failure);
+    if (cause === 'not_due') return this.#ledger.release(adhan);
+    if (!hasSounded && this.#dueFor(adhan).retryAfter(cause, this.#time.now())) this.#ledger.release(adhan);
+    if (failure) this.#ledger.alert(adhan, 'failed', failure);
   }
 }

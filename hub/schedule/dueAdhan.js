@@ -14,15 +14,19 @@ const PASSING_FAILURES = [
 /** How things stand with an adhan whose turn has come, and which has not sounded yet. */
 export class DueAdhan {
   #retries = 0;
-  #heldUntilMs = null;
+  #heldUntilMs;
 
   /** The refusal code to log if it is missed. */
   obstacle = 'hub_not_ready';
   notBeforeMs = -Infinity;
 
-  /** Whether another broadcast has made it wait. */
-  get isDelayed() {
-    return this.#heldUntilMs !== null;
+  constructor(heldUntilMs) {
+    this.#heldUntilMs = heldUntilMs;
+  }
+
+  /** Whether another broadcast has made it late. */
+  isDelayed({ startMs }) {
+    return this.#heldUntilMs >= startMs;
   }
 
   heldUntil(nowMs) {
@@ -31,10 +35,9 @@ export class DueAdhan {
   }
 
   /** The first moment at which it is too late to start. */
-  tooLateMs({ atMs, overMs }) {
-    return this.isDelayed
-      ? Math.min(overMs, this.#heldUntilMs + LATE_LIMIT_MS + 1)
-      : atMs + LATE_LIMIT_MS + 1;
+  tooLateMs({ startMs, overMs }) {
+    if (!this.isDelayed({ startMs })) return startMs + LATE_LIMIT_MS + 1;
+    return Math.min(overMs, this.#heldUntilMs + LATE_LIMIT_MS + 1);
   }
 
   /** Notes a try that made no sound, and says whether to try again. */

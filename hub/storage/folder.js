@@ -32,13 +32,16 @@ export async function openFolder(path) {
   await fs.mkdir(path, { recursive: true, mode: 0o700 });
   const remove = (name) => fs.rm(join(path, name), { force: true });
   const halfWritten = (await fs.readdir(path)).filter((name) => name.endsWith('.part'));
-  await Promise.all(halfWritten.map(remove));
+  await Promise.allSettled([...halfWritten, RESERVE_FILE].map(remove));
   let isFull = false;
 
   // Random, since some file systems compress. On a full disk it takes what there is.
   const fillReserve = () =>
-    fs.writeFile(join(path, RESERVE_FILE), randomBytes(RESERVE_BYTES)).catch(() => {});
-  await fillReserve();
+    fs.writeFile(join(path, RESERVE_FILE), randomBytes(RESERVE_BYTES), { flag: 'wx' }).then(
+      () => true,
+      () => false,
+    );
+  const wasUnwritable = !(await fillReserve());
 
   // Not the write-file-atomic package, which takes a write that a full disk cut short for a whole one.
   async function replace(name, text) {
@@ -59,6 +62,7 @@ export async function openFolder(path) {
   }
 
   return {
+    wasUnwritable,
     /** Whether the latest write needed the reserve. */
     get isFull() {
       return isFull;

@@ -10,12 +10,18 @@ function subjectOf({ kind, title, prayer, mode, deviceName, on }) {
   return kind === 'test' ? 'Sound test' : (title ?? mode);
 }
 
+function callOf({ centreName, speakerName, audience }) {
+  if (centreName) return `Central call from ${centreName}${speakerName ? ` by ${speakerName}` : ''}`;
+  return audience && `Central call to ${audience} ${audience === 1 ? 'mosque' : 'mosques'}`;
+}
+
 /** A log entry's English detail. */
 export function describeFacts(facts) {
   const { note, cause, durationSec, delayMs, concealedMs, droppedMs } = facts;
   if (ADHAN_NOTES.includes(note)) return note;
   return [
     subjectOf(facts),
+    callOf(facts),
     note,
     cause && new Refusal(cause).message,
     durationSec != null && `${durationSec} s`,

@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { array, object, string } from 'yup';
 import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
 import { describeFacts } from './logDetail.js';
 
 const BATCH_FILE = /^log-(\d+)\.json$/;
 const batchFile = (number) => `log-${number}.json`;
+const entriesSchema = array(object({ id: string().required() }).required());
 
 /**
  * Log entries that the server has not yet acknowledged. The newest are part of the state file; each full batch
  * moves to a file of its own, so that months offline do not make every save slow. Emits `ready` for new entries.
  */
 export class Outbox extends EventEmitter {
-  #store;
+  #newest;
+  #config;
   #folder;
   #time;
   #logger;
@@ -20,9 +23,10 @@ export class Outbox extends EventEmitter {
   #unsaved = new Set();
   #moving = null;
 
-  constructor({ store, folder, time, logger }) {
+  constructor({ store, folder, config, time, logger }) {
     super();
-    this.#store = store;
+    this.#newest = store.fact('log', [], entriesSchema);
+    this.#config = config;
     this.#folder = folder;
     this.#time = time;
     this.#logger = logger;
@@ -35,11 +39,10 @@ export class Outbox extends EventEmitter {
   }
 
   add({ action, result, userId = null, facts, atMs = this.#time.now() }) {
-    const { state } = this.#store;
-    if (!state.config) return;
+    if (!this.#config.current) return;
     const entry = {
       id: randomUUID(),
-      mosqueId: state.config.mosqueId,
+      mosqueId: this.#config.current.mosqueId,
       at: new Date(atMs).toISOString(),
       userId,
       action,
@@ -48,10 +51,9 @@ export class Outbox extends EventEmitter {
       facts,
     };
     this.#logger.info({ action, result, detail: entry.detail }, 'Activity');
-    state.log.push(entry);
     // Sent only after the save: otherwise a crash could make the hub log the same event again under a new id.
     this.#unsaved.add(entry.id);
-    this.#store.save().then(() => {
+    this.#newest.set([...this.#newest.value, entry]).then(() => {
       this.#unsaved.delete(entry.id);
       this.emit('ready');
       this.#moving ??= this.#moveFullBatches().finally(() => (this.#moving = null));
@@ -62,7 +64,7 @@ export class Outbox extends EventEmitter {
   async nextBatch() {
     await this.#moving;
     if (this.#batches.length === 0) {
-      const entries = this.#store.state.log.filter(({ id }) => !this.#unsaved.has(id));
+      const entries = this.#newest.value.filter(({ id }) => !this.#unsaved.has(id));
       return { entries: entries.slice(0, LOG_BATCH_ENTRIES), delivered: (ids) => this.#forget(ids) };
     }
     const [number] = this.#batches;
@@ -84,15 +86,13 @@ export class Outbox extends EventEmitter {
   }
 
   #forget(ids) {
-    const { state } = this.#store;
-    state.log = state.log.filter(({ id }) => !ids.includes(id));
-    return this.#store.save();
+    return this.#newest.set(this.#newest.value.filter(({ id }) => !ids.includes(id)));
   }
 
   async #moveFullBatches() {
     try {
-      while (this.#store.state.log.length >= LOG_BATCH_ENTRIES) {
-        const entries = this.#store.state.log.slice(0, LOG_BATCH_ENTRIES);
+      while (this.#newest.value.length >= LOG_BATCH_ENTRIES) {
+        const entries = this.#newest.value.slice(0, LOG_BATCH_ENTRIES);
         const number = (this.#lastNumber += 1);
         await this.#folder.write(batchFile(number), JSON.stringify(entries));
         this.#batches.push(number);

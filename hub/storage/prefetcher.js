@@ -1,6 +1,6 @@
 const RETRY_MS = 30_000;
-/** Catches a scheduled copy that the cache has since dropped as damaged. */
-const RECHECK_MS = 60 * 60_000;
+/** Finds a damaged copy of a scheduled recording while there is still time to fetch it again. */
+const RECHECK_MS = 10 * 60_000;
 const MAX_WAITING_UPLOADS = 20;
 
 /**
@@ -13,7 +13,6 @@ export class Prefetcher {
   #onChange;
   #scheduled = [];
   #uploads = [];
-  #verified = new Set();
   #isResting = false;
   #isRunning = false;
   #timer;
@@ -70,8 +69,7 @@ export class Prefetcher {
       const recording = scheduled ?? this.#uploads.shift();
       if (!recording) return;
       tried.add(recording.sha256);
-      if (scheduled && !this.#verified.has(recording.sha256)) await this.#cache.verify(recording);
-      if (scheduled) this.#verified.add(recording.sha256);
+      if (scheduled) await this.#cache.verify(recording);
       const isWanted = !this.#cache.has(recording) && (scheduled || this.#cache.hasRoomFor(recording));
       // The cache logs a failure, and Home shows a scheduled recording that is still missing.
       if (isWanted && !this.#isResting) await this.#cache.fetch(recording).catch(() => {});

@@ -29,9 +29,7 @@ export class Store extends EventEmitter {
   #nextSave = null;
   #retryTimer;
   #damageTimer;
-
-  /** Whether the latest write failed. */
-  isFailing = false;
+  #isFailing = false;
 
   constructor({ folder, troubles, clock, logger }) {
     super();
@@ -48,6 +46,11 @@ export class Store extends EventEmitter {
     this.#lastDamage = this.fact('lastDamage', null, damageSchema);
     if (isDamaged) await this.setAside(STATE_FILE);
     this.#showDamage();
+  }
+
+  /** Whether the last run may have known more than the disk has kept. */
+  get mayHaveForgotten() {
+    return this.#folder.wasUnwritable || this.#damagedFiles.has(STATE_FILE);
   }
 
   /**
@@ -127,21 +130,19 @@ export class Store extends EventEmitter {
     try {
       await this.#folder.write(STATE_FILE, seal(values));
       this.#savedValues = values;
-      this.isFailing = false;
+      this.#isFailing = false;
     } catch (error) {
-      if (!this.isFailing) this.#logger.error({ err: error }, 'The hub could not save its state');
-      this.isFailing = true;
+      if (!this.#isFailing) this.#logger.error({ err: error }, 'The hub could not save its state');
+      this.#isFailing = true;
     }
 
-    if (this.isFailing || this.#folder.isFull) {
+    if (this.#isFailing || this.#folder.isFull) {
       this.#troubles.raise('hub_disk_failed');
       this.#retryTimer = this.#clock.setTimeout(() => this.save(), RETRY_MS);
     } else {
       this.#troubles.clear('hub_disk_failed');
     }
-    if (!this.isFailing) this.emit('saved');
-    return !this.isFailing;
+    if (!this.#isFailing) this.emit('saved');
+    return !this.#isFailing;
   }
 }
-
-export { loadSecret, openStore, unpairedState } from './sharedState.js';

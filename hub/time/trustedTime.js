@@ -1,9 +1,12 @@
 import { EventEmitter } from 'node:events';
+import { boolean, number, object } from 'yup';
 
 const WATCH_MS = 1000;
 const PROBE_EVERY_WATCHES = 10;
 /** Smaller differences are network delay or slewing, not a wrong clock. */
 const TOLERANCE_MS = 1000;
+
+const serverTimeSchema = object({ bootMs: number().required(), correctsClock: boolean().required() });
 
 /**
  * The time of day, and whether anything has vouched for it since the machine started. NTP is believed first,
@@ -11,7 +14,7 @@ const TOLERANCE_MS = 1000;
  */
 export class TrustedTime extends EventEmitter {
   #clock;
-  #store;
+  #serverTime;
   #machine;
   #bootId;
   #timer;
@@ -22,14 +25,14 @@ export class TrustedTime extends EventEmitter {
   constructor({ clock, store, machine, trustClock = false }) {
     super();
     this.#clock = clock;
-    this.#store = store;
+    this.#serverTime = store.fact('serverTime', null, serverTimeSchema);
     this.#machine = machine;
     this.#hasNetworkTime = trustClock;
   }
 
   async start() {
     this.#bootId = await this.#machine.bootId();
-    if (!this.#bootId || this.#vouched?.bootId !== this.#bootId) this.#store.state.serverTime = null;
+    if (this.#vouched && (!this.#bootId || this.#vouched.bootId !== this.#bootId)) this.#serverTime.set(null);
     await this.#probe();
     this.#watch(1);
   }
@@ -52,17 +55,16 @@ export class TrustedTime extends EventEmitter {
   serverSaid(timeMs, roundTripMs) {
     if (this.#hasNetworkTime || !Number.isFinite(timeMs) || roundTripMs > 2 * TOLERANCE_MS) return;
     if (this.#vouched && Math.abs(timeMs - this.now()) <= TOLERANCE_MS + roundTripMs) return;
-    this.#store.state.serverTime = {
+    this.#serverTime.set({
       bootId: this.#bootId,
       bootMs: timeMs - this.#clock.uptime(),
       correctsClock: Math.abs(timeMs - this.#clock.now()) > TOLERANCE_MS + roundTripMs,
-    };
-    this.#store.save();
+    });
     this.#announce();
   }
 
   get #vouched() {
-    return this.#store.state.serverTime;
+    return this.#serverTime.value;
   }
 
   async #probe() {
