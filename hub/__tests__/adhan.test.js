@@ -73,14 +73,105 @@ test('it waits for a live broadcast and is logged as delayed', async () => {
   assert.deepEqual([action, result, detail, userId], ['play', 'ok', 'delayed', null]);
 });
 
+test('one that has waited long still follows after a restart, but not after a long power cut', async () => {
+  for (const [offMs, last] of [
+    [SECOND, 'play ok delayed'],
+    [90 * SECOND, 'play ok delayed'],
+    [10 * MINUTE, 'play failed missed'],
+  ]) {
+    const hub = await start({ atMs: DHUHR - MINUTE });
+    await hub.goLive();
+    await hub.speak(8 * MINUTE);
+    await hub.restart(offMs);
+    await hub.advance(HOUR);
+    assert.deepEqual(
+      (await hub.summary()).filter((line) => line.startsWith('play')),
+      [last],
+    );
+  }
+});
+
+test('it keeps waiting through a break in the live broadcast, and follows one that is not continued', async () => {
+  const hub = await start({ atMs: DHUHR - MINUTE });
+  await hub.goLive();
+  await hub.speak(5 * MINUTE);
+  hub.order('liveLost', { cause: 'sender_lost' });
+  await hub.advance(20 * SECOND);
+  assert.deepEqual([hub.status.broadcastState, hub.status.waitingAdhan], ['error', 'dhuhr']);
+  assert.equal(await hub.resume(), 'ok');
+  await hub.speak(MINUTE);
+  assert.deepEqual(startTimes(hub), []);
+  hub.order('liveLost', { cause: 'sender_lost' });
+  await hub.advance(MINUTE);
+  assert.equal(startTimes(hub).length, 1);
+});
+
+const waitingForCall = {
+  schedule: [{ prayer: 'dhuhr', autoPlay: true, recording: ADHAN, waitMin: 5, volume: 40 }],
+};
+
+test('one that waits for a live call sounds at its own volume when none comes, also across a restart', async () => {
+  const hub = await start(waitingForCall);
+  await hub.advanceTo(DHUHR + 3 * MINUTE);
+  await hub.restart();
+  assert.equal(hub.status.awaitingCall, 'dhuhr');
+  await hub.advance(HOUR);
+  assert.deepEqual(
+    adhansHeard(hub).map(({ fromMs, volume }) => [fromMs, volume]),
+    [[DHUHR + 5 * MINUTE, 0.4]],
+  );
+  assert.deepEqual([hub.status.awaitingCall, await hub.summary()], [null, ['play ok']]);
+});
+
+test('a marked call stands for it, unless it fails early or comes long before its time', async () => {
+  for (const [fromMs, lengthMs, end, starts] of [
+    [3 * MINUTE, 3 * MINUTE, 'liveStop', []],
+    [MINUTE, 40 * SECOND, 'liveLost', []],
+    [-3 * MINUTE, 2 * MINUTE, 'liveStop', []],
+    [MINUTE, 10 * SECOND, 'liveLost', [DHUHR + 5 * MINUTE]],
+    [-20 * MINUTE, 2 * MINUTE, 'liveStop', [DHUHR + 5 * MINUTE]],
+  ]) {
+    const hub = await start(waitingForCall);
+    await hub.advanceTo(DHUHR + fromMs);
+    await hub.goLive('imam', { skipAdhan: 'dhuhr' });
+    await hub.speak(lengthMs);
+    hub.order(end, { cause: 'sender_lost' });
+    await hub.advance(HOUR);
+    assert.deepEqual(startTimes(hub), starts, `${end} after ${lengthMs} ms from ${fromMs} ms`);
+  }
+});
+
+test('one that has sounded stays done when its time is moved ahead', async () => {
+  const hub = await start();
+  assert.deepEqual(hub.status.adhansDone, []);
+  await hub.advanceTo(DHUHR + 3 * MINUTE);
+  await hub.configure({ settings: withOffset(20) });
+  assert.deepEqual(hub.status.adhansDone, [{ date: DATE, prayer: 'dhuhr' }]);
+});
+
+test("Friday's has its own time and switch, and switching that on afterwards reports no miss", async () => {
+  const jumuahMs = Date.parse('2027-03-19T13:15+02:00');
+  const withFriday = (autoPlay) => ({ settings: { ...CAIRO, friday: { dhuhr: '13:15', autoPlay } } });
+  const hub = await start({
+    atMs: jumuahMs - 3 * HOUR,
+    devices: [device('Fans', 1, [['dhuhr', 10, 20]])],
+    ...withFriday(false),
+  });
+  await hub.advanceTo(jumuahMs + 15 * MINUTE);
+  await hub.configure(withFriday(true));
+  assert.deepEqual([await hub.summary(), hub.world.relays[1]], [['rule_fire ok'], true]);
+  await hub.advance(7 * DAY);
+  assert.deepEqual(startTimes(hub).slice(-2), [timeOf('dhuhr', '2027-03-25'), jumuahMs + 7 * DAY]);
+});
+
 test('the speaker may skip the adhan that waits', async () => {
   const hub = await start({ atMs: DHUHR - MINUTE });
   await hub.goLive();
   await hub.speak(5 * MINUTE);
-  hub.hub.liveStopped({ broadcastId: hub.status.broadcast.id, skipAdhan: true });
+  hub.order('liveStop', { skipAdhan: true });
   await hub.advance(HOUR);
   assert.deepEqual(startTimes(hub), []);
-  assert.deepEqual(await hub.summary(), ['live_start ok', 'play failed skipped', 'live_stop ok stopped']);
+  assert.deepEqual(await hub.summary(), ['live_start ok', 'live_stop ok stopped', 'play failed skipped']);
 });
 
 test("Fajr's is missed when a live broadcast lasts past sunrise", async () => {
@@ -107,7 +198,7 @@ test('an unacknowledged error does not block it, and shows again afterwards', as
   await hub.goLive();
   await hub.advanceTo(DHUHR + SECOND);
   assert.deepEqual([hub.status.broadcastState, hub.status.error], ['playing', null]);
-  assert.equal(await hub.command('muezzin', 'stop'), 'not_permitted');
+  assert.equal(await hub.command('listener', 'stop'), 'not_permitted');
   assert.equal(await hub.command('player', 'stop'), 'ok');
   assert.equal(hub.status.error.code, 'sender_stalled');
 });
@@ -165,6 +256,25 @@ test('a full disk does not silence it, and a restart does not then double it', a
   assert.deepEqual(startTimes(hub), [DHUHR]);
 });
 
+test('one that may have sounded while the disk took no writes is not logged as missed', async () => {
+  const hub = await start();
+  hub.break('disk');
+  await hub.advanceTo(DHUHR + HOUR);
+  await hub.restart();
+  assert.deepEqual([await hub.summary(), hub.status.adhanAlerts], [['play failed adhan_unrecorded'], []]);
+  assert.deepEqual(hub.status.troubles, [{ code: 'hub_disk_failed', params: {} }]);
+});
+
+test('settings that the disk refused are stored as soon as it works again', async () => {
+  const hub = await start();
+  hub.break('disk');
+  await hub.configure({ schedule: [] });
+  assert.notEqual(hub.status.storedConfig, hub.digest);
+  hub.break('disk', false);
+  await hub.advance(MINUTE);
+  assert.deepEqual([hub.status.storedConfig, hub.status.troubles], [hub.digest, []]);
+});
+
 test('a replaced hub calls no more adhans', async () => {
   const hub = await start();
   hub.hub.forgetMosque();
@@ -185,6 +295,16 @@ test('a day table is taken only if it is current and makes no prayer early', asy
   assert.equal(await put('imam', 1, [{ ...days[0], date: '2027-13-45' }]), 'wrong_day_table');
   assert.equal(await put('imam', 1, days), 'ok');
   assert.deepEqual(hub.status.dayTable, { revision: 1, lastDate: '2027-03-22' });
-  await hub.configure({ settings: withOffset(5) });
-  assert.equal(hub.status.dayTable, null);
+  await hub.restart();
+  assert.deepEqual(hub.status.dayTable, { revision: 1, lastDate: '2027-03-22' });
+});
+
+test('a day table is not used for other settings under the same revision, as after a restored backup', async () => {
+  for (const minutes of [-1, 20]) {
+    const hub = await start();
+    await hub.command('imam', 'putDayTable', { revision: 1, days: computeDays(CAIRO, DATE, 8) });
+    await hub.configure({ settings: { ...withOffset(minutes), revision: 1 } });
+    await hub.advance(2 * HOUR);
+    assert.deepEqual([hub.status.dayTable, startTimes(hub)], [null, [DHUHR + minutes * MINUTE]]);
+  }
 });

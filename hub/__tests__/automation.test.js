@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { device, HOUR, MINUTE, SECOND, SERMON, SimulatedHub, timeOf } from './support/simulatedHub.js';
+import { CAIRO, device, HOUR, MINUTE, SECOND, SERMON, SimulatedHub, timeOf } from './support/simulatedHub.js';
 
 const DHUHR = timeOf('dhuhr');
 const FANS = device('Fans', 3, [['dhuhr', 10, 20]]);
@@ -36,6 +36,39 @@ test('a manual override lasts until the next rule event, also across a power cut
   await hub.restart();
   assert.equal(await isOnAt(hub, DHUHR + 10 * MINUTE), false);
   assert.equal(await isOnAt(hub, timeOf('dhuhr', '2027-03-16')), true);
+});
+
+test('a rule event that has passed does not undo a manual switch when its prayer is moved, but a new rule does', async () => {
+  const hub = await start();
+  await hub.advanceTo(DHUHR + 20 * MINUTE + 10 * SECOND);
+  await switchByHand(hub, true);
+  await hub.configure({ settings: { ...CAIRO, revision: 2, offsets: { ...CAIRO.offsets, dhuhr: 1 } } });
+  assert.equal(await isOnAt(hub, DHUHR + 30 * MINUTE), true);
+  await hub.configure({ devices: [device('Fans', 3, [['dhuhr', 10, 40]])] });
+  assert.equal(await isOnAt(hub, DHUHR + 42 * MINUTE), false);
+});
+
+test("a new device does not take over the state of a deleted one's channel", async () => {
+  for (const rules of [[], [['asr', 10, 20]]]) {
+    const hub = await start();
+    await switchByHand(hub, true);
+    await hub.configure({ devices: [device('Heater', 3, rules)] });
+    assert.equal(hub.world.relays[3], false);
+  }
+});
+
+test('no state is reported for a board that does not answer, and Home says so', async () => {
+  const hub = await start();
+  await switchByHand(hub, true);
+  hub.break('board');
+  await hub.advance(2 * MINUTE);
+  assert.deepEqual(
+    [hub.status.channels, hub.status.troubles],
+    [{}, [{ code: 'relay_no_answer', params: {} }]],
+  );
+  hub.break('board', false);
+  await hub.advance(10 * SECOND);
+  assert.deepEqual([hub.status.channels, hub.status.troubles], [{ 3: true }, []]);
 });
 
 test('a relay that did not switch is logged once as failed, and retried', async () => {

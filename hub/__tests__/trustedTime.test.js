@@ -7,7 +7,8 @@ const HOUR = 3_600_000;
 
 function machineWith(facts) {
   const clock = new TestClock(Date.UTC(2027, 0, 6));
-  const store = { state: { serverTime: null }, save() {} };
+  const serverTime = { value: null, set: (value) => (serverTime.value = value) };
+  const store = { fact: () => serverTime };
   const machine = {
     bootId: async () => facts.bootId ?? 'first boot',
     hasNetworkTime: async () => Boolean(facts.ntp),
