@@ -28,7 +28,8 @@ export default function VolumeControl({ output }) {
         </Text>
         <IconButton
           filled
-          repeatable
+          // Home's warning of a volume at 0 moves this row, so the steps to and from 0 are not repeated.
+          repeatable={wanted > STEP_PERCENT}
           testID={`volume-${output}-down`}
           icon="minus"
           label={t('sound.quieter')}
@@ -48,7 +49,7 @@ export default function VolumeControl({ output }) {
         </Text>
         <IconButton
           filled
-          repeatable
+          repeatable={wanted > 0}
           testID={`volume-${output}-up`}
           icon="plus"
           label={t('sound.louder')}

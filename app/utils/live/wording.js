@@ -8,13 +8,15 @@ export function stateOf({ phase, isAsking, isMuted }) {
   return phase === 'onAir' && isMuted ? 'muted' : phase;
 }
 
-const outageText = (t, { link, isLosing }) =>
-  [link, isLosing ? 'losing' : 'kept'].map((key) => t(`live.outage.${key}`)).join(' ');
+function outageText(t, { outage: { link, isLosing }, isMuted }) {
+  const advice = isLosing ? 'live.outage.losing' : 'live.outage.kept';
+  return `${t(`live.outage.${link}`)} ${t(isMuted ? 'live.outage.muted' : advice)}`;
+}
 
 /** The most urgent thing that is wrong, or null. A speaker has time to read only one. */
 export function warningOf({ t, refusalText }, live) {
   const { phase, outage, silentEndsInSec, minutesLeft, isMuted, warnings } = live;
-  if (outage) return phase === 'stopping' ? t('live.outage.stopping') : outageText(t, outage);
+  if (outage) return phase === 'stopping' ? t('live.outage.stopping') : outageText(t, live);
   if (phase !== 'onAir') return null;
   if (silentEndsInSec !== null) return t('live.nobodySpeaking', { seconds: silentEndsInSec });
   if (isMuted) return t('live.mutedHelp');
