@@ -36,13 +36,15 @@ export function transition(state, event) {
   return TRANSITIONS[state][event];
 }
 
-function whyNotStart(hub) {
+export function whyNotStart(hub) {
   if (hub.broadcastState === 'error') return 'unacknowledged_error';
   if (!allows(hub.broadcastState, 'start')) return 'busy';
   return hub.switchingMode ? 'switching_mode' : null;
 }
 
 function whyNotStop(hub, member) {
+  // The speaker's Stop ends the right to continue. Anyone else ends it by acknowledging.
+  if (hub.error?.continuable && hub.error.userId === member.userId) return null;
   if (!allows(hub.broadcastState, 'end')) return 'nothing_on_air';
   if (mayStop(member, hub.broadcast)) return null;
   return hub.broadcast.userId ? 'not_your_broadcast' : 'not_permitted';

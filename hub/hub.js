@@ -1,30 +1,41 @@
 import { EventEmitter } from 'node:events';
 import { check } from '../core/fields.js';
-import { mayCommand } from '../core/permissions.js';
-import { BroadcastController } from './broadcast/controller.js';
-import { createModeSwitch } from './broadcast/modeSwitch.js';
-import { createCommandRunner } from './commands.js';
-import { configSchema, recordingSchema } from './link/schemas.js';
-import { AdhanLedger } from './schedule/adhanLedger.js';
-import { AdhanScheduler } from './schedule/adhanScheduler.js';
+import { isAdmin } from '../core/permissions.js';
+import { recordingSchema } from '../core/protocol/config.js';
+import { Refusal } from '../core/refusal.js';
+import { createController } from './broadcast/index.js';
+import { LiveDesk } from './broadcast/liveDesk.js';
+import { Mode } from './broadcast/mode.js';
+import { radioLeadMs } from './broadcast/outlets/radio.js';
+import { Volumes } from './broadcast/volumes.js';
+import { CommandMemory } from './commandMemory.js';
+import { broadcastActions, createCommandRunner } from './commands.js';
 import { Amplifier } from './devices/amplifier.js';
 import { Automation } from './devices/automation.js';
-import { Timetable } from './schedule/timetable.js';
+import { AdhanScheduler } from './schedule/adhanScheduler.js';
+import { PrayerDays } from './schedule/prayerDays.js';
 import { Prefetcher } from './storage/prefetcher.js';
-import { unpairedState } from './storage/store.js';
-
-const STARTED_BY = { live: 'goLive', recording: 'play', test: 'soundTest' };
 
 /**
- * A hub without its hardware, disk, clock or network, which are all passed in.
- * Emits `status` after each change, and `live` with each message for the live sender.
- *
- * @param given { store, outbox, cache, audio, keyer, board, time, clock, logger, hardware, frequencyMHz,
- *   leadInMs, tailMs }, with `keyer` and `board` null where there is none
+ * A hub without its hardware, disk, clock or network, which are all passed in. `keyer` and `board` are null where
+ * there is none. Emits `status` after each change, and `live` with each message about a live broadcast.
  */
-export function createHub(given) {
-  const { store, time } = given;
-  const { state } = store;
+export function createHub({
+  store,
+  config,
+  outbox,
+  cache,
+  troubles,
+  audio,
+  keyer,
+  board,
+  hardware,
+  frequencyMHz = null,
+  radioTiming,
+  time,
+  clock,
+  logger,
+}) {
   const hub = new EventEmitter();
   let isClosed = false;
   let isChangePending = false;
@@ -36,7 +47,8 @@ export function createHub(given) {
     queueMicrotask(() => {
       isChangePending = false;
       if (!isClosed) scheduler.update();
-      prefetcher.rest(isClosed || controller.current?.plan.kind === 'live');
+      prefetcher.rest(isClosed || live.broadcast !== null);
+      noteSilentOutputs();
       hub.emit('status');
     });
   }
@@ -46,102 +58,110 @@ export function createHub(given) {
     onChange();
   }
 
-  const parts = { ...given, onChange, refresh, status, memberOf, timetable: new Timetable(store) };
-  const automation = (parts.automation = new Automation(parts));
-  const amplifier = (parts.amplifier = new Amplifier(parts));
-  const controller = (parts.controller = new BroadcastController(parts));
-  const ledger = (parts.ledger = new AdhanLedger(parts));
-  const scheduler = (parts.scheduler = new AdhanScheduler(parts));
-  const modeSwitch = (parts.modeSwitch = createModeSwitch(parts));
-  const prefetcher = new Prefetcher(parts);
+  const days = new PrayerDays({ store, config });
+  const automation = new Automation({ board, store, config, outbox, days, troubles, time, clock, onChange });
+  const amplifier = new Amplifier({ automation, clock });
+  const prefetcher = new Prefetcher({ cache, clock, onChange });
+  const mode = new Mode({ store, config, outbox, audio, keyer, clock });
+  const volumes = new Volumes({ store, audio });
+  const controller = createController({
+    ...{ mode, config, audio, cache, amplifier, keyer, radioTiming, store, outbox, troubles },
+    ...{ time, clock, logger },
+    adhans: { waiting: () => scheduler.waiting, current: (prayer) => scheduler.currentAdhan(prayer) },
+  });
+  const live = new LiveDesk({ controller, config, mode, store, clock });
+  const scheduler = new AdhanScheduler({
+    ...{ store, outbox, days, config, mode, controller, amplifier, cache, time, clock, onChange },
+    leadInMs: radioLeadMs(radioTiming),
+  });
 
-  function memberOf(userId) {
-    return state.config?.members.find((member) => member.userId === userId);
-  }
+  const actions = {
+    ...broadcastActions({ controller, mode, volumes, clock }),
+    putDayTable: (table) => days.accept(table).then(refresh),
+    setDevice({ channel, on }, command) {
+      if (!on && amplifier.isInUse(channel)) throw new Refusal('amplifier_in_use');
+      return automation.switchByHand(channel, on, command);
+    },
+  };
+  const memory = new CommandMemory({ store });
 
   function status() {
+    const broadcast = controller.running?.status;
     return {
-      mode: state.mode,
+      mode: mode.current,
       broadcastState: controller.state,
-      switchingMode: modeSwitch.isSwitching,
-      radioFrequencyMHz: given.frequencyMHz ?? null,
-      broadcast: controller.current?.status ?? null,
-      error: controller.state === 'error' ? state.error : null,
-      hardware: given.hardware,
+      switchingMode: mode.isSwitching,
+      radioFrequencyMHz: frequencyMHz,
+      broadcast: broadcast ? { ...broadcast, userIsAdmin: isAdmin(config.memberOf(broadcast.userId)) } : null,
+      error: controller.error,
+      hardware,
+      volumes: volumes.current,
       channels: automation.channels,
-      waitingAdhan: scheduler.waitingPrayer,
-      adhanAlerts: ledger.alerts,
+      ...scheduler.status,
+      skippedAdhan: controller.broadcast?.skip.prayer ?? null,
       missingRecordings: prefetcher.missing,
+      troubles: [...troubles.list, ...(controller.running?.troubles ?? [])],
       clockTrusted: time.isTrusted,
-      dayTable: parts.timetable.status,
+      dayTable: days.status,
+      // Until the hub knows its mode, the server must not take the default for the mosque's choice.
+      storedConfig: mode.isKnown ? config.savedDigest : null,
     };
   }
 
+  function noteSilentOutputs() {
+    const applies = {
+      no_transmitter: mode.current === 'radio' && !keyer,
+      volume_off: mode.outputs.some((output) => volumes.lasting[output] === 0),
+    };
+    for (const [code, isSo] of Object.entries(applies)) troubles[isSo ? 'raise' : 'clear'](code);
+  }
+
   function applyConfig() {
-    const plan = controller.current?.plan;
-    if (plan?.userId && !mayCommand(memberOf(plan.userId), STARTED_BY[plan.kind]))
-      controller.cut('permission_withdrawn');
-    const scheduled = (state.config?.schedule ?? []).filter((row) => row.autoPlay && row.recording);
+    const plan = controller.broadcast?.plan;
+    if (plan && config.whyNotOnAir(plan))
+      controller.cut(plan.centre ? 'centre_unlinked' : 'permission_withdrawn');
+    const scheduled = (config.current?.schedule ?? []).filter((row) => row.autoPlay && row.recording);
     prefetcher.setScheduled(scheduled.map((row) => row.recording));
     refresh();
   }
 
-  /** With no id, any live broadcast matches. */
-  function isLive(broadcastId) {
-    const plan = controller.current?.plan;
-    return plan?.kind === 'live' && (broadcastId ?? plan.id) === plan.id;
+  /** A replaced hub that kept its schedule would call every adhan a second time. */
+  function forgetMosque() {
+    controller.cut('permission_withdrawn');
+    config.replace(null, null);
+    for (const owner of [scheduler, mode, volumes]) owner.forgetMosque();
+    applyConfig();
+    // The next mosque is not to inherit the failure of what was cut.
+    controller.offAir.then(() => {
+      scheduler.forgetMosque();
+      if (controller.state === 'error') controller.acknowledge();
+      onChange();
+    });
   }
 
-  controller.on('change', onChange);
-  controller.on('live', (message) =>
-    hub.emit(
-      'live',
-      message.type === 'report' ? { waitingAdhan: scheduler.waitingPrayer, ...message } : message,
-    ),
-  );
+  for (const part of [controller, mode, volumes, troubles]) part.on('change', onChange);
+  controller.on('over', () => volumes.broadcastIsOver());
+  live.on('message', (message) => hub.emit('live', { waitingAdhan: scheduler.waiting?.prayer, ...message }));
+  store.on('saved', () => hub.emit('status'));
   time.on('change', refresh);
   controller.recover();
   applyConfig();
 
   return Object.assign(hub, {
+    live,
     status,
-    runCommand: createCommandRunner(parts),
-    pushFrame: (frame) => controller.current?.push(frame),
+    forgetMosque,
+    runCommand: createCommandRunner({ actions, live, memory, config, status, clock, logger }),
     prefetch: (recording) => prefetcher.offer(check(recordingSchema, recording)),
 
-    configure(sent) {
-      const config = check(configSchema, sent);
-      if (config.mosqueId !== state.config?.mosqueId) Object.assign(state, unpairedState());
-      if (JSON.stringify(config) !== JSON.stringify(state.config)) {
-        state.config = config;
-        store.save();
-      }
+    configure({ config: sent, digest, confirmed }) {
+      const next = config.read(sent);
+      if (!next) return;
+      if (config.current && next.mosqueId !== config.current.mosqueId) forgetMosque();
+      config.replace(next, digest);
+      mode.recover(confirmed?.mode);
+      volumes.recover(confirmed?.volumes);
       applyConfig();
-    },
-
-    /** A replaced hub that kept its schedule would call every adhan a second time. */
-    forgetMosque() {
-      controller.cut('permission_withdrawn');
-      Object.assign(state, unpairedState());
-      store.save();
-      applyConfig();
-      // The next mosque is not to inherit an error.
-      controller.ended.then(() => {
-        state.adhanAlerts = [];
-        if (controller.state === 'error') controller.acknowledge();
-      });
-    },
-
-    liveStopped({ broadcastId, skipAdhan }) {
-      if (!isLive(broadcastId)) return;
-      if (skipAdhan === true) scheduler.skipWaiting(controller.current.plan.userId);
-      controller.stop('stopped');
-    },
-
-    liveLost({ broadcastId, cause }) {
-      if (!isLive(broadcastId)) return;
-      if (cause === 'permission_withdrawn') controller.cut(cause);
-      else controller.stop(cause);
     },
 
     async close() {
@@ -151,9 +171,9 @@ export function createHub(given) {
       automation.stop();
       prefetcher.rest(true);
       // An adhan that has not begun is left for the next start.
-      const isAdhanAhead = controller.state === 'connecting' && controller.current.plan.adhan;
+      const isAdhanAhead = controller.state === 'connecting' && controller.broadcast.plan.adhan;
       controller.cut(isAdhanAhead ? 'not_due' : 'hub_restarted');
-      await controller.ended;
+      await controller.offAir;
       amplifier.stop();
       await store.save();
     },

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { WebSocketServer } from 'ws';
 import { COMMANDS } from '../../core/permissions.js';
-import { encodeFrame } from '../../core/protocol/frames.js';
+import { encodeFrames } from '../../core/protocol/frames.js';
 import { startProcess } from '../../e2e/support/processes.js';
 import { ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
@@ -20,6 +20,7 @@ const CONFIG = {
   schedule: autoPlay([]),
   devices: [device('Fans', 1, [['dhuhr', 10, 20]])],
 };
+const CONFIGURE = { type: 'config', config: CONFIG, digest: 'first', confirmed: null };
 
 async function startLinkedHub(t) {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
@@ -54,13 +55,14 @@ const command = (name, args, userId = 'admin') => ({
 
 async function ask(link, message) {
   link.send(message);
-  return waitFor('the result', () => link.all('result').find(({ id }) => id === message.id));
+  const result = await waitFor('the result', () => link.all('result').find(({ id }) => id === message.id));
+  return { error: result.error, status: link.all('status').at(-1)?.status };
 }
 
 test('the hub checks permissions itself, keeps its secret, and resends its log until acknowledged', async (t) => {
   const { hub, link, nextLink } = await startLinkedHub(t);
   const { secret } = await link.next('hello');
-  link.send({ type: 'config', config: CONFIG });
+  link.send(CONFIGURE);
   const switchOn = (userId) => ask(link, command('setDevice', { channel: 1, on: true }, userId));
   assert.equal((await switchOn('player')).error.code, 'not_permitted');
   assert.deepEqual((await switchOn('imam')).status.channels, { 1: true });
@@ -70,7 +72,7 @@ test('the hub checks permissions itself, keeps its secret, and resends its log u
   await link.close();
   const second = await dialledAgain;
   assert.equal((await second.next('hello')).secret, secret);
-  second.send({ type: 'config', config: CONFIG });
+  second.send(CONFIGURE);
   assert.deepEqual((await second.next('log')).entries[0], entries[0]);
   assert.ok(!hub.output.includes(secret));
 });
@@ -97,13 +99,18 @@ test('seeded fuzzing of every message neither crashes the hub nor stops it worki
     channel: 1,
     on: true,
     acknowledge: true,
+    broadcastId: 'id',
+    signIn: 'phone',
+    continuable: true,
+    output: 'speaker',
+    percent: 50,
     recordingId: 'adhan',
     recording: ADHAN,
     revision: 1,
     days: [],
   };
   const wellFormed = [
-    { type: 'config', config: CONFIG },
+    CONFIGURE,
     { type: 'pairingCode', code: 'ABCD2345' },
     { type: 'heartbeat', timeMs: 1 },
     { type: 'refused', error: { message: 'No' } },
@@ -111,6 +118,10 @@ test('seeded fuzzing of every message neither crashes the hub nor stops it worki
     { type: 'logged', ids: ['id'] },
     { type: 'liveStop', broadcastId: 'id', skipAdhan: true },
     { type: 'liveLost', broadcastId: 'id', cause: 'sender_lost' },
+    { type: 'liveFrom', broadcastId: 'id', sequence: 0 },
+    { type: 'liveJump', broadcastId: 'id', sequence: 1 },
+    { type: 'liveSkip', broadcastId: 'id', prayer: 'asr' },
+    { type: 'liveRenew', broadcastId: 'id' },
     ...COMMANDS.map((name) => command(name, args)),
   ];
   const anything = fc.oneof(
@@ -121,13 +132,17 @@ test('seeded fuzzing of every message neither crashes the hub nor stops it worki
     fc.uint8Array(),
     fc
       .tuple(fc.nat(1), fc.uint8Array({ maxLength: 200 }))
-      .map(([sequence, packet]) => encodeFrame(sequence, packet)),
+      .map(([sequence, packet]) => encodeFrames(sequence, [packet])),
   );
   for (const [index, message] of fc.sample(anything, { seed: 1448, numRuns: 4000 }).entries()) {
     const isCommand = message.type === 'command' && String(message.id).startsWith('command-');
-    link.send(isCommand ? { ...message, id: `fuzz-${index}` } : message);
+    // A broadcast's id works only once, so each round has its own.
+    const broadcastId = `round-${Math.floor(index / 200)}`;
+    const fresh = message.args?.broadcastId === 'id' ? { args: { ...message.args, broadcastId } } : {};
+    if (isCommand) link.send({ ...message, ...fresh, id: `fuzz-${index}` });
+    else link.send(message.broadcastId === 'id' ? { ...message, broadcastId } : message);
     if (index % 50 > 0) continue;
-    link.send({ type: 'config', config: CONFIG });
+    link.send(CONFIGURE);
     await ask(link, command('acknowledge', {}));
   }
 
@@ -136,5 +151,5 @@ test('seeded fuzzing of every message neither crashes the hub nor stops it worki
     return (await ask(link, command('soundTest', {}))).status.broadcastState === 'playing';
   });
   assert.equal(hub.child.exitCode, null);
-  assert.doesNotMatch(hub.output, /A command failed|A broadcast could not start/);
+  assert.doesNotMatch(hub.output, /A command failed|A broadcast failed unexpectedly/);
 });

@@ -1,45 +1,114 @@
-// What a broadcast writes in the activity log. `record` is the part of a broadcast that survives a restart:
-// { kind, userId, title, prayer, mode, note, hasSounded }.
+import { boolean, number, object, string } from 'yup';
+import { isFailure } from './causes.js';
 
-/** Ends that somebody chose, or that the rules ask for. Every other cause is a failure. */
-const ORDINARY_ENDS = [null, 'stopped', 'time_limit', 'gave_way_to_adhan', 'not_due'];
+const recordSchema = object({
+  kind: string().oneOf(['live', 'recording', 'adhan', 'test']).required(),
+  hasSounded: boolean().required(),
+  aliveAtMs: number().min(0).max(Date.UTC(9999, 0)),
+  elapsedMs: number().nullable(),
+});
 
-export const isFailure = (cause) => !ORDINARY_ENDS.includes(cause);
+/** A power cut is timed to a tenth of the broadcast's length, within these bounds, which spare the SD card. */
+const ALIVE_NOTE_MS = { least: 900, most: 10_000 };
 
-function entry({ kind, userId, title, prayer, mode }, action, result, facts) {
-  const all = Object.entries({ kind, title, prayer, mode, ...facts }).filter(([, value]) => value != null);
-  return { action, result, userId, facts: Object.fromEntries(all) };
-}
+/**
+ * What a broadcast writes in the activity log. Its `record` is on the disk from start to end, so that the next run
+ * of the hub can write the entry that a power cut prevented.
+ */
+export class BroadcastLog {
+  #fact;
+  #outbox;
+  #time;
 
-const startAction = ({ kind }) => (kind === 'live' ? 'live_start' : 'play');
-
-/** Written at the first sound, not at the command, so that a silent broadcast is never logged as ok. */
-export function soundingEntry(record) {
-  return entry(record, startAction(record), 'ok', { note: record.note });
-}
-
-export function failureEntry(record, cause) {
-  return entry(record, startAction(record), 'failed', { cause });
-}
-
-/** Null for a recording that played to its end, or an adhan that turned out not to be due. */
-export function endEntry(record, { cause, stoppedBy, elapsedMs, delayMs, concealedMs, droppedMs }) {
-  const byStopper = { ...record, userId: stoppedBy ?? record.userId };
-  if (cause === 'not_due') return null;
-  if (!record.hasSounded) {
-    const isSkipped = record.kind === 'adhan' && cause === 'stopped';
-    if (isSkipped) return entry(byStopper, 'play', 'failed', { note: 'skipped', cause });
-    return failureEntry(record, isFailure(cause) ? cause : 'no_sound');
+  constructor({ store, outbox, time }) {
+    this.#fact = store.fact('onAir', null, recordSchema);
+    this.#outbox = outbox;
+    this.#time = time;
   }
-  if (cause === null) return null;
 
-  const result = isFailure(cause) ? 'failed' : 'ok';
-  const facts = {
-    ...(cause === 'stopped' ? { note: 'stopped' } : { cause }),
-    durationSec: elapsedMs == null ? null : Math.round(elapsedMs / 1000),
+  get record() {
+    return this.#fact.value;
+  }
+
+  open({ id, kind, userId, userName, recording, adhan, centre, audience }) {
+    const call = centre ? { centreName: centre.name, speakerName: userName } : { audience };
+    const subject = { broadcastId: id, kind, userId, title: recording?.title };
+    this.#fact.set({ ...subject, ...call, hasSounded: false, ...adhan?.record });
+  }
+
+  /** Resolves as the store's `save` does. */
+  amend(changes) {
+    return this.#fact.set({ ...this.record, ...changes, aliveAtMs: this.#time.now() });
+  }
+
+  stillOnAir(elapsedMs) {
+    const everyMs = Math.min(ALIVE_NOTE_MS.most, Math.max(ALIVE_NOTE_MS.least, elapsedMs / 10));
+    if (Math.abs(elapsedMs - (this.record.elapsedMs ?? 0)) >= everyMs) this.amend({ elapsedMs });
+  }
+
+  close() {
+    this.#fact.set(null);
+  }
+
+  /** Written at the first sound, not at the command, so that a silent broadcast is never logged as ok. */
+  sounded(elapsedMs) {
+    if (this.record.hasSounded) return;
+    this.#add('ok', { note: this.record.note });
+    this.amend({ hasSounded: true, elapsedMs });
+  }
+
+  /** One output failed, and the broadcast did not end of it. */
+  fault(output, cause) {
+    this.#add('failed', { output, cause });
+  }
+
+  renewed(figures) {
+    this.#add('ok', { note: 'renewed', ...factsOf(figures) });
+    this.amend({ hasSounded: false, note: 'renewed' });
+    this.sounded(0);
+  }
+
+  /** The next sound is logged as a start again. */
+  continuing() {
+    const { hasSounded, note } = this.record;
+    this.amend({ isBroken: false, hasSounded: false, note: hasSounded ? 'continued' : note });
+  }
+
+  /** Writes nothing for a recording that played to its end, or an adhan that turned out not to be due. */
+  ended({ cause, stopper, isContinuable, atMs, ...figures }) {
+    const { kind, hasSounded, note, userId } = this.record;
+    const entry = { atMs, userId: stopper?.userId ?? userId };
+    const facts = {
+      continuable: isContinuable || null,
+      stoppedByName: entry.userId === userId ? null : stopper.displayName,
+    };
+    if (cause === 'not_due' || (cause === null && hasSounded)) return;
+    if (hasSounded) {
+      const why = cause === 'stopped' ? { note: 'stopped' } : { cause };
+      this.#add(isFailure(cause) ? 'failed' : 'ok', { ...why, ...facts, ...factsOf(figures) }, entry);
+    } else if (isFailure(cause)) this.#add('failed', { cause, ...facts }, entry);
+    else if (kind === 'adhan' && cause === 'stopped')
+      this.#add('failed', { note: 'skipped', cause, ...facts }, entry);
+    else if (note !== 'continued') this.#add('failed', { cause: 'no_sound' });
+  }
+
+  #add(result, more, entry) {
+    const { kind, userId, hasSounded, title, prayer, mode } = this.record;
+    const { broadcastId, centreName, speakerName, audience } = this.record;
+    const all = { kind, title, prayer, mode, broadcastId, centreName, speakerName, audience, ...more };
+    const facts = Object.fromEntries(Object.entries(all).filter(([, value]) => value != null));
+    const liveAction = hasSounded ? 'live_stop' : 'live_start';
+    this.#outbox.add({ action: kind === 'live' ? liveAction : 'play', result, userId, facts, ...entry });
+  }
+}
+
+function factsOf({ elapsedMs, delayMs, concealedMs, droppedMs }) {
+  const durationSec = elapsedMs == null ? null : Math.round(elapsedMs / 1000);
+  if (droppedMs == null) return { durationSec };
+  return {
+    durationSec,
+    delayMs: Math.round(delayMs ?? 0),
+    concealedMs: Math.round(concealedMs),
+    droppedMs: Math.round(droppedMs),
   };
-  if (record.kind !== 'live') return entry(byStopper, 'play', result, facts);
-  const figures = delayMs == null ? [] : Object.entries({ delayMs, concealedMs, droppedMs });
-  const rounded = Object.fromEntries(figures.map(([name, value]) => [name, Math.round(value)]));
-  return entry(byStopper, 'live_stop', result, { ...facts, ...rounded });
 }

@@ -1,161 +1,200 @@
-import { EventEmitter } from 'node:events';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import { object, string } from 'yup';
 import { transition } from '../../core/broadcastState.js';
 import { Refusal } from '../../core/refusal.js';
-import { Broadcast } from './broadcast.js';
-import { endEntry, failureEntry, isFailure, soundingEntry } from './broadcastLog.js';
+
+const errorSchema = object({ code: string().required(), message: string().required() });
 
 /**
- * Owns the broadcast state, and moves it only by the table in core/broadcastState.js. Callers check first that
- * they may: hub/commands.js for people, the scheduler for the adhan.
+ * Owns the broadcast state and the standing error, and moves them only by the table in core/broadcastState.js.
+ * Callers check first that they may: hub/commands.js and liveDesk.js for people, the scheduler for the adhan.
  *
- * Emits `change`, `live` with a message for the live sender, and `adhanEnded` with its record, `cause` and `failure`.
+ * Emits `change`; `broken` and `over` with a broadcast and how it ended; and, for the scheduler, `calledLive` and
+ * `adhanEnded`.
  */
 export class BroadcastController extends EventEmitter {
-  #store;
-  #outbox;
+  #createBroadcast;
+  #log;
+  #mode;
+  #amplifier;
   #time;
-  #parts;
-  #stoppedBy = null;
+  #clock;
+  #error;
+  /** While the broadcast is broken and may be continued: `{ outcome, timer, amplifierHold }`. */
+  #break = null;
 
-  /** The running Broadcast, or null. */
-  current = null;
-  /** Resolves when the latest broadcast is over. */
-  ended = Promise.resolve(null);
+  /** The Broadcast that is running or may be continued, or null. */
+  broadcast = null;
+  /** Resolves to the cause of its failure, or null, when the latest broadcast is off the air. */
+  offAir = Promise.resolve(null);
 
-  constructor({ store, outbox, time, ...parts }) {
+  constructor({ createBroadcast, log, mode, amplifier, store, time, clock }) {
     super();
-    this.#store = store;
-    this.#outbox = outbox;
+    this.#createBroadcast = createBroadcast;
+    this.#log = log;
+    this.#mode = mode;
+    this.#amplifier = amplifier;
     this.#time = time;
-    this.#parts = parts;
-    this.state = store.state.error ? 'error' : 'idle';
+    this.#clock = clock;
+    this.#error = store.fact('error', null, errorSchema);
+    this.state = this.#error.value ? 'error' : 'idle';
   }
 
-  get hasSounded() {
-    return Boolean(this.#record?.hasSounded);
+  get isBroken() {
+    return this.#break !== null;
   }
 
-  /** Closes the books on a broadcast that a crash or a power cut interrupted. */
-  recover() {
-    const record = this.#record;
-    if (!record) return;
-    // Once an adhan is committed and its time has come, its first sound may have come just before the cut.
-    const isStillAhead = record.dueMs > this.#time.now() && this.#time.isTrusted;
-    const cannotHaveSounded = !record.hasSounded && (record.isCommitted === false || isStillAhead);
-    this.state = 'connecting';
-    this.#close({ cause: cannotHaveSounded ? 'not_due' : 'hub_restarted' });
+  get running() {
+    return this.isBroken ? null : this.broadcast;
   }
 
-  /**
-   * @param request { id, kind, userId, userName, recording?, adhan? }
-   * @returns a promise of null at the first sound, or of the error (or null) if it ends before any
-   */
-  start(request) {
-    const { kind, userId, recording, adhan } = request;
-    const { state } = this.#store;
-    this.state = transition(this.state, adhan ? 'adhanDue' : 'start');
-    this.#stoppedBy = null;
-    state.onAir = {
-      kind,
-      userId,
-      title: recording?.title,
-      mode: state.mode,
-      hasSounded: false,
-      ...adhan?.record,
+  get error() {
+    if (this.state !== 'error') return null;
+    const error = this.#error.value;
+    return { ...error, continuable: this.isBroken && error.broadcastId === this.broadcast.plan.id };
+  }
+
+  /** What the scheduler needs to know of whoever has the outputs. A recording marked as the adhan counts as live. */
+  get holder() {
+    if (!this.broadcast) return null;
+    const { plan, skip, hasSounded, isEnding } = this.broadcast;
+    return {
+      kind: skip.prayer ? 'live' : plan.kind,
+      category: plan.recording?.category ?? null,
+      userId: plan.userId,
+      adhan: plan.adhan,
+      calledPrayer: skip.calledPrayer,
+      hasSounded,
+      isEnding,
     };
-    this.#store.save();
+  }
 
-    let signalSounding;
-    const sounding = new Promise((resolve) => (signalSounding = resolve));
-    const tellSender = (message) =>
-      kind === 'live' && this.emit('live', { broadcastId: request.id, ...message });
-    let radioFailure = null;
-    const plan = { ...request, output: state.mode === 'radio' ? 'radio' : 'speaker' };
-    const broadcast = new Broadcast(plan, this.#parts, {
-      onAir: () => {
-        if (this.state === 'connecting') this.#move(kind === 'live' ? 'liveReady' : 'playReady');
-        tellSender({ type: 'onAir', mode: state.mode });
-      },
-      onSounding: () => {
-        this.#logFirstSound();
-        signalSounding(null);
-      },
-      onReport: (report) => tellSender({ type: 'report', ...report }),
-      onRadioFailure: (cause) => {
-        radioFailure = cause;
-        this.#outbox.add(failureEntry(this.#record, cause));
-        this.#record.mode = 'internet';
-        this.emit('change');
-      },
+  /** Logs the end of a broadcast that a crash or a power cut interrupted, at the last moment it was known alive. */
+  recover() {
+    const { record } = this.#log;
+    if (!record) return;
+    if (record.calledAdhan) this.emit('calledLive', record.calledAdhan, record.userId);
+    if (!record.isBroken) {
+      // Once an adhan is committed and its time has come, its first sound may have come just before the cut.
+      const isStillAhead = record.dueMs > this.#time.now() && this.#time.isTrusted;
+      const cannotHaveSounded = !record.hasSounded && (record.isCommitted === false || isStillAhead);
+      const [cause, failure] = cannotHaveSounded ? ['not_due', null] : ['hub_restarted', 'hub_restarted'];
+      this.#log.ended({ cause, atMs: record.aliveAtMs, elapsedMs: record.elapsedMs });
+      this.state = 'connecting';
+      this.#leaveAir({ cause, failure, atMs: record.aliveAtMs });
+    }
+    this.#log.close();
+  }
+
+  /** Resolves to null at the first sound, or as `offAir` does if it ends before any. */
+  start(plan) {
+    if (this.isBroken) this.#release();
+    this.state = transition(this.state, startEvent(plan));
+    this.#log.open(plan);
+    const broadcast = (this.broadcast = this.#createBroadcast(plan));
+    broadcast.on('onAir', () => {
+      if (this.state === 'connecting') this.#move(plan.kind === 'live' ? 'liveReady' : 'playReady');
     });
-    this.current = broadcast;
-    this.ended = broadcast.done.then((outcome) => {
-      const error = this.#close({ ...outcome, elapsedMs: broadcast.status.elapsedMs, radioFailure });
-      tellSender({ type: 'ended', reason: error?.code ?? outcome.cause, error });
-      return error;
+    broadcast.on('change', () => {
+      if (this.isBroken && broadcast.verdict) this.#release();
+      this.emit('change');
     });
-    this.emit('change');
-    return Promise.race([sounding, this.ended]);
+    this.#air();
+    return Promise.race([once(broadcast, 'sounding').then(() => null), this.offAir]);
+  }
+
+  callAdhan({ recording, volume, adhan }) {
+    this.start({ id: randomUUID(), kind: 'adhan', userId: null, userName: null, recording, volume, adhan });
   }
 
   /** Notes on disk that the adhan is about to sound. Resolves as the store's `save` does. */
   commitAdhan() {
-    this.#record.isCommitted = true;
-    return this.#store.save();
+    return this.#log.amend({ isCommitted: true });
   }
 
-  /** Lets live sound that has arrived play out. */
-  stop(cause, userId = null) {
-    if (!this.current || this.current.status.ending) return;
-    this.#stoppedBy = userId;
-    this.current.finish(cause);
-    this.emit('change');
+  /** Continues the broken broadcast. At a follower the break left no error, and an earlier one stays. */
+  resume() {
+    const { centre } = this.broadcast.plan;
+    this.#endBreak();
+    if (!centre) this.#error.set(null);
+    this.state = transition(this.state, centre ? 'centreCalls' : 'resume');
+    this.#log.continuing();
+    this.#air();
   }
 
   cut(cause) {
-    this.current?.cut(cause);
+    this.broadcast?.cut(cause);
   }
 
   acknowledge() {
-    this.#store.state.error = null;
+    if (this.error.continuable) this.#release();
     this.#move('acknowledge');
-    return this.#store.save();
+    return this.#error.set(null);
   }
 
-  get #record() {
-    return this.#store.state.onAir;
-  }
-
-  #logFirstSound() {
-    if (this.#record.hasSounded) return;
-    this.#record.hasSounded = true;
-    this.#outbox.add(soundingEntry(this.#record));
+  #air() {
+    this.#log.amend({ mode: this.#mode.current });
+    this.offAir = this.broadcast.air(this.#mode.outputs).then((outcome) => {
+      this.#leaveAir(outcome);
+      if (outcome.isContinuable && !this.broadcast.verdict) this.#beginBreak(outcome);
+      else this.#release(outcome);
+      return outcome.failure;
+    });
     this.emit('change');
   }
 
-  /** Logs the end and leaves the broadcast states. Returns the broadcast's own failure, if it had one. */
-  #close({ failure, radioFailure, ...outcome }) {
-    const { state } = this.#store;
-    const record = this.#record;
-    const last = endEntry(record, { ...outcome, stoppedBy: this.#stoppedBy });
-    if (last) this.#outbox.add(last);
-    if (failure && failure !== outcome.cause) this.#outbox.add(failureEntry(record, failure));
+  #leaveAir({ cause, failure, isOwnFault, atMs = this.#time.now() }) {
+    const { record } = this.#log;
+    const { kind, broadcastId, userId, centreName } = record;
+    // Nobody may be at a follower to acknowledge, so only what needs mending there stands as an error.
+    if (failure && !this.#error.value && (centreName === undefined || isOwnFault)) {
+      const at = new Date(atMs).toISOString();
+      this.#error.set({ ...new Refusal(failure).toJSON(), at, broadcastId, userId });
+    }
+    if (kind === 'adhan') this.emit('adhanEnded', { ...record, cause, failure });
+    this.#move(this.#error.value ? 'fail' : 'end');
+  }
 
-    const endedSilent = outcome.cause === null && !record.hasSounded;
-    const ownCause = endedSilent ? 'no_sound' : outcome.cause;
-    const cause = isFailure(ownCause) ? ownCause : (radioFailure ?? failure);
-    const error = cause ? new Refusal(cause).toJSON() : null;
-    if (error) state.error ??= { ...error, at: new Date(this.#time.now()).toISOString() };
-    if (record.kind === 'adhan') this.emit('adhanEnded', { ...record, cause: outcome.cause, failure: cause });
+  #beginBreak(outcome) {
+    const { source, status } = this.broadcast;
+    this.#break = {
+      outcome,
+      timer: this.#clock.setTimeout(() => this.#release(), source.msLeftToContinue),
+      amplifierHold: status.outputs.includes('speaker') ? this.#amplifier.hold() : null,
+    };
+    this.#log.amend({ isBroken: true });
+    this.emit('broken', this.broadcast, outcome);
+  }
 
-    state.onAir = this.current = null;
-    this.#store.save();
-    this.#move(state.error ? 'fail' : 'end');
-    return error;
+  #endBreak() {
+    this.#clock.clearTimeout(this.#break?.timer);
+    this.#break?.amplifierHold?.release();
+    this.#break = null;
+  }
+
+  /** The broadcast is over for good, and the outputs are free. */
+  #release(outcome = this.#break.outcome) {
+    const { broadcast } = this;
+    const { plan, skip, hasSounded } = broadcast;
+    const wasCompleted = hasSounded && ['stopped', null].includes(outcome.cause);
+    const calledAdhan = (wasCompleted || skip.calledPrayer) && skip.ticked;
+    if (calledAdhan) this.emit('calledLive', calledAdhan, plan.userId);
+    this.#endBreak();
+    this.#log.close();
+    this.broadcast = null;
+    broadcast.removeAllListeners();
+    this.emit('over', broadcast, outcome);
+    this.emit('change');
   }
 
   #move(event) {
     this.state = transition(this.state, event);
     this.emit('change');
   }
+}
+
+function startEvent({ adhan, centre }) {
+  if (adhan) return 'adhanDue';
+  return centre ? 'centreCalls' : 'start';
 }

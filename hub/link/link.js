@@ -1,22 +1,24 @@
-import { CODE_LENGTH } from '../../core/records.js';
-import { Refusal, REFUSALS } from '../../core/refusal.js';
-import { parseMessage, PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
+import { readFrames } from '../../core/protocol/frames.js';
+import { hubToServer, serverToHub } from '../../core/protocol/messages.js';
+import { HUB_LINK_VERSION } from '../../core/protocol/sockets.js';
 import { LogDelivery } from './logDelivery.js';
 
-const PAIRING_CODE = new RegExp(`^[A-Z0-9]{${CODE_LENGTH}}$`);
-
-/** Speaks the hub's side of docs/protocol.md over `connection`. */
-export function linkHub({ hub, connection, outbox, time, clock, secret, logger, onPairingCode, onPaired }) {
-  const send = (message) => connection.send(message);
+/**
+ * Speaks the hub's side of docs/protocol.md over `connection`.
+ * @param identity { secret, serverKey }
+ * @param installer { onPairingCode(code), onPaired(), onLinked?(), onRefused?(error) }
+ */
+export function linkHub({ hub, connection, identity, installer, outbox, time, clock, logger }) {
+  const send = (message) => connection.send(hubToServer.write(message));
   const logDelivery = new LogDelivery({ outbox, send, logger });
-  const uptimeMs = () => Math.floor(clock.uptime());
   let unansweredBeatsMs = [];
   let lastStatus = null;
   let isPairing = false;
+  let isLinked = false;
 
   function beat(message) {
     unansweredBeatsMs.push(clock.uptime());
-    send({ ...message, uptimeMs: uptimeMs() });
+    send({ ...message, uptimeMs: Math.floor(clock.uptime()) });
   }
 
   function sendStatusIfChanged() {
@@ -28,26 +30,29 @@ export function linkHub({ hub, connection, outbox, time, clock, secret, logger, 
   }
 
   const handlers = {
-    refused: ({ error }) => logger.error({ cause: error?.message }, 'The server refused this hub'),
     revoked: () => hub.forgetMosque(),
     prefetch: ({ recording }) => hub.prefetch(recording),
     logged: ({ ids }) => logDelivery.acknowledged(ids),
-    liveStop: (message) => hub.liveStopped(message),
-    liveLost: ({ broadcastId, cause }) =>
-      hub.liveLost({ broadcastId, cause: Object.hasOwn(REFUSALS, cause) ? cause : 'sender_lost' }),
 
-    pairingCode({ code }) {
-      if (!PAIRING_CODE.test(code)) throw new Refusal('malformed');
-      isPairing = true;
-      logDelivery.stop();
-      onPairingCode(code);
+    refused({ error }) {
+      logger.error({ cause: error.message }, 'The server refused this hub');
+      installer.onRefused?.(error);
     },
 
-    config({ config }) {
-      hub.configure(config);
+    pairingCode({ code }) {
+      isPairing = true;
+      isLinked = false;
+      logDelivery.stop();
+      installer.onPairingCode(code);
+    },
+
+    config(message) {
+      hub.configure(message);
       logDelivery.start();
-      if (isPairing) onPaired();
+      if (isPairing) installer.onPaired();
+      if (!isLinked) installer.onLinked?.();
       isPairing = false;
+      isLinked = true;
     },
 
     heartbeat({ timeMs }) {
@@ -57,40 +62,51 @@ export function linkHub({ hub, connection, outbox, time, clock, secret, logger, 
     },
 
     async command(command) {
-      if (typeof command.id !== 'string') throw new Refusal('malformed');
       const error = await hub.runCommand(command);
-      lastStatus = null;
-      send({ type: 'result', id: command.id, error, status: hub.status() });
+      sendStatusIfChanged();
+      send({ type: 'result', id: command.id, error });
     },
   };
 
   connection.on('open', () => {
+    logDelivery.stop();
     unansweredBeatsMs = [];
     lastStatus = null;
-    beat({ type: 'hello', version: PROTOCOL_VERSION, secret, status: hub.status() });
+    isLinked = false;
+    beat({ type: 'hello', version: HUB_LINK_VERSION, ...identity, status: hub.status() });
   });
   connection.on('beat', () => {
     beat({ type: 'heartbeat' });
     // An adhan alert grows old without any event.
     sendStatusIfChanged();
   });
-  connection.on('frame', hub.pushFrame);
+  connection.on('frames', (bytes) => {
+    const frames = readFrames(bytes);
+    if (frames) hub.live.push(frames);
+  });
   connection.on('text', async (text) => {
     try {
-      const message = parseMessage(text);
-      if (Object.hasOwn(handlers, message.type)) await handlers[message.type](message);
+      const message = serverToHub.read(text);
+      if (message?.broadcastId) hub.live.obey(message);
+      else if (message) await handlers[message.type](message);
     } catch (error) {
       logger.warn({ err: error }, 'A message from the server was ignored');
     }
   });
+  connection.on('silent', () => hub.live.linkWentSilent());
   connection.on('close', () => {
     logDelivery.stop();
-    hub.liveLost({ cause: 'server_lost' });
+    hub.live.linkClosed();
   });
-  hub.on('status', sendStatusIfChanged);
+
+  hub.on('status', () => {
+    connection.isUrgent = hub.live.broadcast !== null;
+    sendStatusIfChanged();
+  });
   hub.on('live', (message) => {
     // So that a status poll which follows the message already agrees with it.
     if (message.type !== 'report') sendStatusIfChanged();
     send(message);
   });
+  hub.live.on('renewed', () => send({ type: 'status', status: hub.status() }));
 }

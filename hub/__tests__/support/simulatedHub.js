@@ -2,12 +2,14 @@
 import { EventEmitter } from 'node:events';
 import { computeDay } from '../../../core/prayerTimes.js';
 import { PERMISSIONS, PRAYERS } from '../../../core/records.js';
-import { encodeFrame } from '../../../core/protocol/frames.js';
+import { hubToServer } from '../../../core/protocol/messages.js';
 import { COMMAND_DEADLINE_MS } from '../../../core/protocol/sockets.js';
 import * as place from '../../../e2e/support/schedule.js';
+import { StoredConfig } from '../../config.js';
 import { createHub } from '../../hub.js';
 import { Outbox } from '../../storage/outbox.js';
-import { openStore } from '../../storage/store.js';
+import { Store } from '../../storage/store.js';
+import { Troubles } from '../../troubles.js';
 import { createWorld, memoryAudio, memoryBoard, memoryCache, memoryFolder, memoryKeyer } from './hardware.js';
 import { TestClock } from './testClock.js';
 
@@ -43,6 +45,7 @@ export const MEMBERS = [
   member('imam', 'official', PERMISSIONS),
   member('muezzin', 'official', ['live']),
   member('player', 'official', ['play']),
+  member('manager', 'official', ['manageUsers']),
   member('listener', 'official', []),
 ];
 
@@ -70,12 +73,14 @@ export class SimulatedHub {
   hasRadio = true;
   #log = new Map();
   #commands = 0;
-  #frames = 0;
+  #configs = 0;
+  /** The server's end of the broadcast that last went on air: its id, and the number of its next frame. */
+  feed = { broadcastId: 'none', sequence: 0 };
 
-  static async start({ atMs = timeOf('dhuhr') - HOUR, hasRadio = true, ...config } = {}) {
-    const simulated = Object.assign(new SimulatedHub(), { clock: new TestClock(atMs), hasRadio });
+  static async start({ atMs = timeOf('dhuhr') - HOUR, hasRadio = true, codes, confirmed, ...config } = {}) {
+    const simulated = Object.assign(new SimulatedHub(), { clock: new TestClock(atMs), hasRadio, codes });
     await simulated.boot();
-    await simulated.configure(config);
+    await simulated.configure(config, confirmed);
     return simulated;
   }
 
@@ -89,24 +94,29 @@ export class SimulatedHub {
     const error = ({ err }) => err?.code !== 'ENOSPC' && faults.push(err);
     const logger = { info() {}, warn() {}, error };
     const folder = memoryFolder(world, clock);
-    const store = await openStore(folder, logger, clock);
+    const troubles = new Troubles();
+    const store = new Store({ folder, troubles, clock, logger });
+    await store.load();
+    const config = new StoredConfig({ store, troubles, logger });
     this.time = Object.defineProperties(new EventEmitter(), {
       now: { value: clock.now },
       isTrusted: { get: () => this.isClockTrusted },
     });
-    this.outbox = new Outbox({ store, folder, time: this.time, logger });
+    this.outbox = new Outbox({ store, folder, config, time: this.time, logger });
     await this.outbox.load();
     this.hub = createHub({
-      ...{ store, clock, logger, outbox: this.outbox, time: this.time, leadInMs: LEAD_IN_MS, tailMs: 300 },
+      ...{ store, config, troubles, clock, logger, outbox: this.outbox, time: this.time },
+      radioTiming: { leadInMs: LEAD_IN_MS, tailMs: 300, ...this.codes },
       cache: memoryCache(world, clock),
-      audio: memoryAudio(world, clock, () => this.clock.trueNowMs),
-      keyer: this.hasRadio ? memoryKeyer(world, clock) : null,
+      audio: this.audio ?? memoryAudio(world, clock, () => this.clock.trueNowMs),
+      keyer: this.hasRadio ? memoryKeyer(world, clock, () => troubles.clear('radio_not_unkeyed')) : null,
       board: memoryBoard(world, clock),
       hardware: { speaker: 'simulated', radio: this.hasRadio ? 'simulated' : 'none', relays: 'simulated' },
     });
     this.hub.on('live', (message) => {
-      this.told.push(message);
-      if (message.type === 'onAir') this.#frames = 0;
+      this.told.push(hubToServer.read(hubToServer.write(message)));
+      if (message.type !== 'onAir') return;
+      this.feed = { broadcastId: message.broadcastId, sequence: message.received ?? 0 };
     });
     await this.advance(0);
   }
@@ -114,7 +124,7 @@ export class SimulatedHub {
   /** A power cut: nothing more runs, and a write under way is lost. */
   kill() {
     this.process.isAlive = false;
-    for (const sound of this.world.playing) sound.end();
+    for (const { sound } of this.world.playing) sound.end();
   }
 
   async restart(offMs = SECOND) {
@@ -137,9 +147,10 @@ export class SimulatedHub {
     return this.clock.advanceTo(trueMs);
   }
 
-  async configure(changes) {
+  async configure(changes, confirmed = null) {
     this.config = { ...this.config, ...changes };
-    this.hub.configure(this.config);
+    this.digest = `config-${(this.#configs += 1)}`;
+    this.hub.configure({ config: this.config, digest: this.digest, confirmed });
     await this.advance(SECOND);
   }
 
@@ -152,8 +163,7 @@ export class SimulatedHub {
 
   break(part, isBroken = true) {
     this.world.broken[part] = isBroken;
-    for (const sound of this.world.playing)
-      if (isBroken && sound.record.output === part) sound.end('output_lost');
+    for (const { sound } of this.world.playing) sound.loseBrokenOutputs();
   }
 
   /** Sends a command without letting time pass. `answer` is undefined until the hub gives one. */
@@ -183,22 +193,40 @@ export class SimulatedHub {
     return this.command(userId, 'play', { recordingId: what.id, recording: what });
   }
 
-  pushFrame() {
-    this.hub.pushFrame(encodeFrame(this.#frames++, new Uint8Array(80)));
+  /** A message from the server about the broadcast that last went on air. */
+  order(type, fields) {
+    this.hub.live.obey({ type, broadcastId: this.feed.broadcastId, ...fields });
   }
 
-  /** Sends a frame every few seconds, which is enough to count as speech here. */
-  async speak(forMs) {
+  pushFrame(voicedMs = 10) {
+    const sequence = this.feed.sequence++;
+    this.order('liveFrom', { sequence });
+    this.hub.live.push({ sequence, packets: [{ ...this.feed, sequence, voicedMs }] });
+  }
+
+  /** Sends a frame every few seconds, which is enough to count as sound here. */
+  async speak(forMs, { isSilent = false } = {}) {
     for (const endMs = this.clock.uptimeMs + forMs; this.clock.uptimeMs < endMs;) {
-      this.pushFrame();
-      await this.advance(Math.min(5 * SECOND, endMs - this.clock.uptimeMs));
+      const stepMs = Math.min(5 * SECOND, endMs - this.clock.uptimeMs);
+      this.pushFrame(isSilent ? 0 : stepMs);
+      await this.advance(stepMs);
     }
   }
 
-  async goLive(userId = 'imam') {
-    const answer = await this.command(userId, 'goLive');
+  /** The arguments that the server would give a new broadcast from this user's phone. */
+  liveArgs(userId, more) {
+    const broadcastId = `broadcast-${(this.#commands += 1)}`;
+    return { broadcastId, signIn: `${userId}-phone`, continuable: true, ...more };
+  }
+
+  async goLive(userId = 'imam', more = {}) {
+    const answer = await this.command(userId, 'goLive', this.liveArgs(userId, more));
     while (this.status.broadcastState === 'connecting') await this.advance(10);
     return answer;
+  }
+
+  resume(userId = 'imam', more = {}) {
+    return this.goLive(userId, { broadcastId: this.feed.broadcastId, resume: true, ...more });
   }
 
   /** Takes delivery of the outbox as the server would, and returns the whole log. */

@@ -1,0 +1,10 @@
+/** The sound test. */
+export class ChimeSource {
+  async open() {
+    return { source: { kind: 'test' } };
+  }
+
+  begin() {}
+
+  close() {}
+}
