@@ -1,5 +1,6 @@
 // Every text message of both WebSockets, by direction and type. docs/protocol.md says what each one means.
 import { CATEGORIES, CODE_LENGTH, MODES, PRAYERS } from '../records.js';
+import { Refusal } from '../refusal.js';
 import {
   amount,
   count,
@@ -19,7 +20,7 @@ import {
   unchecked,
   word,
 } from './readers.js';
-import { LOG_BATCH_ENTRIES, parseMessage } from './sockets.js';
+import { HUB_LINK_VERSION, LOG_BATCH_ENTRIES, parseMessage, PROTOCOL_VERSION } from './sockets.js';
 import { readStatus, volumes } from './status.js';
 
 const MAX_CHOSEN_MOSQUES = 10_000;
@@ -29,6 +30,12 @@ const mode = oneOf(MODES);
 const prayerOrNull = optional(oneOf(PRAYERS));
 const figure = (sent) => (Number.isFinite(sent) ? sent : 0);
 const chosenMosques = listOf(id, MAX_CHOSEN_MOSQUES);
+
+/** Read first, since a later version's other fields may differ. */
+const versionUpTo = (newest) => (sent) => {
+  if (!Number.isInteger(sent) || sent < 1 || sent > newest) throw new Refusal('wrong_version');
+  return sent;
+};
 
 /**
  * `read(text)` gives the message with its declared fields, or null for a type that a later release has added.
@@ -65,7 +72,7 @@ const ending = { reason: word, stoppedByName: optional(sentence), droppedMs: fig
 
 export const senderToServer = direction({
   start: {
-    version: number,
+    version: versionUpTo(PROTOCOL_VERSION),
     token: optional(text),
     mosqueId: id,
     broadcastId: optional(id),
@@ -100,7 +107,7 @@ export const serverToSender = direction({
 
 export const hubToServer = direction({
   hello: {
-    version: number,
+    version: versionUpTo(HUB_LINK_VERSION),
     secret: matching(/^[\x21-\x7e]{20,200}$/),
     serverKey: optional(text),
     uptimeMs: amount,

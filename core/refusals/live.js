@@ -6,4 +6,7 @@ export const LIVE_REFUSALS = {
   bad_frame: [400, 'The live sound was malformed'],
   too_many_frames: [429, 'The live sound was sent faster than real time'],
   hub_outdated: [409, 'This hub is too old for the server. Update this hub'],
+  centre_failed: [409, "The centre's call could not go on"],
+  server_too_slow: [503, 'The server was too slow to reach the hub in time. Nothing was done. Try again'],
+  not_a_follower: [404, 'One of the chosen mosques does not follow this one'],
 };

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { whyNot } from '../../core/broadcastState.js';
 import { COMMANDS } from '../../core/permissions.js';
-import { encodeFrame } from '../../core/protocol/frames.js';
-import { HUB_PATH, LIVE_PATH } from '../../core/protocol/sockets.js';
+import { encodeFrames } from '../../core/protocol/frames.js';
+import { HUB_LINK_VERSION, HUB_PATH, LIVE_PATH } from '../../core/protocol/sockets.js';
 import { IDLE_STATUS, PACKET, ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
 import { startFrontAndBack } from './support/twoServers.js';
@@ -88,7 +88,8 @@ test('whatever a hub sends, the server stays up and shows a status that the app 
     { type: 'heartbeat', uptimeMs: 1 },
     { type: 'log', entries: [{ ...entry, facts: { title: 't' } }] },
     { type: 'result', id: 'LIVE', error },
-    { type: 'onAir', broadcastId: 'LIVE', mode: 'radio' },
+    { type: 'broken', broadcastId: 'LIVE', cause: 'sender_lost' },
+    { type: 'onAir', broadcastId: 'LIVE', mode: 'radio', received: 0 },
     { type: 'report', broadcastId: 'LIVE', received: 1, level: 1, waitingAdhan: 'asr' },
     { type: 'ended', broadcastId: 'LIVE', reason: 'stopped', error },
   ];
@@ -96,7 +97,9 @@ test('whatever a hub sends, the server stays up and shows a status that the app 
     const hub = await mosque.redial();
     await hub.next('config');
     const sender = await mosque.dial();
-    const { id } = await hub.next('command');
+    const command = await hub.next('command');
+    const id = command.args.broadcastId;
+    hub.answer(command);
     for (const message of sent) hub.send(typeof message === 'string' ? message.replace('LIVE', id) : message);
     await drained(hub);
     const record = await mosque.status();
@@ -111,10 +114,12 @@ test('whatever a hub sends, the server stays up and shows a status that the app 
 
 test('whatever a sender sends, the hub gets only good frames and is never left on air', async () => {
   const { hub, goLive } = await newMosque();
-  const frames = fc.nat(2).map((sequence) => encodeFrame(sequence, PACKET));
+  const frames = fc.nat(2).map((sequence) => encodeFrames(sequence, [PACKET]));
   const messages = [
     { type: 'stop', skipAdhan: false },
     { type: 'interrupted' },
+    { type: 'skip', prayer: 'asr' },
+    { type: 'probe', n: 0 },
     { type: 'start', version: 1 },
   ];
   const property = fc.asyncProperty(mixOf(messages, { weight: 12, arbitrary: frames }), async (sent) => {
@@ -133,7 +138,13 @@ test('whatever a sender sends, the hub gets only good frames and is never left o
 
 test('any greeting on either socket is answered', async () => {
   const { id, admin, hub } = await newMosque();
-  const hello = { type: 'hello', version: 1, secret: hub.secret, uptimeMs: 1, status: IDLE_STATUS };
+  const hello = {
+    type: 'hello',
+    version: HUB_LINK_VERSION,
+    secret: hub.secret,
+    uptimeMs: 1,
+    status: IDLE_STATUS,
+  };
   const start = {
     type: 'start',
     version: 1,
@@ -141,6 +152,11 @@ test('any greeting on either socket is answered', async () => {
     mosqueId: id,
     acknowledge: false,
     receipts: false,
+    broadcastId: null,
+    resume: false,
+    to: [id],
+    skipAdhan: 'asr',
+    errorAt: '2027-01-06T05:00:00.000Z',
   };
   for (const [path, greeting] of [
     [LIVE_PATH, start],

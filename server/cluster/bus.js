@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { deserialize, serialize } from 'node:v8';
 
 const ANSWER_MS = 2000;
 const PING_EVERY_MS = 2000;
@@ -14,7 +15,7 @@ const NEVER_QUEUE = {
 };
 
 /**
- * JSON messages between servers over Redis's publish and subscribe. Nothing is stored in Redis: a subscription
+ * Messages between servers over Redis's publish and subscribe. Nothing is stored in Redis: a subscription
  * ends with its server's connection. Emits `message`, and `up` and `down`; messages may be lost only around `down`.
  */
 export class Bus extends EventEmitter {
@@ -33,7 +34,7 @@ export class Bus extends EventEmitter {
     this.#prefix = `mosque-broadcast:${redis.options.db ?? 0}:`;
     this.#publisher = this.#connect(redis);
     this.#subscriber = this.#connect(redis);
-    this.#subscriber.on('message', (channel, text) => this.#deliver(text));
+    this.#subscriber.on('messageBuffer', (channel, bytes) => this.#deliver(channel, bytes));
     this.#timer = setInterval(() => this.#ping(), PING_EVERY_MS).unref();
   }
 
@@ -45,11 +46,18 @@ export class Bus extends EventEmitter {
   /** Resolves to whether any server is listening. */
   async publish(channel, message) {
     try {
-      return (await this.#publisher.publish(this.#prefix + channel, JSON.stringify(message))) > 0;
+      return (await this.#publisher.publish(this.#prefix + channel, serialize(message))) > 0;
     } catch {
       this.#startOver(this.#publisher);
       return false;
     }
+  }
+
+  /** Resolves to those of the channels to which any server is listening. */
+  async subscribedTo(channels) {
+    const names = channels.map((channel) => this.#prefix + channel);
+    const namesAndCounts = await this.#publisher.pubsub('NUMSUB', names).catch(() => []);
+    return channels.filter((channel, index) => namesAndCounts[2 * index + 1] > 0);
   }
 
   async subscribe(channel) {
@@ -112,9 +120,9 @@ export class Bus extends EventEmitter {
     if (connection.status === 'ready') connection.stream.destroy();
   }
 
-  #deliver(text) {
+  #deliver(channel, bytes) {
     try {
-      this.emit('message', JSON.parse(text));
+      this.emit('message', channel.toString().slice(this.#prefix.length), deserialize(bytes));
     } catch (error) {
       this.#logger.error({ err: error }, 'A message from another server could not be handled');
     }

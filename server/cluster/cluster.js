@@ -1,144 +1,107 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { EventEmitter } from 'node:events';
 import { Refusal } from '../../core/refusal.js';
-import { AwaitedAnswers } from '../hubs/awaitedAnswers.js';
-import { coalesce } from '../hubs/coalesce.js';
+import { AwaitedAnswers } from '../awaitedAnswers.js';
 import { newId } from '../secrets.js';
 import { Bus } from './bus.js';
-import { EVERY_SERVER, hubChannel, serverChannel } from './channels.js';
-import { RemoteLines } from './remoteLines.js';
-import { RemoteLink } from './remoteLink.js';
 
 const ANSWER_MS = 2000;
+const EVERY_SERVER = 'servers';
 
-/** This server among others: it finds their hubs, and lets them use its own. */
-export class Cluster {
-  #serverId = newId();
+/**
+ * Carries messages to addresses: by a direct call on this server and, with Redis, to the others. So the same code
+ * serves one server and many. Emits `rejoined` on every server when one is back after messages may have been lost.
+ */
+export class Cluster extends EventEmitter {
+  serverId = newId();
   #bus;
-  #links;
-  #onNews;
+  #handlersByAddress = new Map();
   #answers = new AwaitedAnswers();
-  #missedNews = false;
+  #wasCutOff = false;
 
-  constructor({ redis, links, logger, onNews }) {
-    this.#links = links;
-    this.#onNews = onNews;
-    this.lines = new RemoteLines({
-      send: (channel, message) => this.#send(channel, message),
-      findLink: (message) => this.#linkNamedIn(message),
-    });
-    this.#bus = new Bus(redis, logger);
-    this.#bus.subscribe(EVERY_SERVER);
-    this.#bus.subscribe(serverChannel(this.#serverId));
-    this.#bus.on('message', (message) => this.#receive(message));
-    this.#bus.on('up', () => this.#catchUp());
-    this.#bus.on('down', () => {
-      this.#missedNews = true;
+  constructor(redis, logger) {
+    super();
+    this.#bus = redis && new Bus(redis, logger);
+    this.#bus?.on('message', (address, envelope) => this.#receive(address, envelope));
+    this.#bus?.on('up', () => this.#wasCutOff && this.spread(EVERY_SERVER, { type: 'rejoined' }));
+    this.#bus?.on('down', () => {
+      this.#wasCutOff = true;
       this.#answers.giveUpAll();
-      this.lines.endAll();
     });
-    links.on('opened', ({ hubId }) => {
-      this.#send(hubChannel(hubId), { type: 'taken', hubId });
-      this.#bus.subscribe(hubChannel(hubId));
-    });
-    links.on('closed', ({ hubId }) => this.#bus.unsubscribe(hubChannel(hubId)));
+    this.listen(EVERY_SERVER, { rejoined: () => this.emit('rejoined') });
+    this.listen(this.serverId, { answer: ({ id, error, value }) => this.#answers.settle(id, error, value) });
   }
 
   async start() {
-    await this.#bus.settled();
-    this.#missedNews ||= !this.#bus.isUp;
+    await this.#bus?.settled();
+    this.#wasCutOff ||= !this.#bus?.isUp;
   }
 
   async close() {
     this.#answers.giveUpAll();
-    await this.#bus.close();
+    await this.#bus?.close();
   }
 
-  /** The hub's link on another server, or null. */
-  async find(hubId) {
-    const description = await this.ask(hubChannel(hubId), { type: 'describe', hubId }).catch(() => null);
-    return description && new RemoteLink(description, this);
+  /** `handlers` has a function for each type of message. Returns the function that stops listening. */
+  listen(address, handlers) {
+    this.#handlersByAddress.set(address, handlers);
+    this.#bus?.subscribe(address);
+    return () => {
+      if (this.#handlersByAddress.get(address) !== handlers) return;
+      this.#handlersByAddress.delete(address);
+      this.#bus?.unsubscribe(address);
+    };
   }
 
-  spread(news) {
-    this.#send(EVERY_SERVER, { type: 'news', news });
+  /** Resolves to those of the addresses at which some server listens. */
+  async listenedTo(addresses) {
+    const here = addresses.filter((address) => this.#handlersByAddress.has(address));
+    const others = addresses.filter((address) => !this.#handlersByAddress.has(address));
+    return new Set(
+      this.#bus && others.length > 0 ? [...here, ...(await this.#bus.subscribedTo(others))] : here,
+    );
   }
 
-  /** Resolves to the first answer, or rejects with a Refusal. */
-  ask(channel, question, timeoutMs = ANSWER_MS) {
+  /** For an address at which one server listens. */
+  tell(address, message) {
+    const handlers = this.#handlersByAddress.get(address);
+    if (handlers) handlers[message.type](message);
+    else this.#publish(address, message);
+  }
+
+  /** For an address at which any number listen. Returns what this server's handler does. */
+  spread(address, message) {
+    this.#publish(address, message);
+    return this.#handlersByAddress.get(address)?.[message.type](message);
+  }
+
+  /** Resolves to what the handler returns. Rejects with its Refusal, or "Hub unreachable" if no answer comes. */
+  async ask(address, message, timeoutMs = ANSWER_MS) {
+    const handlers = this.#handlersByAddress.get(address);
+    if (handlers) return handlers[message.type](message);
     const questionId = newId();
     const answer = this.#answers.expect(questionId, timeoutMs);
-    this.#send(channel, { ...question, questionId }).then(
+    this.#publish(address, message, questionId).then(
       (wasHeard) => wasHeard || this.#answers.giveUp(questionId),
     );
     return answer;
   }
 
-  #send(channel, message) {
-    return this.#bus.publish(channel, { ...message, from: this.#serverId });
+  async #publish(address, message, questionId) {
+    return this.#bus?.publish(address, { from: this.serverId, questionId, message });
   }
 
-  #receive(message) {
-    if (message.from === this.#serverId)
-      return message.questionId && this.#answers.giveUp(message.questionId);
-    switch (message.type) {
-      case 'answer':
-        return this.#answers.settle(message.questionId, message.error, message.value);
-      case 'describe':
-        return this.#answer(message, () => this.#describe(message.hubId));
-      case 'call':
-        return this.#answer(message, () => this.#call(message));
-      case 'taken':
-        return this.#links.find(message.hubId)?.giveWay();
-      case 'news':
-        return this.#onNews(message.news);
-      case 'syncAll':
-        return this.#syncAll();
-      default:
-        return this.lines.receive(message);
-    }
+  #receive(address, { from, questionId, message }) {
+    const handle = from !== this.serverId && this.#handlersByAddress.get(address)?.[message.type];
+    if (questionId) this.#answer(from, questionId, handle, message);
+    else if (handle) handle(message);
   }
 
-  async #answer({ from, questionId }, work) {
-    const answer = { type: 'answer', questionId };
+  async #answer(asker, id, handle, question) {
     try {
-      answer.value = await work();
+      if (!handle) throw new Refusal('hub_unreachable');
+      this.tell(asker, { type: 'answer', id, value: await handle(question) });
     } catch (error) {
-      answer.error = Refusal.from(error).toJSON();
+      this.tell(asker, { type: 'answer', id, error: Refusal.from(error).toJSON() });
     }
-    this.#send(serverChannel(from), answer);
   }
-
-  #describe(hubId) {
-    const link = this.#links.find(hubId);
-    if (!link) return null;
-    const { linkId } = link;
-    return { serverId: this.#serverId, hubId, linkId, record: link.record(), uptimeMs: link.uptimeMs() };
-  }
-
-  #call(message) {
-    const link = this.#linkNamedIn(message);
-    if (!link) throw new Refusal('hub_unreachable');
-    return link[message.method](message.argument);
-  }
-
-  /** A deadline holds only for the link it was made from: a hub that has restarted has a new clock. */
-  #linkNamedIn({ hubId, linkId }) {
-    const link = this.#links.find(hubId);
-    return link?.linkId === linkId ? link : null;
-  }
-
-  /** Changes made on any server while this one was cut off may have missed their hubs. */
-  #catchUp() {
-    if (!this.#missedNews) return;
-    this.#missedNews = false;
-    this.#send(EVERY_SERVER, { type: 'syncAll' });
-    this.#syncAll();
-  }
-
-  #syncAll = coalesce(async () => {
-    for (const link of this.#links.all()) {
-      await link.sync();
-      await nextTurn();
-    }
-  });
 }

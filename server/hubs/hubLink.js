@@ -1,50 +1,53 @@
+import { EventEmitter } from 'node:events';
+import { COMMAND_ANSWER_MS, COMMAND_DEADLINE_MS } from '../../core/protocol/sockets.js';
 import { Refusal } from '../../core/refusal.js';
-import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
+import { AwaitedAnswers } from '../awaitedAnswers.js';
+import { coalesce } from '../coalesce.js';
 import { newId } from '../secrets.js';
-import { AwaitedAnswers } from './awaitedAnswers.js';
-import { coalesce } from './coalesce.js';
-import { COMMAND_TIMEOUT_MS } from './commands.js';
-import { Enrolment } from './enrolment.js';
 import { HubClock } from './hubClock.js';
-import { readError, readLiveMessage, readStatus, readUptime } from './hubMessages.js';
-import { LiveLine } from './liveLine.js';
 import { toHubRecord } from './sightings.js';
+
+/** The longest that a hub may take over a command, and a second for its answer to travel. */
+export const COMMAND_TIMEOUT_MS = COMMAND_DEADLINE_MS + COMMAND_ANSWER_MS + 1000;
 
 /** A hub repeats a batch until it is acknowledged, so more than these can be left out while the disk is slow. */
 const MAX_LOG_BATCHES_WAITING = 2;
+/** The server checked these before it sent the command, so the hub may have missed a change. */
+const STALE_CONFIG_CAUSES = ['not_a_member', 'not_permitted', 'not_your_centre'];
 
 /**
- * The link of a hub that is connected to this server. Routes and senders use only these methods, which
- * cluster/remoteLink.js also has for a hub on another server:
- *
- * - `record()`: the Hub record; `uptimeMs()`: the hub's clock, for deadlines.
- * - `sync()`: resolves once any change of pairing or config has been sent.
- * - `command(command)`: resolves to the Hub record once the hub confirms.
- * - `openLive(command, listener)`: returns a line with `frame`, `stop` and `lose`. See LiveLine.
- * - `prefetch(recording)`
+ * The link of a hub that is connected to this server. Emits `live` with each message about a live broadcast, and
+ * `lost` when it closes or the hub leaves its mosque.
  */
-export class HubLink {
+export class HubLink extends EventEmitter {
   linkId = newId();
   #peer;
-  #context;
   #enrolment;
+  #sightings;
+  #logIntake;
+  #now;
   #clock = new HubClock();
   #status;
   #statusAtMs;
   #results = new AwaitedAnswers();
-  #lines = new Map();
   #logBatchesWaiting = 0;
   #wasReplaced = false;
 
-  /** `hello` has been checked. */
-  constructor(hubId, peer, hello, context) {
+  constructor({ hubId, peer, hello, enrolment, sightings, logIntake, now }) {
+    super();
+    // Any number of officials may tap Go Live at once.
+    this.setMaxListeners(0);
     this.hubId = hubId;
+    /** Takes a message, or frames as bytes. */
+    this.send = peer.send.bind(peer);
     this.#peer = peer;
-    this.#context = context;
-    this.#enrolment = new Enrolment(hubId, peer, context);
+    this.#enrolment = enrolment;
+    this.#sightings = sightings;
+    this.#logIntake = logIntake;
+    this.#now = now;
     this.#status = hello.status;
-    this.#statusAtMs = hello.arrivedAtMs;
-    this.#answerHeartbeat(hello.uptimeMs, hello.arrivedAtMs);
+    this.#statusAtMs = peer.greetedAtMs;
+    this.#answerHeartbeat(hello.uptimeMs, peer.greetedAtMs);
     this.closed = new Promise((resolve) => peer.onClose(() => resolve(this.#end())));
   }
 
@@ -52,8 +55,9 @@ export class HubLink {
     return this.#enrolment.mosqueId;
   }
 
-  get isOpen() {
-    return this.#peer.isOpen;
+  /** It is open, and the hub has been sent its mosque's config. */
+  get isReady() {
+    return this.#peer.isOpen && this.mosqueId !== null;
   }
 
   start() {
@@ -61,9 +65,12 @@ export class HubLink {
     return this.sync();
   }
 
-  /** A hub whose config cannot be read is let go rather than left with an old one. It dials again. */
+  /**
+   * Resolves once any change of pairing or config has been sent. A hub whose config cannot be read is let go rather
+   * than left with an old one. It dials again.
+   */
   sync = coalesce(async () => {
-    if (!this.isOpen) return;
+    if (!this.#peer.isOpen) return;
     const { mosqueId } = this;
     await this.#enrolment.sync().catch((error) => this.#peer.refuse(error));
     if (this.mosqueId === mosqueId) return;
@@ -73,52 +80,36 @@ export class HubLink {
 
   /** A routine check waits for another turn rather than risk a broadcast on a database that is away. */
   syncUnlessLive() {
-    if (this.#lines.size === 0) this.sync();
+    if (this.listenerCount('live') === 0) this.sync();
   }
 
   record() {
-    return toHubRecord(this.hubId, true, this.#sighting(performance.now()));
+    const { digest } = this.#enrolment;
+    return toHubRecord({ id: this.hubId, online: true, digest }, this.#sighting(performance.now()));
   }
 
-  uptimeMs() {
-    return this.#clock.uptimeAt(performance.now());
+  /** The hub's clock at a time on this server's, for deadlines. */
+  uptimeAt(timeMs) {
+    return this.#clock.uptimeAt(timeMs);
   }
 
-  async command(command) {
-    await this.sync();
-    await this.#ask(command);
-    return this.record();
-  }
-
-  openLive(command, listener) {
-    const line = new LiveLine({
-      id: command.id,
-      hub: this.#peer,
-      unsentSoundBytes: this.#context.limits.unsentSoundBytes,
-      listener: (message) => {
-        if (message.type === 'ended') this.#lines.delete(command.id);
-        listener(message);
-      },
-    });
-    line.start(this.sync(), () => {
-      this.#lines.set(command.id, line);
-      return this.#ask(command);
-    });
-    return line;
-  }
-
-  async prefetch(recording) {
-    this.#peer.send({ type: 'prefetch', recording });
+  /** Resolves once the hub has carried the command out. */
+  async command({ id = newId(), ...command }) {
+    if (!this.mosqueId) await this.sync();
+    if (!this.isReady) throw new Refusal('hub_unreachable');
+    this.send({ ...command, type: 'command', id });
+    await this.#results.expect(id, COMMAND_TIMEOUT_MS);
   }
 
   noteSighting() {
-    if (this.mosqueId && !this.#wasReplaced)
-      this.#context.sightings.note(this.hubId, this.#sighting(this.#peer.heardAtMs));
+    if (!this.mosqueId || this.#wasReplaced) return;
+    this.#sightings.note(this.hubId, this.#sighting(this.#peer.heardAtMs));
+    this.#enrolment.confirm(this.#status);
   }
 
   /** Called every second. */
-  inspect(nowMs) {
-    if (nowMs - this.#peer.heardAtMs > this.#context.limits.linkSilenceMs) this.#peer.drop();
+  inspect(silentSinceMs) {
+    if (this.#peer.heardAtMs < silentSinceMs) this.#peer.drop();
     else if (this.#enrolment.needsNewCode) this.sync();
   }
 
@@ -130,47 +121,37 @@ export class HubLink {
 
   /** The status, with a broadcast's time run on to `untilMs`. */
   #sighting(untilMs) {
-    const lastSeenMs = Math.round(this.#context.now() - (performance.now() - this.#peer.heardAtMs));
+    const lastSeenMs = Math.round(this.#now() - (performance.now() - this.#peer.heardAtMs));
     const { broadcast } = this.#status;
     if (broadcast?.elapsedMs == null) return { status: this.#status, lastSeenMs };
     const elapsedMs = Math.round(broadcast.elapsedMs + untilMs - this.#statusAtMs);
     return { status: { ...this.#status, broadcast: { ...broadcast, elapsedMs } }, lastSeenMs };
   }
 
-  async #ask(command) {
-    if (!this.isOpen || !this.mosqueId) throw new Refusal('hub_unreachable');
-    const result = this.#results.expect(command.id, COMMAND_TIMEOUT_MS);
-    this.#peer.send(command);
-    await result;
-  }
-
   #receive(message) {
     switch (message.type) {
       case 'heartbeat':
-        return this.#answerHeartbeat(readUptime(message.uptimeMs), this.#peer.heardAtMs);
+        return this.#answerHeartbeat(message.uptimeMs, this.#peer.heardAtMs);
       case 'status':
         return this.#takeStatus(message.status);
       case 'result':
         if (message.status) this.#takeStatus(message.status);
-        return this.#results.settle(message.id, readError(message.error));
-      case 'onAir':
-      case 'report':
-      case 'ended':
-        return this.#lines.get(message.broadcastId)?.fromHub(readLiveMessage(message));
+        if (STALE_CONFIG_CAUSES.includes(message.error?.code)) this.sync();
+        return this.#results.settle(message.id, message.error);
       case 'log':
-        if (!Array.isArray(message.entries) || message.entries.length > LOG_BATCH_ENTRIES)
-          throw new Refusal('malformed');
         return this.#storeLog(message.entries);
+      default:
+        return this.emit('live', message);
     }
   }
 
   #answerHeartbeat(uptimeMs, arrivedAtMs) {
     this.#clock.read(uptimeMs, arrivedAtMs);
-    this.#peer.send({ type: 'heartbeat', timeMs: this.#context.now() });
+    this.send({ type: 'heartbeat', timeMs: this.#now() });
   }
 
   #takeStatus(status) {
-    this.#status = readStatus(status);
+    this.#status = status;
     this.#statusAtMs = this.#peer.heardAtMs;
     this.noteSighting();
   }
@@ -180,13 +161,13 @@ export class HubLink {
     this.#logBatchesWaiting++;
     // A backlog comes right behind `hello`, before the mosque is known.
     if (!this.mosqueId) await this.sync();
-    const ids = this.mosqueId ? await this.#context.logIntake.store(this.mosqueId, entries) : [];
+    const ids = this.mosqueId ? await this.#logIntake.store(this.mosqueId, entries) : [];
     this.#logBatchesWaiting--;
-    if (ids.length > 0) this.#peer.send({ type: 'logged', ids });
+    if (ids.length > 0) this.send({ type: 'logged', ids });
   }
 
   #failAll() {
-    for (const line of this.#lines.values()) line.fail(new Refusal('hub_unreachable'));
+    this.emit('lost');
     this.#results.giveUpAll();
   }
 
@@ -195,8 +176,6 @@ export class HubLink {
     this.noteSighting();
     // Waits for a code that is being issued.
     await this.sync();
-    await this.#enrolment
-      .end({ forget: !this.#wasReplaced })
-      .catch((error) => this.#context.logger.error({ err: error }, 'An unpaired hub could not be forgotten'));
+    await this.#enrolment.end({ forget: !this.#wasReplaced });
   }
 }

@@ -1,22 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
-import { storeLogBatches } from '../log/store.js';
-import { coalesce } from './coalesce.js';
+import { coalesce } from '../coalesce.js';
 
 /**
  * Stores the hubs' log entries. A city's hubs all report in the same minute, so batches that arrive together share
  * one commit, and so one wait for the disk.
  */
 export class LogIntake {
-  #db;
-  #kept;
+  #storeLog;
   #logger;
   #waiting = [];
   #drain = coalesce(() => this.#storeAll());
 
-  constructor(db, kept, logger) {
-    this.#db = db;
-    this.#kept = kept;
+  constructor(storeLog, logger) {
+    this.#storeLog = storeLog;
     this.#logger = logger;
   }
 
@@ -51,9 +48,11 @@ export class LogIntake {
 
   async #storeTogether(group) {
     try {
-      const stored = await storeLogBatches(this.#db, group, { kept: this.#kept });
+      const stored = await this.#storeLog(group);
       group.forEach((batch, index) => batch.resolve(stored[index]));
     } catch (error) {
+      // The hubs keep their entries, and /health tells the operator.
+      if (error.code === 'disk_full') return group.forEach((batch) => batch.resolve([]));
       if (group.length > 1) {
         // One hub's batch must not fail the others'.
         for (const batch of group) await this.#storeTogether([batch]);

@@ -1,6 +1,6 @@
 import { COMMAND_ROUTES, COMMAND_SCHEMAS } from '../../core/commandSchemas.js';
 import { id } from '../../core/fields.js';
-import { mayCommand } from '../../core/permissions.js';
+import { mayCallFollowers, mayCommand } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
 import { HUB_PATH } from '../../core/protocol/sockets.js';
 import { bearerToken, route } from '../http/route.js';
@@ -10,9 +10,9 @@ import { hashSecret } from '../secrets.js';
 import { findHubBySecret } from './store.js';
 
 const SUMMARIES = {
-  play: 'Play a recording to the mosque. Needs play',
+  play: 'Play a recording to the mosque. Needs play, and with `to` also central',
   soundTest: 'Send a short chime through the current mode. Needs live or play',
-  stop: "Stop one's own broadcast, or any as an admin, or the adhan with play",
+  stop: "Stop one's own broadcast, or that of someone one manages, or the adhan or a centre's call with live or play",
   acknowledge: 'Clear the standing error. Needs live or play',
   setMode: 'Switch between radio and internet. Needs switchMode',
   setVolume: "Set an output's volume. Needs switchMode, except during one's own broadcast",
@@ -35,14 +35,22 @@ function commandRoute(app, name) {
     body: COMMAND_SCHEMAS[name].shape({ commandId: id().optional() }),
     rates: ['change'],
     reply: 'Hub',
-    async handler({ member, body: { commandId, ...args } }) {
+    async handler({ member, arrivedAtMs, body: { commandId, to, ...args } }) {
       const { mosqueId, userId } = member;
-      if (!mayCommand(member, name)) throw new Refusal('not_permitted');
-      if (name === 'play')
-        args.recording = toHubRecording(await requireRecording(app.db, args.recordingId, mosqueId));
+      if (!(to ? mayCallFollowers : mayCommand)(member, name)) throw new Refusal('not_permitted');
       // Scoped, so that nobody can pass off a command as a repeat of someone else's.
       const scopedId = commandId && hashSecret(`${userId}/${name}/${commandId}`).slice(0, 32);
-      return app.hubs.command(mosqueId, { id: scopedId, name, userId, args });
+      if (name === 'play') {
+        const recording = await requireRecording(app.db, args.recordingId, mosqueId);
+        if (to)
+          return app.live.play(
+            member,
+            { id: scopedId, recording, to, skipAdhan: args.skipAdhan },
+            arrivedAtMs,
+          );
+        args.recording = toHubRecording(recording);
+      }
+      return app.hubs.command(mosqueId, { id: scopedId, name, userId, args }, arrivedAtMs);
     },
   });
 }

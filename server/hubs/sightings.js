@@ -1,15 +1,22 @@
-import { coalesce } from './coalesce.js';
-import { UNKNOWN_STATUS } from './hubMessages.js';
+import { readStatus } from '../../core/protocol/status.js';
+import { coalesce } from '../coalesce.js';
 import { readSighting, writeSightings } from './store.js';
 
 const SAVE_DELAY_MS = 1000;
 const RETRY_DELAY_MS = 10_000;
 const HUBS_PER_COMMIT = 50;
 
-/** The Hub record of the API. */
-export function toHubRecord(id, online, { status, lastSeenMs }) {
+/** What is shown for a hub that has never been heard. */
+export const UNKNOWN_STATUS = readStatus({
+  mode: 'internet',
+  broadcastState: 'idle',
+  hardware: { speaker: 'none', radio: 'none', relays: 'none' },
+});
+
+/** The Hub record of the API. `digest` is that of the mosque's current config. */
+export function toHubRecord({ id, online, digest }, { status: { storedConfig, ...status }, lastSeenMs }) {
   const lastSeen = lastSeenMs === null ? null : new Date(lastSeenMs).toISOString();
-  return { id, online, lastSeen, ...(status ?? UNKNOWN_STATUS) };
+  return { id, online, lastSeen, hasSettings: storedConfig !== null && storedConfig === digest, ...status };
 }
 
 /** Each hub's last status and when it was last heard, saved many hubs at a time, for when the hub is offline. */
@@ -32,7 +39,9 @@ export class Sightings {
   }
 
   async read(hubId) {
-    return this.#unsaved.get(hubId) ?? readSighting(this.#db, hubId);
+    const { status, lastSeenMs } = this.#unsaved.get(hubId) ?? (await readSighting(this.#db, hubId));
+    // One that an earlier release stored lacks the newer fields.
+    return { status: status ? readStatus(status) : UNKNOWN_STATUS, lastSeenMs };
   }
 
   async close() {

@@ -16,6 +16,20 @@ export function findHubBySecret(db, secret) {
   return findHub(db, { secret_hash: hashSecret(secret) });
 }
 
+export async function hubIdOf(db, mosqueId) {
+  return (await findHub(db, { mosque_id: mosqueId }))?.id ?? null;
+}
+
+/** The mode and volumes that the mosque's hub last confirmed, as JSON, or null. */
+export async function readConfirmed(db, mosqueId) {
+  const row = await db
+    .selectFrom('mosques')
+    .select('confirmed')
+    .where('id', '=', mosqueId)
+    .executeTakeFirst();
+  return row?.confirmed ?? null;
+}
+
 export async function insertHub(db, secret, nowMs, expiresAtMs) {
   await db
     .insertInto('hubs')

@@ -1,143 +1,115 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { COMMAND_DEADLINE_MS } from '../../core/protocol/sockets.js';
 import { Refusal } from '../../core/refusal.js';
-import { Cluster } from '../cluster/cluster.js';
-import { newCommand } from './commands.js';
-import { LiveSession } from './liveSession.js';
-import { LocalLinks } from './localLinks.js';
+import { buildHubConfig } from '../mosques/hubConfig.js';
+import { digestOf } from './enrolment.js';
+import { COMMAND_TIMEOUT_MS } from './hubLink.js';
+import { hubAddress, LocalLinks } from './localLinks.js';
 import { LogIntake } from './logIntake.js';
-import { Seats } from './seats.js';
 import { Sightings, toHubRecord } from './sightings.js';
-import { claimHub, findHub } from './store.js';
+import { claimHub, hubIdOf } from './store.js';
 
-/** `app.hubs`: reaches each mosque's hub, on this server or, with Redis, on another. */
+const EVERY_SWITCHBOARD = 'hubs';
+
+/** When a request becomes too late to act on. Refuses one that the server itself has held up for that long. */
+export function deadlineOf(arrivedAtMs) {
+  const expiresAtMs = arrivedAtMs + COMMAND_DEADLINE_MS;
+  if (performance.now() >= expiresAtMs) throw new Refusal('server_too_slow');
+  return expiresAtMs;
+}
+
+/** `app.hubs`: reaches each mosque's hub, on whichever server it is connected to. */
 export class Switchboard {
-  #context;
+  #db;
   #cluster;
-  #sessions = new Set();
+  #now;
+  #logger;
+  #sightings;
+  #logIntake;
 
-  constructor({ db, redis, now, logger, limits, logEntriesKept }) {
-    this.#context = {
-      db,
-      now,
-      logger,
-      limits,
-      sightings: new Sightings(db, logger),
-      logIntake: new LogIntake(db, logEntriesKept, logger),
-      waitingRoom: new Seats({ total: limits.unpairedHubs, perAddress: limits.unpairedHubsPerAddress }),
-    };
+  constructor({ db, cluster, storeLog, limits, now, logger }) {
+    this.#db = db;
+    this.#cluster = cluster;
+    this.#now = now;
+    this.#logger = logger;
+    const sightings = (this.#sightings = new Sightings(db, logger));
+    const logIntake = (this.#logIntake = new LogIntake(storeLog, logger));
     this.limits = limits;
-    this.links = new LocalLinks(this.#context);
-    this.#cluster =
-      redis && new Cluster({ redis, links: this.links, logger, onNews: (news) => this.#actOn(news) });
-  }
-
-  async start() {
-    await this.#cluster?.start();
+    this.links = new LocalLinks({ db, cluster, sightings, logIntake, limits, now, logger });
+    cluster.listen(EVERY_SWITCHBOARD, {
+      hubChanged: ({ mosqueId }) =>
+        Promise.all(this.links.all().map((link) => link.mosqueId === mosqueId && link.sync())),
+    });
   }
 
   /** Call after closing the sockets. */
   async close() {
     await this.links.close();
-    await this.#context.logIntake.close();
-    await this.#context.sightings.close();
-    await this.#cluster?.close();
+    await this.#logIntake.close();
+    await this.#sightings.close();
   }
 
   claim(trx, pairingCode, mosqueId) {
-    return claimHub(trx, pairingCode, mosqueId, this.#context.now());
+    return claimHub(trx, pairingCode, mosqueId, this.#now());
   }
 
   /** After a claim is committed: the old hub is let go, and the new one gets its config. */
   async hubChanged(mosqueId) {
-    await this.#spread({ type: 'hubChanged', mosqueId });
+    await this.#cluster.spread(EVERY_SWITCHBOARD, { type: 'hubChanged', mosqueId });
     await this.pushConfig(mosqueId);
   }
 
   /** Never rejects: the change is already saved, and a hub that misses it gets it on its next sync. */
   pushConfig(mosqueId) {
-    return this.#tryLink(mosqueId, (link) => link.sync());
+    return this.#tellIfOnline(mosqueId, { type: 'sync' });
   }
 
   prefetch(mosqueId, recording) {
-    return this.#tryLink(mosqueId, (link) => link.prefetch(recording));
+    return this.#tellIfOnline(mosqueId, { type: 'prefetch', recording });
   }
 
-  /** After the sessions are deleted. */
-  sessionsEnded({ userId }) {
-    return this.#spread({ type: 'sessionsEnded', userId });
-  }
-
+  /** The Hub record. */
   async status(mosqueId) {
-    const hubId = await this.#hubIdOf(mosqueId);
-    const link = await this.#linkOf(hubId);
-    return link?.record() ?? toHubRecord(hubId, false, await this.#context.sightings.read(hubId));
+    const id = await hubIdOf(this.#db, mosqueId);
+    return this.#cluster.ask(hubAddress(id), { type: 'record' }).catch(async () => {
+      const digest = digestOf(await buildHubConfig(this.#db, mosqueId));
+      return toHubRecord({ id, online: false, digest }, await this.#sightings.read(id));
+    });
   }
 
+  /** A Map of Hub records by mosque id. */
   async statuses(mosqueIds) {
-    const withTroubles = async (id) => [id, { troubles: [], ...(await this.status(id)) }];
-    return new Map(await Promise.all(mosqueIds.map(withTroubles)));
+    return new Map(await Promise.all(mosqueIds.map(async (id) => [id, await this.status(id)])));
   }
 
   async onlineHubs(hubIds) {
-    const links = await Promise.all(hubIds.map((hubId) => this.#linkOf(hubId)));
-    return new Set(hubIds.filter((hubId, index) => links[index]));
+    const listenedTo = await this.#cluster.listenedTo(hubIds.map(hubAddress));
+    return new Set(hubIds.filter((hubId) => listenedTo.has(hubAddress(hubId))));
   }
 
   /** `order` is `{ id?, name, userId, args }`. Resolves to the Hub record once the hub confirms. */
-  async command(mosqueId, order) {
-    const link = await this.#findLink(mosqueId);
-    if (!link) throw new Refusal('hub_unreachable');
-    const { command, tooLateToStart } = newCommand(link, order);
+  async command(mosqueId, order, arrivedAtMs) {
+    const address = hubAddress(await hubIdOf(this.#db, mosqueId));
+    const { linkId, uptimeMs } = await this.#cluster.ask(address, { type: 'clock' });
+    const expiresAtMs = deadlineOf(arrivedAtMs);
+    // Put on the hub's clock here, so that a command which Redis holds up is late like any other.
+    const command = { ...order, deadlineMs: Math.floor(uptimeMs + expiresAtMs - performance.now()) };
     try {
-      return await link.command(command);
+      return await this.#cluster.ask(address, { type: 'command', linkId, command }, COMMAND_TIMEOUT_MS);
     } catch (error) {
-      if (error.code === 'hub_unreachable') await tooLateToStart();
+      // Until its deadline, the command may still arrive and be carried out.
+      if (error.code === 'hub_unreachable')
+        await sleep(Math.max(0, Math.ceil(expiresAtMs - performance.now()) + 1));
       throw error;
     }
   }
 
-  async acceptSender(peer, start) {
-    const session = new LiveSession(peer, start, this.#context);
-    this.#sessions.add(session);
-    peer.onClose(() => this.#sessions.delete(session));
-    await session.open((mosqueId) => this.#findLink(mosqueId));
-  }
-
-  async #hubIdOf(mosqueId) {
-    const hub = await findHub(this.#context.db, { mosque_id: mosqueId });
-    return hub?.id ?? null;
-  }
-
-  async #linkOf(hubId) {
-    return this.links.find(hubId) ?? (await this.#cluster?.find(hubId)) ?? null;
-  }
-
-  async #findLink(mosqueId) {
-    return this.#linkOf(await this.#hubIdOf(mosqueId));
-  }
-
-  async #tryLink(mosqueId, use) {
+  async #tellIfOnline(mosqueId, message) {
     try {
-      const link = await this.#findLink(mosqueId);
-      if (link) await use(link);
+      await this.#cluster.ask(hubAddress(await hubIdOf(this.#db, mosqueId)), message);
     } catch (error) {
-      this.#context.logger.warn({ mosqueId, reason: error.message }, 'A hub could not be told of a change');
-    }
-  }
-
-  #spread(news) {
-    this.#cluster?.spread(news);
-    return this.#actOn(news);
-  }
-
-  /** News only says what to read again from the database, so hearing it twice or late does no harm. */
-  async #actOn({ type, mosqueId, userId }) {
-    if (type === 'sessionsEnded') {
-      const sessions = [...this.#sessions].filter((session) => session.userId === userId);
-      await Promise.all(sessions.map((session) => session.checkAccess()));
-    }
-    if (type === 'hubChanged') {
-      const links = this.links.all().filter((link) => link.mosqueId === mosqueId);
-      await Promise.all(links.map((link) => link.sync()));
+      if (error.code === 'hub_unreachable') return;
+      this.#logger.warn({ mosqueId, reason: error.message }, 'A hub could not be told of a change');
     }
   }
 }

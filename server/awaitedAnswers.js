@@ -1,4 +1,4 @@
-import { Refusal } from '../../core/refusal.js';
+import { Refusal } from '../core/refusal.js';
 
 /** Questions sent over a link, by id. One that gets no answer rejects with "Hub unreachable". */
 export class AwaitedAnswers {

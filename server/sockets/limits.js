@@ -12,6 +12,8 @@ const COUNTS = {
   unpairedHubsPerAddress: 50,
   /** Codes for hubs from one address, each of which is a write to the database. */
   newHubsPerMinute: 120,
+  /** Recordings being played to followers, each of which the server decodes and encodes. */
+  centralPlays: 10,
 };
 
 const SIZES_AND_TIMES = {
@@ -22,13 +24,11 @@ const SIZES_AND_TIMES = {
   accessCheckMs: 5000,
 
   hubMessages: { perSecond: 200, burst: 1000 },
-  /** A tenth over real time allows for a fast clock, and the burst for the longest stall that is ridden out. */
+  /** Each frame counts as one. A tenth over real time allows for a fast clock, and the burst for a stall. */
   senderMessages: { perSecond: (1.1 * 1000) / FRAME_MS, burst: (1.2 * STALL_TIMEOUT_MS) / FRAME_MS },
   /** A long message counts once more for each of these. */
   bytesPerMessage: 4 * KIB,
 
-  /** About 30 s of sound, far past the stall that ends a broadcast anyway. */
-  unsentSoundBytes: 256 * KIB,
   /** Past this, reports, receipts and pongs are left out. */
   unsentOptionalBytes: 16 * KIB,
   /** Past this, the peer is not reading and is dropped. */

@@ -1,5 +1,4 @@
 import { Refusal } from '../../core/refusal.js';
-import { parseMessage, PROTOCOL_VERSION } from '../../core/protocol/sockets.js';
 import { Allowance } from './allowance.js';
 
 const uncork = (connection) => connection.uncork();
@@ -7,12 +6,13 @@ const uncork = (connection) => connection.uncork();
 /**
  * The far end of a WebSocket, held to the limits on what it sends and on what it leaves unread.
  *
- * `kind` is `{ greeting, rate, tooFast, farewell(refusal) }`: the type of the first message, the message rate, the
- * refusal code for exceeding it, and the last message that a refused peer gets.
+ * `kind` is `{ incoming, outgoing, greeting, rate, tooFast, farewell(refusal) }`: the messages of each direction, the
+ * type of the first, the message rate, the cause for exceeding it, and the last message that a refused peer gets.
  */
 export class Peer {
   isOpen = true;
   heardAtMs = performance.now();
+  greetedAtMs = null;
   #socket;
   #connection;
   #kind;
@@ -58,7 +58,7 @@ export class Peer {
       this.listen({
         message: (message) => {
           if (message.type !== this.#kind.greeting) throw new Refusal('malformed');
-          if (message.version !== PROTOCOL_VERSION) throw new Refusal('wrong_version');
+          this.greetedAtMs = this.heardAtMs;
           clearTimeout(timer);
           this.#receiver = undefined;
           resolve(message);
@@ -79,7 +79,7 @@ export class Peer {
     else listener();
   }
 
-  /** Sends bytes as they are, and anything else as JSON. */
+  /** Takes a message, or bytes to send as they are. */
   send(message) {
     if (!this.isOpen) return;
     if (this.unsentBytes > this.#limits.unsentBytes) return this.drop();
@@ -88,12 +88,23 @@ export class Peer {
       this.#connection.cork();
       process.nextTick(uncork, this.#connection);
     }
-    this.#socket.send(message instanceof Uint8Array ? message : JSON.stringify(message));
+    this.#socket.send(message instanceof Uint8Array ? message : this.#kind.outgoing.write(message));
   }
 
   /** For what the next message makes needless. */
   sendIfReading(message) {
     if (this.#isReading) this.send(message);
+  }
+
+  /** Counts this many messages against the rate. Says whether the peer is still within it. */
+  charge(messageCount) {
+    if (!this.#allowance.spend(messageCount, this.heardAtMs)) this.refuse(new Refusal(this.#kind.tooFast));
+    return this.isOpen;
+  }
+
+  /** For a peer that is asked to send a backlog. */
+  allowBurst() {
+    this.#allowance = new Allowance(this.#kind.rate);
   }
 
   refuse(error) {
@@ -104,7 +115,7 @@ export class Peer {
 
   close(lastMessage, refusal) {
     if (!this.isOpen) return;
-    if (lastMessage) this.#socket.send(JSON.stringify(lastMessage));
+    if (lastMessage) this.#socket.send(this.#kind.outgoing.write(lastMessage));
     this.#socket.close(1000);
     this.#closed(refusal);
   }
@@ -118,21 +129,25 @@ export class Peer {
   #spend(data) {
     if (!this.isOpen) return false;
     this.heardAtMs = performance.now();
-    const tokens = 1 + Math.floor(data.length / this.#limits.bytesPerMessage);
-    if (!this.#allowance.spend(tokens, this.heardAtMs)) this.refuse(new Refusal(this.#kind.tooFast));
-    return this.isOpen;
+    return this.charge(1 + Math.floor(data.length / this.#limits.bytesPerMessage));
   }
 
   #deliver(data, isBinary) {
     if (!this.isOpen) return;
     try {
       if (!this.#receiver) this.#early.push([data, isBinary]);
-      else if (!isBinary) this.#receiver.message(parseMessage(data.toString()));
+      else if (!isBinary) this.#read(data.toString());
       else if (this.#receiver.frame) this.#receiver.frame(data);
       else throw new Refusal('malformed');
     } catch (error) {
       this.refuse(error);
     }
+  }
+
+  #read(text) {
+    const message = this.#kind.incoming.read(text);
+    if (message) this.#receiver.message(message);
+    else if (this.greetedAtMs === null) throw new Refusal('malformed');
   }
 
   #closed(refusal) {

@@ -1,8 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
-import { Refusal } from '../../core/refusal.js';
+import { hubToServer, senderToServer, serverToHub, serverToSender } from '../../core/protocol/messages.js';
 import { HUB_PATH, LIVE_PATH, MAX_MESSAGE_BYTES } from '../../core/protocol/sockets.js';
-import { endedWith } from './liveLine.js';
 import { Peer } from './peer.js';
 import { Seats } from './seats.js';
 
@@ -14,11 +13,13 @@ const CLOSE_TIMEOUT_MS = 3000;
  * they know who the peer is.
  */
 export async function serveSockets(app, limits, { onHub, onSender }) {
-  const peers = new Map();
+  const peers = new Set();
   const sockets = new Seats({ total: limits.sockets });
   const strangers = new Seats({ perAddress: limits.strangersPerAddress });
 
   const hubKind = {
+    incoming: hubToServer,
+    outgoing: serverToHub,
     greeting: 'hello',
     rate: limits.hubMessages,
     tooFast: 'rate_limited',
@@ -26,17 +27,19 @@ export async function serveSockets(app, limits, { onHub, onSender }) {
     accept: onHub,
   };
   const senderKind = {
+    incoming: senderToServer,
+    outgoing: serverToSender,
     greeting: 'start',
     rate: limits.senderMessages,
     tooFast: 'too_many_frames',
-    farewell: endedWith,
+    farewell: (refusal) => ({ type: 'ended', reason: refusal.code, error: refusal.toJSON() }),
     accept: onSender,
   };
 
   async function admit(kind, socket, request) {
     const address = normalizeIP(request.ip ?? '');
     const peer = new Peer(socket, { connection: request.socket, kind, address, limits, logger: app.log });
-    peers.set(peer, kind);
+    peers.add(peer);
     peer.onClose(() => peers.delete(peer));
     let becomeKnown;
     try {
@@ -54,11 +57,7 @@ export async function serveSockets(app, limits, { onHub, onSender }) {
     options: { maxPayload: MAX_MESSAGE_BYTES, autoPong: false, closeTimeout: CLOSE_TIMEOUT_MS },
     errorHandler: (error, socket) =>
       app.log.debug({ reason: error.code, state: socket.readyState }, 'Bad socket data'),
-    // Senders go first, so that each hub hears why its broadcast ends.
-    preClose: async () => {
-      for (const [peer, kind] of peers) if (kind === senderKind) peer.refuse(new Refusal('server_lost'));
-      for (const peer of peers.keys()) peer.close();
-    },
+    preClose: async () => peers.forEach((peer) => peer.close()),
   });
   app.get(HUB_PATH, { websocket: true }, (socket, request) => admit(hubKind, socket, request));
   app.get(LIVE_PATH, { websocket: true }, (socket, request) => admit(senderKind, socket, request));

@@ -1,0 +1,110 @@
+import { STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
+
+/**
+ * The mosques that a broadcast is meant for, the speaker's own first, and how each hub stands with it:
+ *
+ * - `invited`: online at the start, and not yet heard from.
+ * - `connecting`, `sounding`: as the hub confirmed.
+ * - `stalled`: its link is open, but its reports have stopped.
+ * - `away`: it has no link, or has broken off. It is invited again.
+ * - `ended`: for good, with `cause` and `error`. `isWhole` says that it sounded until the broadcast's own end.
+ */
+export class Roll {
+  #entries = new Map();
+
+  /** `mosques` are `{ id, name, hubId, isOnline }`. With `resume`, any of their hubs may be sounding already. */
+  constructor(mosques, resume) {
+    for (const { id, name, hubId, isOnline } of mosques) {
+      this.#entries.set(hubId ?? id, {
+        id,
+        name,
+        hubId,
+        state: isOnline ? 'invited' : 'away',
+        cause: resume ? 'server_lost' : 'hub_unreachable',
+        error: null,
+        stoppedByName: null,
+        isWhole: false,
+        droppedMs: 0,
+        server: null,
+        hasJoined: resume,
+        cutOffAtMs: resume ? performance.now() : -Infinity,
+      });
+    }
+    [this.own, ...this.followers] = this.#entries.values();
+  }
+
+  get size() {
+    return this.#entries.size;
+  }
+
+  count(...states) {
+    let count = 0;
+    for (const { state } of this.#entries.values()) if (states.includes(state)) count++;
+    return count;
+  }
+
+  /** No hub can sound any more. One that is cut off plays what it holds, and gives up on the rest, within 10 s. */
+  get isQuiet() {
+    const sinceMs = performance.now() - STALL_TIMEOUT_MS;
+    for (const { state, cutOffAtMs } of this.#entries.values()) {
+      if (state === 'connecting' || state === 'sounding') return false;
+      if (state !== 'ended' && cutOffAtMs > sinceMs) return false;
+    }
+    return true;
+  }
+
+  /** The entries that no server is feeding, of all or of the given hubs. */
+  absent(hubIds = this.#entries.keys()) {
+    const entries = Array.from(hubIds, (hubId) => this.#entries.get(hubId));
+    return entries.filter((entry) => entry?.state === 'invited' || entry?.state === 'away');
+  }
+
+  /** Takes a server's word of one of its hubs. Returns the entry, unless that word no longer counts. */
+  note(server, { hubId, state, cause, error, stoppedByName, isWhole, droppedMs }) {
+    const entry = this.#entries.get(hubId);
+    if (!entry || entry.state === 'ended') return null;
+    const isCutOff = state === 'away' || state === 'stalled';
+    // The hub has moved to another server, which spoke first.
+    if (isCutOff && entry.server !== null && entry.server !== server) return null;
+    if (isCutOff) this.#cutOff(entry, state, cause);
+    else if (state !== 'ended') Object.assign(entry, { state, cause, server, hasJoined: true });
+    else if (cause === 'cannot_continue' && entry !== this.own) this.#admitAfresh(entry);
+    else Object.assign(entry, { state, cause, error, stoppedByName, isWhole });
+    entry.droppedMs = Math.max(entry.droppedMs, droppedMs);
+    return entry;
+  }
+
+  loseServer(server) {
+    for (const entry of this.#entries.values())
+      if (entry.server === server && entry.state !== 'ended') this.#cutOff(entry, 'away', 'server_lost');
+  }
+
+  giveUpOnInvited() {
+    for (const entry of this.absent()) entry.state = 'away';
+  }
+
+  /** The `mosques` of the API's Call. */
+  outcomes(isRunning) {
+    return Array.from(this.#entries.values(), ({ id, name, droppedMs, ...entry }) => {
+      return { id, name, ...outcomeOf(entry, isRunning), droppedMs };
+    });
+  }
+
+  #cutOff(entry, state, cause) {
+    if (entry.state === 'sounding') entry.cutOffAtMs = performance.now();
+    Object.assign(entry, { state, cause });
+  }
+
+  /** A follower that does not know the call, or no longer does, joins it as a newcomer. */
+  #admitAfresh(entry) {
+    Object.assign(entry, { state: 'away', cause: 'server_lost', hasJoined: false, cutOffAtMs: -Infinity });
+  }
+}
+
+function outcomeOf({ state, cause, isWhole }, isRunning) {
+  if (isWhole) return { state: 'sounded', cause: null };
+  if (isRunning && state === 'sounding') return { state, cause: null };
+  if (isRunning && (state === 'invited' || state === 'connecting'))
+    return { state: 'connecting', cause: null };
+  return { state: 'failed', cause: cause ?? 'sender_lost' };
+}
