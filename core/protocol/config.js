@@ -10,6 +10,7 @@ import {
   RELAY_CHANNELS,
   ROLES,
 } from '../records.js';
+import { MIX_PATTERN } from '../recordingSound.js';
 import { deviceSchema, prayerSettingsSchema } from '../schemas.js';
 import { fridaySchema, timetableSchema } from '../timetable.js';
 
@@ -31,12 +32,12 @@ export const recordingSchema = object({
   trimStartSec: seconds,
   trimEndSec: seconds,
   gainDb: number().default(0),
-  mix: orNull(string()),
+  mix: orNull(string().matches(MIX_PATTERN)),
 });
 
 export const configSchema = object({
   mosqueId: id(),
-  centre: orNull(object({ id: id(), name: label })),
+  centre: orNull(object({ id: id() })),
   members: list(
     object({ userId: id(), displayName: label, role: choice(ROLES), perms: list(text('malformed'), 100) }),
     10_000,

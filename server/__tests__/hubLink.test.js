@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { COMMAND_DEADLINE_MS, HUB_PATH } from '../../core/protocol/sockets.js';
-import { IDLE_STATUS, logEntry, ScriptedHub, ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
+import {
+  IDLE_STATUS,
+  logEntry,
+  ScriptedHub,
+  ScriptedPeer,
+  ScriptedSender,
+} from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
 import { countRows } from '../database/countRows.js';
+import { newServerKey } from '../serverKey.js';
 import { upload, wav } from './support/audio.js';
 import { settings, times } from './support/records.js';
 import { ok, startTestServer } from './support/server.js';
@@ -143,6 +150,61 @@ describe('the hub link', { concurrency: true }, () => {
     assert.equal((await mosque.command('test')).code, 'hub_unreachable');
   });
 
+  test('a deadline runs from the arrival of the request, for a command and for Go Live', async () => {
+    const server = await startTestServer();
+    const { id, admin, hub, path } = await server.newMosque();
+    const { executeQuery } = server.db.getExecutor();
+    let release;
+    const locked = new Promise((resolve) => (release = resolve));
+    let waiting = 0;
+    server.db.getExecutor().executeQuery = async function (query, ...rest) {
+      if (query.sql.includes('"sessions"')) await (waiting++, locked);
+      return executeQuery.call(this, query, ...rest);
+    };
+    const reply = server.call(admin, 'POST', `${path}/hub/test`, {});
+    const sender = await ScriptedSender.dial(server.url, { token: admin.token, mosqueId: id });
+    await waitFor('both to wait for the database', () => waiting === 2);
+    setTimeout(release, COMMAND_DEADLINE_MS + 50);
+    assert.deepEqual(
+      [(await reply).code, (await sender.next('ended')).reason],
+      ['server_too_slow', 'server_too_slow'],
+    );
+    await hub.settle();
+    assert.deepEqual(hub.all('command'), []);
+  });
+
+  test('a hub of the first release is refused, and its officials are told to update it', async () => {
+    const mosque = await newMosque();
+    await mosque.hub.close();
+    const status = { mode: 'radio', broadcastState: 'idle', hardware: IDLE_STATUS.hardware };
+    assert.equal(await refusalOf(await mosque.redial({ version: 1, status })), 'hub_outdated');
+    await waitFor('the trouble', async () => (await mosque.status()).troubles[0]?.code === 'hub_outdated');
+    assert.equal((await mosque.status()).online, false);
+    await (await mosque.redial()).next('config');
+    await waitFor('no trouble', async () => (await mosque.status()).troubles.length === 0);
+  });
+
+  test("behind a proxy only a paired hub, or one with the server's key, is let in", async () => {
+    const server = await startTestServer();
+    const { hub, admin, path } = await server.newMosque();
+    const serverKey = await newServerKey(server.db);
+    const dial = (hello) =>
+      ScriptedHub.dial(server.url, { socket: { headers: { 'X-Forwarded-For': '192.0.2.1' } }, ...hello });
+    assert.equal(await refusalOf(await dial()), 'server_key_needed');
+    assert.equal(await refusalOf(await dial({ serverKey: 'guess' })), 'wrong_server_key');
+    assert.equal(await countRows(server.db, 'hubs', {}), 1);
+    await (await dial({ secret: hub.secret })).next('config');
+
+    const { code } = await (await dial({ serverKey })).next('pairingCode');
+    await ok(server.call(admin, 'PUT', `${path}/hub`, { pairingCode: code }));
+    const replaced = await dial({ secret: hub.secret });
+    await replaced.closed;
+    assert.deepEqual(
+      replaced.heard.map(({ type }) => type),
+      ['revoked', 'refused'],
+    );
+  });
+
   test("a hub fetches its own mosque's recordings, and no others", async () => {
     const [mosque, other] = [await newMosque(), await newMosque()];
     const { id, sha256 } = await ok(upload(front, mosque, wav(1)));
@@ -155,6 +217,7 @@ describe('the hub link', { concurrency: true }, () => {
     assert.equal((await fetchAs(other.hub.secret)).status, 404);
     for (const token of [null, mosque.admin.token, (await back.newHub()).hub.secret])
       assert.equal((await fetchAs(token)).status, 401);
+    assert.ok(!back.logLines.join('').includes('already sent'));
   });
 
   test('log entries are stored once, and bad ones neither block the queue nor reach another mosque', async () => {

@@ -50,7 +50,14 @@ function commandRoute(app, name) {
           );
         args.recording = toHubRecording(recording);
       }
-      return app.hubs.command(mosqueId, { id: scopedId, name, userId, args }, arrivedAtMs);
+      return app.hubs
+        .command(mosqueId, { id: scopedId, name, userId, args }, arrivedAtMs)
+        .catch(async (error) => {
+          const mayBeACall = name === 'stop' && ['nothing_on_air', 'hub_unreachable'].includes(error.code);
+          if (mayBeACall && (await app.live.calls.stop(member, args.broadcastId)))
+            return app.hubs.status(mosqueId);
+          throw error;
+        });
     },
   });
 }

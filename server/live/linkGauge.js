@@ -5,7 +5,7 @@ const framesIn = (ms) => ms / FRAME_MS;
 /** With its TCP and TLS headers, a frame to a packet takes about 130 kbps, and eight take 75. */
 const THIN_BATCH = 8;
 const QUEUED_FRAMES = framesIn(100);
-const SURE_AFTER = { frames: framesIn(1000), reports: 3 };
+const SURE_AFTER_FRAMES = framesIn(800);
 const FIRST_RETRY_FRAMES = framesIn(30_000);
 
 /**
@@ -31,11 +31,12 @@ export class LinkGauge {
       if (sent >= this.#retryAt) this.batch = 1;
       return;
     }
-    this.#behind ??= { since: sent, lag, reports: 0 };
-    const isSure =
-      ++this.#behind.reports >= SURE_AFTER.reports && sent - this.#behind.since >= SURE_AFTER.frames;
+    this.#behind ??= { since: sent, lag };
+    if (this.batch > 1 || sent - this.#behind.since < SURE_AFTER_FRAMES) return;
+    const isGrowing = lag > this.#behind.lag;
+    this.#behind = { since: sent, lag };
     // A backlog that is shrinking was left by a break.
-    if (!isSure || this.batch > 1 || lag < this.#behind.lag) return;
+    if (!isGrowing) return;
     this.batch = THIN_BATCH;
     this.#retryAt = sent + this.#retryFrames;
     this.#retryFrames *= 2;

@@ -9,14 +9,14 @@ import { COMMAND_TIMEOUT_MS } from '../hubs/hubLink.js';
 import { deadlineOf } from '../hubs/switchboard.js';
 import { findMember } from '../members/store.js';
 import { hashSecret, newId } from '../secrets.js';
+import { Calls } from './calls.js';
 import { RecordingSender } from './recordingSender.js';
 import { Relay } from './relay.js';
 import { Roll } from './roll.js';
 import { SenderSocket } from './senderSocket.js';
 import { EVERY_RELAY, relaysOn } from './servers.js';
-import { findCall, findCaller, saveCall } from './store.js';
+import { findCall, findCaller } from './store.js';
 
-const callAddress = (mosqueId, broadcastId) => `call:${mosqueId}:${broadcastId}`;
 const mayStart = (member, { to, recording }) =>
   (to ? mayCallFollowers : mayCommand)(member, recording ? 'play' : 'goLive');
 
@@ -24,7 +24,6 @@ const mayStart = (member, { to, recording }) =>
 export class Relays {
   /** `{ relay, member, recording, checkAccess }` by the broadcast's key. */
   #running = new Map();
-  #saves = new Set();
   #isClosed = false;
   #db;
   #cluster;
@@ -42,6 +41,7 @@ export class Relays {
     this.#limits = limits;
     this.#now = now;
     this.#logger = logger;
+    this.calls = new Calls({ db, cluster, now, logger });
     cluster.listen(EVERY_RELAY, { accessChanged: (change) => this.#checkAccessOf(change) });
     cluster.listen(relaysOn(cluster.serverId), {
       offer: (offer) => this.#running.get(offer.key)?.relay.takeOffer(offer),
@@ -104,14 +104,6 @@ export class Relays {
     return this.#hubs.status(member.mosqueId);
   }
 
-  /** The API's Call, or null. */
-  readCall(mosqueId, broadcastId) {
-    return this.#cluster.ask(callAddress(mosqueId, broadcastId), { type: 'read' }).catch(async () => {
-      const call = await findCall(this.#db, mosqueId, broadcastId);
-      return call && { running: false, mosques: call.mosques };
-    });
-  }
-
   /** After a change to `{ userId }`'s sessions, or to `{ mosqueId }`'s members or followers. */
   accessChanged({ userId, mosqueId }) {
     return this.#cluster.spread(EVERY_RELAY, { type: 'accessChanged', userId, mosqueId });
@@ -120,7 +112,7 @@ export class Relays {
   async close() {
     this.#isClosed = true;
     for (const { relay } of this.#running.values()) relay.shutDown();
-    await Promise.all(this.#saves);
+    await this.calls.close();
   }
 
   /** Only the sign-in that began a broadcast reaches its relay, since the key is made from both. */
@@ -146,7 +138,7 @@ export class Relays {
       clearInterval(timer);
       this.#running.delete(key);
     });
-    if (audience) relay.once('accepted', () => this.#recordCall(relay, request));
+    if (audience) relay.once('accepted', () => this.calls.follow(relay, member, args));
     return relay;
   }
 
@@ -163,28 +155,6 @@ export class Relays {
       mosques: mosques.map((mosque) => ({ ...mosque, isOnline: online.has(mosque.hubId) })),
       centre: { id: own.id, name: own.name, userName },
     };
-  }
-
-  /** A call is read from its relay while that runs. It is saved at once too, in case this server is killed. */
-  #recordCall(relay, { member: { mosqueId }, args: { broadcastId, recording } }) {
-    let running = true;
-    const read = () => ({ running, mosques: relay.roll.outcomes(running) });
-    const stopListening = this.#cluster.listen(callAddress(mosqueId, broadcastId), { read });
-    const save = coalesce(async () => {
-      const call = { recordingId: recording?.id, mosques: relay.roll.outcomes(false) };
-      await saveCall(this.#db, { mosqueId, broadcastId, atMs: this.#now() }, call).catch((error) =>
-        this.#logger.warn({ mosqueId, reason: error.message }, "A call's outcomes could not be saved"),
-      );
-    });
-    save();
-    relay.once('close', async () => {
-      running = false;
-      const saved = save();
-      this.#saves.add(saved);
-      await saved;
-      this.#saves.delete(saved);
-      stopListening();
-    });
   }
 
   /** News only says what to read again from the database, so hearing it twice or late does no harm. */
@@ -208,8 +178,7 @@ export class Relays {
 
   async #checkFollowers(relay, centreId) {
     try {
-      const following = new Set((await listFollowers(this.#db, centreId)).map(({ id }) => id));
-      relay.dismissFollowers(relay.roll.followers.filter(({ id }) => !following.has(id)));
+      relay.keepFollowers(new Set((await listFollowers(this.#db, centreId)).map(({ id }) => id)));
     } catch (error) {
       this.#logger.warn({ reason: error.message }, "A centre's followers could not be read");
     }

@@ -1,5 +1,7 @@
 import { STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
 
+const breakCause = (isHubOnline) => (isHubOnline ? 'sender_lost' : 'server_lost');
+
 /**
  * The mosques that a broadcast is meant for, the speaker's own first, and how each hub stands with it:
  *
@@ -20,7 +22,7 @@ export class Roll {
         name,
         hubId,
         state: isOnline ? 'invited' : 'away',
-        cause: resume ? 'server_lost' : 'hub_unreachable',
+        cause: resume ? breakCause(isOnline) : 'hub_unreachable',
         error: null,
         stoppedByName: null,
         isWhole: false,
@@ -30,7 +32,7 @@ export class Roll {
         cutOffAtMs: resume ? performance.now() : -Infinity,
       });
     }
-    [this.own, ...this.followers] = this.#entries.values();
+    [this.own] = this.#entries.values();
   }
 
   get size() {
@@ -67,7 +69,7 @@ export class Roll {
     // The hub has moved to another server, which spoke first.
     if (isCutOff && entry.server !== null && entry.server !== server) return null;
     if (isCutOff) this.#cutOff(entry, state, cause);
-    else if (state !== 'ended') Object.assign(entry, { state, cause, server, hasJoined: true });
+    else if (state !== 'ended') this.#join(entry, state, server);
     else if (cause === 'cannot_continue' && entry !== this.own) this.#admitAfresh(entry);
     else Object.assign(entry, { state, cause, error, stoppedByName, isWhole });
     entry.droppedMs = Math.max(entry.droppedMs, droppedMs);
@@ -79,8 +81,16 @@ export class Roll {
       if (entry.server === server && entry.state !== 'ended') this.#cutOff(entry, 'away', 'server_lost');
   }
 
+  /** Ends the entries of all other followers, and returns their hubs' ids. */
+  keepFollowers(followerIds) {
+    const isUnlinked = (entry) => entry !== this.own && entry.state !== 'ended' && !followerIds.has(entry.id);
+    const unlinked = [...this.#entries.values()].filter(isUnlinked);
+    for (const entry of unlinked) Object.assign(entry, { state: 'ended', cause: 'centre_unlinked' });
+    return unlinked.map(({ hubId }) => hubId);
+  }
+
   giveUpOnInvited() {
-    for (const entry of this.absent()) entry.state = 'away';
+    for (const entry of this.#entries.values()) if (entry.state === 'invited') entry.state = 'away';
   }
 
   /** The `mosques` of the API's Call. */
@@ -88,6 +98,12 @@ export class Roll {
     return Array.from(this.#entries.values(), ({ id, name, droppedMs, ...entry }) => {
       return { id, name, ...outcomeOf(entry, isRunning), droppedMs };
     });
+  }
+
+  /** While it reconnects, the cause is still that of the break. */
+  #join(entry, state, server) {
+    const cause = state === 'connecting' && entry.hasJoined ? entry.cause : null;
+    Object.assign(entry, { state, cause, server, hasJoined: true });
   }
 
   #cutOff(entry, state, cause) {

@@ -9,7 +9,7 @@ export function liveRoutes(app) {
     access: 'central',
     reply: 'Call',
     async handler({ member, params }) {
-      const call = await app.live.readCall(member.mosqueId, params.broadcastId);
+      const call = await app.live.calls.read(member.mosqueId, params.broadcastId);
       if (!call) throw new Refusal('not_found');
       return call;
     },

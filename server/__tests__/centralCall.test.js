@@ -1,0 +1,270 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { createDecoder } from 'libopus-wasm';
+import { peakOf } from '../../core/audioFormat.js';
+import { readFrames } from '../../core/protocol/frames.js';
+import { waitFor } from '../../e2e/support/wait.js';
+import { upload, wav } from './support/audio.js';
+import { times } from './support/records.js';
+import { ok } from './support/server.js';
+import { range, speakUntilHeard, startFrontAndBack, stop } from './support/twoServers.js';
+
+const { front, back, newMosque } = await startFrontAndBack({ limitScale: 10 });
+const CALL = { broadcastId: 'call', to: 'all' };
+
+async function newTown(followerCount) {
+  const centre = await newMosque();
+  const { code } = await ok(front.call(centre.admin, 'POST', `${centre.path}/follow-code`, {}));
+  const followers = await times(followerCount, async () => {
+    const follower = await newMosque();
+    await ok(front.call(follower.admin, 'PUT', `${follower.path}/centre`, { code }));
+    return follower;
+  });
+  const readCall = (id = 'call', who = centre.admin) => back.call(who, 'GET', `${centre.path}/calls/${id}`);
+
+  /** Each mosque's state and cause, the centre's first. */
+  async function outcomes(id) {
+    const { mosques } = await ok(readCall(id));
+    return [centre, ...followers].map(({ id }) => {
+      const { state, cause } = mosques.find((mosque) => mosque.id === id) ?? {};
+      return cause ?? state;
+    });
+  }
+  return { centre, followers, readCall, outcomes };
+}
+
+async function goOffline(mosque) {
+  await mosque.air.link.close();
+  await waitFor('the hub to be offline', async () => !(await mosque.status()).online);
+}
+
+describe('a call to followers', { concurrency: true }, () => {
+  test('sounds whole wherever it can, and says how each mosque fared', async () => {
+    const { centre, followers, readCall, outcomes } = await newTown(7);
+    const [well, elsewhere, dropping, busy, stopping, offline, frozen] = followers;
+    await Promise.all([elsewhere.reconnect(front), busy.goLive(), goOffline(offline)]);
+    frozen.hub.removeAllListeners();
+    const sender = await centre.goLive(centre.admin, { ...CALL, skipAdhan: 'asr' });
+    const { audience, centre: atCentre } = centre.air.call;
+    assert.deepEqual([audience, atCentre], [7, undefined]);
+    assert.deepEqual(well.air.call.centre, { id: centre.id, name: 'Test Mosque', userName: 'Admin' });
+    assert.equal(well.air.call.skipAdhan, 'asr');
+
+    await speakUntilHeard(sender, centre, well, elsewhere, dropping, stopping);
+    stopping.air.end('call', 'stopped', null, 'Their imam');
+    await dropping.hub.close();
+    sender.sendFrames(300);
+    await waitFor('the count', () => sender.all('report').at(-1)?.audience.sounding === 3);
+    assert.equal(sender.all('report').at(-1).audience.total, 8);
+    await dropping.reconnect(front);
+    await speakUntilHeard(sender, dropping);
+    assert.equal((await ok(readCall())).running, true);
+    await waitFor('the list', async () =>
+      (await outcomes()).slice(0, 4).every((state) => state === 'sounding'),
+    );
+
+    const { reason, error, stoppedByName } = await stop(sender);
+    assert.deepEqual([reason, error, stoppedByName], ['stopped', null, null]);
+    for (const { air } of [centre, well, elsewhere, dropping])
+      assert.deepEqual(air.sounded, range(0, sender.nextSequence));
+    assert.deepEqual(busy.hub.frames, []);
+    assert.equal((await ok(readCall())).running, false);
+    assert.deepEqual(await outcomes(), [
+      ...Array(4).fill('sounded'),
+      'busy',
+      'stopped',
+      'hub_unreachable',
+      'hub_unreachable',
+    ]);
+  });
+
+  test('a late follower loses no word within 10 s, also at Stop, and after that joins at the present', async () => {
+    const { centre, followers } = await newTown(3);
+    const [soon, later, atStop] = followers;
+    await Promise.all([soon, later].map(goOffline));
+    const sender = await centre.goLive(centre.admin, CALL);
+    sender.sendFrames(200);
+    await soon.reconnect();
+    await speakUntilHeard(sender, soon);
+    sender.sendFrames(850);
+    await speakUntilHeard(sender, soon, atStop, centre);
+    await later.reconnect();
+    await speakUntilHeard(sender, later);
+    await goOffline(atStop);
+    sender.sendFrames(20);
+    const ended = stop(sender);
+    await centre.hub.next('liveStop');
+    await atStop.reconnect(front);
+    await ended;
+    for (const { air } of [soon, atStop]) assert.deepEqual(air.sounded, range(0, sender.nextSequence));
+    assert.ok(later.air.sounded[0] >= 1050);
+  });
+
+  test("goes on after the sender's reset, wherever it had not been stopped", async () => {
+    const {
+      centre,
+      followers: [well, stopping, offline],
+      outcomes,
+    } = await newTown(3);
+    await goOffline(offline);
+    const sender = await centre.goLive(centre.admin, CALL);
+    await speakUntilHeard(sender, well, stopping);
+    stopping.air.end('call', 'stopped', null, 'Their imam');
+    await sender.close();
+    await well.hub.next('liveLost');
+    await offline.reconnect();
+    const again = await centre.goLive(centre.admin, { ...CALL, resume: true }, back);
+    again.sendRange(0, sender.nextSequence + 100);
+    await speakUntilHeard(again, centre, well, offline);
+    await stop(again);
+    for (const { air } of [centre, well, offline])
+      assert.deepEqual(air.sounded, range(0, again.nextSequence));
+    assert.deepEqual(await outcomes(), ['sounded', 'sounded', 'stopped', 'sounded']);
+  });
+
+  test("needs the centre's hub to start, outlasts its failure, and ends with its Stop", async () => {
+    const {
+      centre,
+      followers: [follower],
+      outcomes,
+    } = await newTown(1);
+    const local = await centre.goLive();
+    assert.equal((await (await centre.dial(centre.admin, CALL)).next('ended')).reason, 'busy');
+    await stop(local);
+    assert.deepEqual(follower.hub.all('command'), []);
+
+    const sender = await centre.goLive(centre.admin, CALL);
+    centre.air.end('call', 'radio_dropped');
+    await waitFor('the failure', async () => (await outcomes())[0] === 'radio_dropped');
+    await speakUntilHeard(sender, follower);
+    assert.equal((await stop(sender)).error, null);
+    assert.deepEqual(await outcomes(), ['radio_dropped', 'sounded']);
+
+    const next = await centre.goLive(centre.admin, { ...CALL, broadcastId: 'next' });
+    centre.air.end('next', 'stopped', null, 'Manager');
+    assert.equal((await next.next('ended')).stoppedByName, 'Manager');
+    assert.equal(follower.air.call, null);
+  });
+
+  test('can still be stopped from the centre once its own hub has failed', async () => {
+    const {
+      centre,
+      followers: [follower],
+      outcomes,
+    } = await newTown(1);
+    const sender = await centre.goLive(await centre.newMember(['live', 'central']), CALL);
+    centre.air.end('call', 'radio_dropped');
+    await waitFor('the failure', async () => (await outcomes())[0] === 'radio_dropped');
+    await goOffline(centre);
+    const stopAs = (who) => back.call(who, 'POST', `${centre.path}/hub/stop`, {});
+    assert.equal((await stopAs(await centre.newMember(['live', 'central']))).code, 'not_your_broadcast');
+    await ok(stopAs(centre.admin));
+    assert.equal((await sender.next('ended')).stoppedByName, 'Admin');
+    assert.equal(follower.air.call, null);
+  });
+
+  test('reaches only those chosen, and only from a centre with the permission', async () => {
+    const {
+      centre,
+      followers: [chosen, other],
+      readCall,
+    } = await newTown(2);
+    const stranger = await newMosque();
+    const { id: recordingId } = await ok(upload(front, centre, wav(1)));
+    const refusals = [
+      ['not_permitted', await centre.newMember(['live', 'play']), 'all'],
+      ['not_permitted', await centre.newMember(['central']), 'all'],
+      ['not_a_member', chosen.admin, 'all'],
+      ['not_a_member', stranger.admin, 'all'],
+      ['not_a_follower', centre.admin, [chosen.id, stranger.id]],
+    ];
+    for (const [code, who, to] of refusals) {
+      assert.equal((await (await centre.dial(who, { ...CALL, to })).next('ended')).reason, code);
+      assert.equal((await centre.command('play', { recordingId, to }, who)).code, code);
+    }
+    for (const [caller, to] of [
+      [chosen, centre],
+      [chosen, other],
+      [stranger, chosen],
+    ])
+      assert.equal(
+        (await (await caller.dial(caller.admin, { to: [to.id] })).next('ended')).reason,
+        'not_a_follower',
+      );
+    const resumed = await centre.dial(centre.admin, { ...CALL, resume: true });
+    assert.equal((await resumed.next('ended')).reason, 'cannot_continue');
+    assert.deepEqual([chosen.air.call, other.air.call], [null, null]);
+
+    const muezzin = await centre.newMember(['live', 'central']);
+    const sender = await centre.goLive(muezzin, { ...CALL, to: [chosen.id] });
+    await speakUntilHeard(sender, centre, chosen);
+    assert.deepEqual([other.hub.frames, stranger.hub.all('command')], [[], []]);
+    assert.equal((await ok(readCall('call', muezzin))).mosques.length, 2);
+    assert.equal((await readCall('call', await centre.newMember(['live']))).code, 'not_permitted');
+    assert.equal((await readCall('call', chosen.admin)).code, 'not_a_member');
+    assert.equal((await front.call(chosen.admin, 'GET', `${chosen.path}/calls/call`)).code, 'not_found');
+
+    await ok(
+      back.call(centre.admin, 'PATCH', `${centre.path}/members/${muezzin.id}`, { withdraw: ['central'] }),
+    );
+    assert.equal((await sender.next('ended')).reason, 'permission_withdrawn');
+    assert.equal(chosen.air.call, null);
+  });
+
+  test('stops at a mosque whose link either side ends, and never reaches it again', async () => {
+    const {
+      centre,
+      followers: [removed, leaving, staying],
+      outcomes,
+    } = await newTown(3);
+    const sender = await centre.goLive(centre.admin, CALL);
+    await ok(back.call(centre.admin, 'DELETE', `${centre.path}/followers/${removed.id}`));
+    await ok(back.call(leaving.admin, 'DELETE', `${leaving.path}/centre`));
+    for (const { hub } of [removed, leaving])
+      assert.equal((await hub.next('liveLost')).cause, 'centre_unlinked');
+    await speakUntilHeard(sender, staying);
+    await stop(sender);
+    assert.deepEqual(await outcomes(), ['sounded', 'centre_unlinked', 'centre_unlinked', 'sounded']);
+
+    await speakUntilHeard(await centre.goLive(centre.admin, { ...CALL, broadcastId: 'next' }), centre);
+    for (const { hub } of [removed, leaving])
+      assert.deepEqual([hub.frames, hub.all('command').length], [[], 1]);
+  });
+
+  test('Play sends the trimmed recording as frames, once for a commandId, and nobody fetches it', async () => {
+    const {
+      centre,
+      followers: [follower],
+      readCall,
+      outcomes,
+    } = await newTown(1);
+    const [recording, other] = await times(2, () =>
+      ok(upload(front, centre, wav(4), { trimStartSec: 1, trimEndSec: 3 })),
+    );
+    const body = { recordingId: recording.id, to: 'all', commandId: 'once' };
+    await times(2, () => ok(centre.command('play', body)));
+    const { broadcastId, recording: summary } = (await follower.hub.next('command')).args;
+    assert.deepEqual(summary, { id: recording.id, title: 'Fajr adhan', category: 'adhan', durationSec: 2 });
+    await waitFor('the end', async () => !(await ok(readCall(broadcastId))).running);
+    assert.deepEqual(await outcomes(broadcastId), ['sounded', 'sounded']);
+
+    const packets = follower.hub.frames.flatMap((bytes) => readFrames(bytes).packets);
+    assert.equal(packets.length, 200);
+    const decoder = await createDecoder({ channels: 1 });
+    const peaks = packets.map((packet) => peakOf(decoder.decodeFloat(packet)));
+    assert.ok(peaks.every((peak) => peak > 0.05 && peak < 1));
+
+    await ok(centre.command('play', body));
+    assert.equal(
+      (await centre.command('play', { ...body, recordingId: other.id })).code,
+      'command_id_reused',
+    );
+    assert.deepEqual([follower.hub.all('command').length, follower.hub.all('prefetch')], [1, []]);
+    const fetched = await back.call(
+      { token: follower.hub.secret },
+      'GET',
+      `/hub/recordings/${recording.id}/file`,
+    );
+    assert.equal(fetched.status, 404);
+  });
+});
