@@ -51,11 +51,17 @@ export class ScriptedPeer extends EventEmitter {
     this.closed = new Promise((resolve) => socket.on('close', resolve));
     socket.on('error', () => {});
     socket.on('message', (data, isBinary) => {
-      const message = isBinary ? data : JSON.parse(data);
-      (isBinary ? this.frames : this.heard).push(message);
-      this.emit(isBinary ? 'frame' : message.type, message);
+      if (isBinary) return this.takeBytes(data);
+      const message = JSON.parse(data);
+      this.heard.push(message);
+      this.emit(message.type, message);
       this.emit('any');
     });
+  }
+
+  takeBytes(bytes) {
+    this.frames.push(bytes);
+    this.emit('frame', bytes);
   }
 
   send(message) {
