@@ -1,4 +1,5 @@
 import MosqueList, { MosqueRow } from '../components/central/MosqueList';
+import StopCall from '../components/central/StopCall';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import { QueryState } from '../components/States';
@@ -33,9 +34,13 @@ function OutcomeRow({ mosque }) {
 /** How a central call is going, or went, in each mosque. */
 export default function CallScreen({ route }) {
   const { t } = useTranslation();
-  const query = useCall(route.params.broadcastId);
+  const { broadcastId } = route.params;
+  const query = useCall(broadcastId);
+  const stop = query.data?.running && (
+    <StopCall broadcastId={broadcastId} onStopped={() => query.refetch()} />
+  );
   return (
-    <Screen testID="call-screen" scroll={false} title={t('central.title')}>
+    <Screen testID="call-screen" scroll={false} title={t('central.title')} footer={stop}>
       <QueryState query={query}>
         {({ running, mosques }) => (
           <MosqueList
