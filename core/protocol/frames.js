@@ -1,10 +1,11 @@
 // The binary messages on both WebSockets.
-const HEADER_BYTES = 5;
-const MAX_PACKET_BYTES = 1275; // The largest Opus frame (RFC 6716, section 3.2.1).
 const AUDIO = 1;
 const RECEIPT = 2;
 const BATCH = 3;
+
+const HEADER_BYTES = 5;
 const LENGTH_BYTES = 2;
+const MAX_PACKET_BYTES = 1275; // The largest Opus frame (RFC 6716, section 3.2.1).
 
 function withHeader(kind, sequence, payloadBytes) {
   const bytes = new Uint8Array(HEADER_BYTES + payloadBytes);
@@ -12,43 +13,21 @@ function withHeader(kind, sequence, payloadBytes) {
   return bytes;
 }
 
-export function encodeFrame(sequence, packet) {
-  const frame = withHeader(AUDIO, sequence, packet.length);
-  frame.set(packet, HEADER_BYTES);
-  return frame;
-}
-
-export function encodeReceipt(sequence) {
-  return withHeader(RECEIPT, sequence, 0);
-}
-
-/** The sequence number of an audio frame, or -1 if the bytes are not one. */
-export function frameSequence(frame) {
-  if (frame[0] !== AUDIO || frame.length <= HEADER_BYTES || frame.length > HEADER_BYTES + MAX_PACKET_BYTES)
-    return -1;
-  return ((frame[1] << 24) | (frame[2] << 16) | (frame[3] << 8) | frame[4]) >>> 0;
-}
-
-export function framePacket(frame) {
-  return frame.subarray(HEADER_BYTES);
-}
+const sequenceOf = (bytes) => ((bytes[1] << 24) | (bytes[2] << 16) | (bytes[3] << 8) | bytes[4]) >>> 0;
 
 /** Consecutive Opus packets as one message. Several share one header, which is what a thin link needs. */
 export function encodeFrames(firstSequence, packets) {
-  if (packets.length === 1) return encodeFrame(firstSequence, packets[0]);
-  const payloadBytes = packets.reduce((sum, packet) => sum + LENGTH_BYTES + packet.length, 0);
-  const bytes = withHeader(BATCH, firstSequence, payloadBytes);
+  const [kind, lengthBytes] = packets.length === 1 ? [AUDIO, 0] : [BATCH, LENGTH_BYTES];
+  const payloadBytes = packets.reduce((sum, packet) => sum + lengthBytes + packet.length, 0);
+  const bytes = withHeader(kind, firstSequence, payloadBytes);
   let at = HEADER_BYTES;
   for (const packet of packets) {
-    bytes[at] = packet.length >> 8;
-    bytes[at + 1] = packet.length;
-    bytes.set(packet, at + LENGTH_BYTES);
-    at += LENGTH_BYTES + packet.length;
+    if (kind === BATCH) bytes.set([packet.length >> 8, packet.length], at);
+    bytes.set(packet, at + lengthBytes);
+    at += lengthBytes + packet.length;
   }
   return bytes;
 }
-
-const sequenceOf = (bytes) => ((bytes[1] << 24) | (bytes[2] << 16) | (bytes[3] << 8) | bytes[4]) >>> 0;
 
 /** `{ sequence, packets }`, or null if the bytes are not sound. The packets are views of `bytes`. */
 export function readFrames(bytes) {
@@ -63,6 +42,8 @@ export function readFrames(bytes) {
   }
   return packets.length > 0 ? { sequence: sequenceOf(bytes), packets } : null;
 }
+
+export const encodeReceipt = (sequence) => withHeader(RECEIPT, sequence, 0);
 
 /** The sequence number in a receipt, or -1 if the bytes are not one. */
 export function readReceipt(bytes) {

@@ -20,7 +20,7 @@ import {
   unchecked,
   word,
 } from './readers.js';
-import { HUB_LINK_VERSION, LOG_BATCH_ENTRIES, parseMessage, PROTOCOL_VERSION } from './sockets.js';
+import { HUB_LINK_VERSION, LOG_BATCH_ENTRIES, PROTOCOL_VERSION } from './sockets.js';
 import { readStatus, volumes } from './status.js';
 
 const MAX_CHOSEN_MOSQUES = 10_000;
@@ -37,6 +37,14 @@ const versionUpTo = (newest) => (sent) => {
   return sent;
 };
 
+function parseJson(received) {
+  try {
+    return JSON.parse(received);
+  } catch {
+    throw new Refusal('malformed');
+  }
+}
+
 /**
  * `read(text)` gives the message with its declared fields, or null for a type that a later release has added.
  * `write(message)` gives the text. Both throw `malformed` for a field that breaks its declaration.
@@ -46,8 +54,8 @@ function direction(fieldsByType) {
   const readers = new Map(types.map(([type, fields]) => [type, record({ type: text, ...fields })]));
   return {
     read(received) {
-      const message = parseMessage(received);
-      return readers.get(message.type)?.(message) ?? null;
+      const message = parseJson(received);
+      return readers.get(text(message?.type))?.(message) ?? null;
     },
     write: (message) => JSON.stringify(readers.get(message.type)(message)),
   };

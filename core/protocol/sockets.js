@@ -1,5 +1,4 @@
 // The addresses, versions, times and sizes that both ends of each WebSocket rely on.
-import { Refusal } from '../refusal.js';
 
 /** Of the HTTP API and the live socket. */
 export const PROTOCOL_VERSION = 1;
@@ -19,15 +18,3 @@ export const KEPT_SOUND_MS = 10_000;
 
 export const MAX_MESSAGE_BYTES = 256 * 1024;
 export const LOG_BATCH_ENTRIES = 100;
-
-/** Reads a text message. Its fields are for the receiver to check. */
-export function parseMessage(text) {
-  let message;
-  try {
-    message = JSON.parse(text);
-  } catch {
-    throw new Refusal('malformed');
-  }
-  if (typeof message?.type !== 'string') throw new Refusal('malformed');
-  return message;
-}
