@@ -88,6 +88,8 @@ describe('after an upgrade', { concurrency: true, skip: unlessInHistory(FIRST_FO
         '--speaker',
         `file:${join(site.dir, 'speaker.wav')}`,
         ...radio,
+        '--relays',
+        'simulated',
       ];
       const { admin, recording, openInvite, stored } = await useFirstRelease(site, original, hubFlags);
       assert.equal((await site.run(['server', 'restore', join(site.dir, 'backup'), ...restored])).code, 0);

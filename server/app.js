@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import Fastify, { LogController } from 'fastify';
 import { Refusal } from '../core/refusal.js';
 import { accountRoutes } from './accounts/routes.js';
+import broadcasting from './broadcasting.js';
 import { centralRoutes } from './central/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { createDisk } from './disk.js';
@@ -12,7 +13,6 @@ import { healthRoute } from './http/health.js';
 import { openApi } from './http/openApi.js';
 import { rates } from './http/rates.js';
 import { webApp } from './http/webApp.js';
-import hubs from './hubs/index.js';
 import { IDLE_CONNECTION_MS, MAX_BODY_BYTES, scaledLimits, UPLOAD_LIFE_MS } from './limits.js';
 import { logRoutes } from './log/routes.js';
 import { storeLogBatches } from './log/store.js';
@@ -43,7 +43,7 @@ function sendNotFound(request, reply) {
 
 /**
  * The whole server, not yet listening. The caller opens `db` and `redis`, and closes them after `app.close()`.
- * Options that are not named here go to the hubs plugin.
+ * Options that are not named here go to `broadcasting`.
  */
 export async function buildServer(options) {
   const { db, dataDir, redis = null, logger, now = Date.now, https, trustProxy = false } = options;
@@ -82,7 +82,7 @@ export async function buildServer(options) {
   await app.register(fastifyStatic, { serve: false });
   await app.register(rates);
   await app.register(openApi);
-  await app.register(hubs, options);
+  await app.register(broadcasting, options);
   for (const subject of SUBJECTS) await app.register(subject, { alertCheckMs: options.alertCheckMs });
   await app.register(webApp, { webDir: options.webDir });
   return app;

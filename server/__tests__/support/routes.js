@@ -1,6 +1,7 @@
 // Who may use each route, written apart from the routes' own declarations, and a request that works for them.
 import assert from 'node:assert/strict';
 import { createSession } from '../../accounts/sessions.js';
+import { saveCall } from '../../live/store.js';
 import { newId } from '../../secrets.js';
 import { upload, wav } from './audio.js';
 import { device, settings } from './records.js';
@@ -93,6 +94,11 @@ export const ROUTES = {
   }),
   'PUT /mosques/{id}/centre': row([], sending({ code: '22222222' }), { refusal: 'wrong_follow_code' }),
   'GET /mosques/{id}/followers': row(['central']),
+  'GET /mosques/{id}/calls/{broadcastId}': row(['central'], async ({ server, mosque }) => {
+    const mosques = [{ id: 'other', name: 'Al-Nur', state: 'sounded', cause: null, droppedMs: 0 }];
+    await saveCall(server.db, { mosqueId: mosque.id, broadcastId: 'call', atMs: Date.now() }, { mosques });
+    return { path: `${mosque.path}/calls/call` };
+  }),
   'DELETE /mosques/{id}/followers/{followerId}': row(
     [],
     ({ mosque }) => ({ path: `${mosque.path}/followers/gone` }),
