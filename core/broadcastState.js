@@ -75,7 +75,7 @@ const STATE_RULES = {
 export function whyNot(command, hub, member, args = {}) {
   if (!member) return 'not_a_member';
   if (!mayCommand(member, command)) return 'not_permitted';
-  if ((args.to || args.audience) && !mayCallFollowers(member, command)) return 'not_permitted';
+  if (args.to && !mayCallFollowers(member, command)) return 'not_permitted';
   if (!hub?.online) return 'hub_unreachable';
   return STATE_RULES[command](hub, member, args);
 }

@@ -23,7 +23,6 @@ const skipAdhan = choice(PRAYERS).nullable().default(null);
 const errorAt = instant.notRequired();
 
 export const COMMAND_SCHEMAS = {
-  goLive: object({ acknowledge: flag().default(false), errorAt, to, skipAdhan }),
   play: object({ recordingId: id(), to, skipAdhan }),
   soundTest: object({}),
   stop: object({ broadcastId: id().optional(), skipAdhan: flag().default(false) }),
@@ -34,7 +33,7 @@ export const COMMAND_SCHEMAS = {
   putDayTable: object({ revision: whole('malformed', 0, 2 ** 31 - 1), days: list(day, DAY_TABLE_DAYS) }),
 };
 
-/** Each command is `POST /mosques/:id/hub/<route>`, except goLive, which opens the live socket. */
+/** Each command is `POST /mosques/:id/hub/<route>`. goLive comes from the live socket, and core/protocol/ declares it. */
 export const COMMAND_ROUTES = {
   play: 'play',
   soundTest: 'test',

@@ -86,7 +86,8 @@ export function createHub({
   const memory = new CommandMemory({ store });
 
   function status() {
-    const broadcast = controller.running?.status;
+    const { status: broadcast, faults = [] } = controller.running ?? {};
+    const lostOutputs = faults.filter((cause) => !troubles.list.some(({ code }) => code === cause));
     return {
       mode: mode.current,
       broadcastState: controller.state,
@@ -100,7 +101,7 @@ export function createHub({
       ...scheduler.status,
       skippedAdhan: controller.broadcast?.skip.prayer ?? null,
       missingRecordings: prefetcher.missing,
-      troubles: [...troubles.list, ...(controller.running?.troubles ?? [])],
+      troubles: [...troubles.list, ...lostOutputs.map((code) => ({ code, params: {} }))],
       clockTrusted: time.isTrusted,
       dayTable: days.status,
       // Until the hub knows its mode, the server must not take the default for the mosque's choice.
@@ -158,6 +159,8 @@ export function createHub({
       const next = config.read(sent);
       if (!next) return;
       if (config.current && next.mosqueId !== config.current.mosqueId) forgetMosque();
+      // An unpaired hub of the first release stored a mode that nobody had chosen.
+      if (!config.current && confirmed) mode.forgetMosque();
       config.replace(next, digest);
       mode.recover(confirmed?.mode);
       volumes.recover(confirmed?.volumes);

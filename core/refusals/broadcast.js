@@ -15,16 +15,11 @@ export const BROADCAST_REFUSALS = {
   command_id_reused: [409, 'This command id was already used for a different command'],
   not_your_centre: [403, 'This mosque does not follow that centre'],
   bad_volume: [400, 'Enter a volume from 0 to 100'],
-  still_downloading: [
-    409,
-    'The hub is still downloading this recording (%{percent}%). Play it again when that is done',
-  ],
 
   // Why a broadcast ended.
   stopped: [409, 'The broadcast was stopped'],
   time_limit: [409, 'The broadcast reached its limit of 90 minutes'],
   nobody_spoke: [409, 'The broadcast ended after 10 minutes without a voice'],
-  replaced: [409, 'The speaker started a new broadcast in its place'],
   centre_unlinked: [403, 'The mosque stopped following the centre'],
   permission_withdrawn: [403, 'The permission to broadcast was withdrawn'],
   gave_way_to_adhan: [409, 'The broadcast ended for the adhan'],

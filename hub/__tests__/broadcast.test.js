@@ -1,6 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { device, LEAD_IN_MS, MEMBERS, MINUTE, SECOND, SERMON, SimulatedHub } from './support/simulatedHub.js';
+import {
+  ADHAN,
+  autoPlay,
+  device,
+  LEAD_IN_MS,
+  MEMBERS,
+  MINUTE,
+  recording,
+  SECOND,
+  SERMON,
+  SimulatedHub,
+  timeOf,
+} from './support/simulatedHub.js';
 
 const AMPLIFIER = device('Amplifier', 2, [], { isAmplifier: true });
 
@@ -111,6 +123,64 @@ test('a repeated command acts once, and a late one not at all', async () => {
   assert.equal(hub.world.heard.length, 1);
 });
 
+test('a repeat acts once across a restart, and an id cannot be used for something else', async () => {
+  const hub = await SimulatedHub.start();
+  const play = (what) =>
+    hub.command('imam', 'play', { recordingId: what.id, recording: what }, { id: 'same' });
+  assert.equal(await play(ADHAN), 'ok');
+  await hub.advance(5 * MINUTE);
+  await hub.restart();
+  assert.equal(await play({ ...ADHAN, title: 'Renamed since' }), 'ok');
+  assert.equal(await play(SERMON), 'command_id_reused');
+  await hub.advance(MINUTE);
+  assert.equal(hub.world.heard.length, 1);
+});
+
+test('only the error that was seen is acknowledged', async () => {
+  const hub = await SimulatedHub.start();
+  hub.break('download');
+  await hub.play(SERMON);
+  const errorAt = hub.status.error.at;
+  await hub.command('player', 'acknowledge', { errorAt });
+  await hub.play(SERMON, 'player');
+  assert.equal(await hub.command('imam', 'acknowledge', { errorAt }), 'another_error');
+  assert.equal(await hub.goLive('imam', { acknowledge: true, errorAt }), 'unacknowledged_error');
+  assert.equal(await hub.goLive('imam', { acknowledge: true, errorAt: hub.status.error.at }), 'ok');
+});
+
+test('a power cut is dated when it happened, with how long the broadcast had run', async () => {
+  for (const [forMs, toleranceMs] of [
+    [4500, SECOND],
+    [20 * MINUTE, 11 * SECOND],
+  ]) {
+    const hub = await SimulatedHub.start();
+    await hub.goLive();
+    await hub.speak(forMs);
+    const cutMs = hub.clock.trueNowMs;
+    await hub.restart(30 * MINUTE);
+    const { action, at, facts } = (await hub.log()).at(-1);
+    assert.deepEqual([action, facts.cause, hub.status.error.at], ['live_stop', 'hub_restarted', at]);
+    assert.ok(Math.abs(Date.parse(at) - cutMs) <= toleranceMs);
+    assert.ok(Math.abs(facts.durationSec * SECOND - forMs) <= toleranceMs);
+    assert.equal(await hub.resume(), 'cannot_continue');
+  }
+});
+
+test('a long download shows its progress, leaves no error, and does not hold up the adhan', async () => {
+  const hub = await SimulatedHub.start({ schedule: autoPlay(['dhuhr']) });
+  hub.world.latencyMs.download = 70 * SECOND;
+  assert.equal(await hub.play(SERMON), 'ok');
+  await hub.advance(31.5 * SECOND);
+  assert.deepEqual([hub.status.broadcastState, hub.status.broadcast.downloadPercent], ['connecting', 50]);
+  await hub.advance(36 * SECOND);
+  assert.deepEqual([hub.status.broadcastState, hub.status.broadcast.downloadPercent], ['playing', null]);
+
+  await hub.advanceTo(timeOf('dhuhr') - 20 * SECOND);
+  await hub.play(recording('another', 'adhan', 100));
+  await hub.advance(5 * MINUTE);
+  assert.deepEqual([hub.world.heard.at(-1).fromMs, hub.status.broadcastState], [timeOf('dhuhr'), 'idle']);
+});
+
 test('a mode switch is refused with its cause, and a confirmed one survives a power cut', async () => {
   const withoutRadio = await SimulatedHub.start({ hasRadio: false });
   assert.equal(await withoutRadio.command('imam', 'setMode', { mode: 'radio' }), 'no_transmitter');
@@ -132,13 +202,18 @@ test('a mode switch is refused with its cause, and a confirmed one survives a po
   assert.equal(hub.status.mode, 'radio');
 });
 
-test('a transmitter that does not confirm the unkey is an error', async () => {
+test('a transmitter that does not confirm the unkey is an error, and a trouble until it does', async () => {
   const hub = await inRadioMode();
   await hub.play(SERMON);
   hub.send('imam', 'stop');
   hub.break('rigctld');
   await hub.advance(5 * SECOND);
   assert.equal(hub.status.error.code, 'radio_not_unkeyed');
+  await hub.command('imam', 'acknowledge');
+  assert.deepEqual(hub.troubles, ['radio_not_unkeyed']);
+  hub.break('rigctld', false);
+  await hub.advance(5 * SECOND);
+  assert.deepEqual([hub.troubles, hub.world.isKeyed], [[], false]);
 });
 
 test('the amplifier is warm before the sound, cannot be switched off during it, and goes off after', async () => {

@@ -239,6 +239,7 @@ test('2,000 random sequences of commands and faults hold the bar', async () => {
       const hub = await SimulatedHub.start({
         atMs: DHUHR - secondsToAdhan * SECOND,
         schedule: autoPlay(['dhuhr'], SCHEDULED),
+        centre: { id: CENTRE.id },
         sound: { speakersInRadioMode },
         codes: hasCodes ? CODES : {},
         confirmed: { mode },

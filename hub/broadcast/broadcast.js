@@ -20,9 +20,9 @@ export class Broadcast extends EventEmitter {
   #limits = null;
   #onAirSinceMs = null;
   #lastReport = {};
-  /** Causes of the outputs that have failed since the last `air`. */
-  #faults = [];
 
+  /** Causes of the outputs that have failed since the last `air`. */
+  faults = [];
   hasSounded = false;
   /** `{ cause, stopper }`, once a person or a rule has ended it for good. */
   verdict = null;
@@ -54,11 +54,6 @@ export class Broadcast extends EventEmitter {
     return this.#airing.isEnding;
   }
 
-  /** The outputs that it goes on without. An unconfirmed unkey outlasts it, and is the whole hub's trouble. */
-  get troubles() {
-    return this.#faults.filter((code) => code !== 'radio_not_unkeyed').map((code) => ({ code, params: {} }));
-  }
-
   get status() {
     const { id, kind, userId, userName, recording, adhan, centre, audience } = this.plan;
     const { outputs } = this.#airing;
@@ -87,7 +82,7 @@ export class Broadcast extends EventEmitter {
    * why it ended, the cause to show as an error if there is one, and whether that lies with this hub's outputs.
    */
   async air(outputs) {
-    this.#faults = [];
+    this.faults = [];
     this.#airOn(outputs);
     await this.#airing.done;
     // By now the speaker output may have taken over.
@@ -98,8 +93,8 @@ export class Broadcast extends EventEmitter {
     const stopper = cause === 'stopped' ? this.verdict?.stopper : null;
     this.#log.ended({ cause, stopper, isContinuable, delayMs, ...this.#figures() });
     const ownCause = cause === null && !this.hasSounded ? 'no_sound' : cause;
-    const failure = isFailure(ownCause) ? ownCause : (this.#faults[0] ?? null);
-    return { cause, failure, isOwnFault: hasLostOutlets || this.#faults.includes(failure), isContinuable };
+    const failure = isFailure(ownCause) ? ownCause : (this.faults[0] ?? null);
+    return { cause, failure, isOwnFault: hasLostOutlets || this.faults.includes(failure), isContinuable };
   }
 
   /** Lets frames that have arrived play out. `stopper` is the member who asked, if one did. */
@@ -188,11 +183,7 @@ export class Broadcast extends EventEmitter {
       skippedAdhan: this.skip.prayer,
       remainingMs,
       silentEndsInMs,
-      warnings: [
-        ...report.warnings,
-        ...this.#faults,
-        ...(silentEndsInMs === null ? [] : ['nobody_speaking']),
-      ],
+      warnings: [...report.warnings, ...this.faults, ...(silentEndsInMs === null ? [] : ['nobody_speaking'])],
     });
   }
 
@@ -203,7 +194,7 @@ export class Broadcast extends EventEmitter {
   }
 
   #onFault(output, cause) {
-    this.#faults.push(cause);
+    this.faults.push(cause);
     this.#log.fault(output, cause);
     this.emit('change');
   }

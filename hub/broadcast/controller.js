@@ -58,10 +58,11 @@ export class BroadcastController extends EventEmitter {
   /** What the scheduler needs to know of whoever has the outputs. A recording marked as the adhan counts as live. */
   get holder() {
     if (!this.broadcast) return null;
-    const { plan, skip, hasSounded, isEnding } = this.broadcast;
+    const { plan, source, skip, hasSounded, isEnding } = this.broadcast;
     return {
       kind: skip.prayer ? 'live' : plan.kind,
-      category: plan.recording?.category ?? null,
+      // A download may be long, so the adhan does not wait for one.
+      category: plan.recording && source.downloadPercent == null ? plan.recording.category : null,
       userId: plan.userId,
       adhan: plan.adhan,
       calledPrayer: skip.calledPrayer,

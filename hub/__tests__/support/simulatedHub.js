@@ -88,6 +88,10 @@ export class SimulatedHub {
     return this.hub.status();
   }
 
+  get troubles() {
+    return this.status.troubles.map(({ code }) => code);
+  }
+
   async boot() {
     const { world, faults } = this;
     const clock = (this.process = this.clock.process());
