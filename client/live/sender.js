@@ -170,10 +170,12 @@ export class Sender {
     if (!this.#uplink.hasReachedServer) return this.#end(problem);
     const cutLink = this.#cutLink;
     this.#ending = { problem: problem ?? (cutLink && new Refusal('stopped_cut_off')), silentAtMs: null };
-    if (cutLink) this.#uplink.jump();
-    else if (this.#hasBeenOnAir && !problem) {
+    // One that has failed is closed at the end, so that the phone can still alert its speaker.
+    const lastPacket = problem ? null : this.#voice?.close();
+    if (cutLink) this.jumpToNow();
+    else if (lastPacket) {
       this.#enter('stopping');
-      await this.#voice?.close();
+      await lastPacket;
     }
     // A microphone that failed before anything sounded is no error of the hub's.
     this.#uplink.finish(this.#hasBeenOnAir ? lastWord : { type: 'stop' });
@@ -193,7 +195,7 @@ export class Sender {
   }
 
   #end(cause, { stoppedByName = null, droppedMs = 0 } = {}) {
-    const wasCutOff = this.#cutLink !== null || cause?.code === 'stopped_cut_off';
+    const wasCutOff = this.#cutLink !== null || this.#ending !== null;
     this.#lostMs = Math.max(droppedMs, this.#lostMs + (cause && wasCutOff ? this.#unheardMs : 0));
     Object.assign(this.#facts, { phase: 'ended', problem: cause?.toJSON() ?? null, stoppedByName });
     clearInterval(this.#timer);
