@@ -1,104 +1,38 @@
-// An installer's commands under `hub`. They take the hub's own flags and variables.
-import { execFile } from 'node:child_process';
-import { access, constants } from 'node:fs/promises';
-import { dirname } from 'node:path';
-import { promisify } from 'node:util';
-import { Refusal } from '../core/refusal.js';
+// An installer's commands under `hub`. They use the installed settings, and take the hub's own flags and variables.
+// What they need is loaded by each action, so that the hub itself runs without it.
 import { listCards } from '../hub/audio/outputs/cards.js';
-
-const loadAudio = () => import('../hub/audio/index.js');
-const loadRadioTools = () => import('../hub/drivers/radio/installerTools.js');
-
-const explain = (error) =>
-  error instanceof Refusal && error.cause ? `${error.message}: ${error.cause.message}` : error.message;
+import { explain } from './explain.js';
+import { withoutAbsentHardware } from './hubFlags.js';
+import { rerunWithInstalledSettings, settingsFile } from './installedSettings.js';
+import { flag } from './options.js';
 
 async function printDevices() {
-  const names = (await listCards()).map(({ name }) => name);
-  if (names.length === 0) throw new Error('No sound device was found');
-  console.log(names.join('\n'));
+  const cards = await listCards();
+  if (cards.length === 0) throw new Error('No sound device was found');
+  const width = Math.max(...cards.map(({ name }) => name.length));
+  for (const { name, description } of cards)
+    console.log(process.stdout.isTTY ? `${name.padEnd(width)}  ${description}` : name);
 }
 
-async function checkFfmpeg() {
-  await promisify(execFile)('ffmpeg', ['-version']).catch((cause) => {
-    throw cause.code === 'ENOENT'
-      ? new Error('It is not installed; recordings cannot play', { cause })
-      : cause;
-  });
+/** Without any, a command would report on a hub that it knows nothing of. */
+function hardwareSettings(command) {
+  const settings = withoutAbsentHardware(command.optsWithGlobals());
+  if (['speaker', 'radio', 'ptt', 'relays'].some((name) => settings[name])) return settings;
+  throw new Error(
+    `No hub settings were found. Use sudo, so that ${settingsFile('hub')} can be read, or give the hub's flags`,
+  );
 }
 
-async function checkOutput(output, target, { withSound }) {
-  // Opening a file output would wipe what it holds.
-  if (target.startsWith('file:')) return access(dirname(target.slice('file:'.length)), constants.W_OK);
-
-  const audio = await (await loadAudio()).openAudio({ outputs: { [output]: { target } } });
-  try {
-    await audio.check(output);
-    if (!withSound) return;
-    const sound = audio.prepare({ outputs: [output], source: { kind: 'test' } });
-    await sound.ready;
-    sound.begin();
-    const { failure } = await sound.done;
-    if (failure) throw new Refusal(failure);
-  } finally {
-    await audio.close();
-  }
+async function check(_, command) {
+  const { checkHub } = await import('./hubChecks.js');
+  const print = (outcome, text) => console.log(`${outcome.padEnd(7)} ${text}`);
+  if (!(await checkHub(hardwareSettings(command), print))) process.exitCode = 1;
 }
 
-async function checkKeyer({ ptt, frequency, key }) {
-  const { checkRadio, testKeying } = await loadRadioTools();
-  await checkRadio(ptt, frequency);
-  if (key) await testKeying(ptt, frequency);
-}
-
-async function checkRelays({ relays, relaysActiveLow }) {
-  const { openRelayBoard } = await import('../hub/drivers/index.js');
-  // Not closed: that would let go of GPIO lines that a running hub holds.
-  await openRelayBoard(relays, { activeLow: relaysActiveLow }).check();
-}
-
-// Not commander's own mandatory options, which the installer's subcommands would then need too.
-export function requireFlags(options, names) {
-  const missing = names.filter((name) => options[name] === undefined);
-  if (missing.length > 0) throw new Error(`Also give ${missing.map((name) => `--${name}`).join(' and ')}`);
-}
-
-export function checkRadioFlags(options) {
-  if (!options.radio && !options.ptt && !options.frequency) return;
-  requireFlags(options, ['radio', 'ptt', 'frequency']);
-  if (options.radio === options.speaker) throw new Error('--radio and --speaker must be different outputs');
-}
-
-/** What to check, as [label, function]. */
-function listChecks(options) {
-  const { speaker, radio, ptt, frequency, relays, sound } = options;
-  return [
-    ['ffmpeg', checkFfmpeg],
-    speaker && [`speaker ${speaker}`, () => checkOutput('speaker', speaker, { withSound: sound })],
-    (radio || ptt || frequency) && ['radio flags', () => checkRadioFlags(options)],
-    radio && [`radio ${radio}`, () => checkOutput('radio', radio, { withSound: false })],
-    ptt && [`ptt ${ptt}`, () => checkKeyer(options)],
-    relays && [`relays ${relays}`, () => checkRelays(options)],
-  ].filter(Boolean);
-}
-
-async function checkAll(options) {
-  for (const [label, check] of listChecks(options)) {
-    try {
-      await check();
-      console.log(`ok      ${label}`);
-    } catch (error) {
-      console.log(`FAILED  ${label}: ${explain(error)}`);
-      process.exitCode = 1;
-    }
-  }
-  for (const name of ['speaker', 'ptt', 'relays']) {
-    if (!options[name]) console.log(`skipped ${name}: --${name} is not set`);
-  }
-}
-
-async function unkey({ ptt }) {
+async function unkey(_, command) {
+  const { ptt } = hardwareSettings(command);
   if (!ptt) return console.log('This hub has no transmitter to unkey');
-  const { unkeyRadio } = await loadRadioTools();
+  const { unkeyRadio } = await import('../hub/drivers/radio/installerTools.js');
   await unkeyRadio(ptt).catch((cause) => {
     throw new Error(`The transmitter may still be keyed. ${explain(cause)}`, { cause });
   });
@@ -106,17 +40,26 @@ async function unkey({ ptt }) {
 }
 
 export function addHubTools(hubCommand) {
-  const withHubOptions = (action) => (_, command) => action(command.optsWithGlobals());
   const add = (name, description) =>
     hubCommand
       .command(name)
       .description(description)
-      .configureHelp({ showGlobalOptions: name !== 'devices' });
+      .configureHelp({ showGlobalOptions: true })
+      .hook('preAction', () => rerunWithInstalledSettings('hub'));
 
-  add('devices', 'list the sound devices that --speaker and --radio can name').action(printDevices);
-  add('check', 'check ffmpeg and each configured driver, making no sound and switching nothing')
-    .option('--sound', 'also play a chime on the speaker output')
-    .option('--key', 'also key the transmitter for a second')
-    .action(withHubOptions(checkAll));
-  add('unkey', 'unkey the transmitter, whatever keyed it').action(withHubOptions(unkey));
+  add('setup', 'ask for the settings, check the hardware, and install and start the service')
+    .addOption(flag('--rigctld <arguments>', 'also keep rigctld running, with these arguments'))
+    .option('--key', "key the transmitter as a test, with the receivers' codes and a chime")
+    .option('--force', 'install even if a check fails')
+    .option('--yes', "ask nothing: take the flags, and today's settings for the rest")
+    .action(async (_, command) => (await import('./setup/hubSetup.js')).setUpHub(command));
+  hubCommand
+    .command('devices')
+    .description('list the sound devices that --speaker and --radio can name')
+    .action(printDevices);
+  add('check', 'check ffmpeg, the server and the hardware, making no sound and switching nothing')
+    .option('--sound', 'also play a chime on the speaker output, and with --key on the air')
+    .option('--key', "also key the transmitter for a moment, and send the receivers' codes")
+    .action(check);
+  add('unkey', 'unkey the transmitter, whatever keyed it').action(unkey);
 }

@@ -11,6 +11,15 @@ export function flag(flags, description) {
   return option.env(variable);
 }
 
+/** As a flag's value, takes away an installed setting. */
+export const NONE = 'none';
+
+// Not commander's own mandatory options, which the installer's subcommands would then need too.
+export function requireFlags(options, names) {
+  const missing = names.filter((name) => options[name] === undefined);
+  if (missing.length > 0) throw new Error(`Also give ${missing.map((name) => `--${name}`).join(' and ')}`);
+}
+
 /** A parser for a flag's number. */
 export function numberBetween(min, max, { whole = false } = {}) {
   return (text) => {

@@ -1,4 +1,4 @@
-// No systemd runs here. The units are read by its own checker, and their commands run as it would run them.
+// What can be tried of the units without root. setup.test.js runs them under systemd.
 import assert from 'node:assert/strict';
 import { spawn, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { hubCommand } from '../cli/hub.js';
 import { serverCommand } from '../cli/server.js';
+import { unitOf } from '../cli/setup/services.js';
 import { openSite } from './support/operator.js';
 import { CLI } from './support/processes.js';
 import { waitFor } from './support/wait.js';
@@ -17,7 +18,9 @@ test('every setting in deploy/ is one that its program reads', () => {
   for (const command of [serverCommand, hubCommand]) {
     const text =
       deployed(`${command.name()}.env.example`) + deployed(`mosque-broadcast-${command.name()}.service`);
-    const known = command.options.map((option) => option.envVar);
+    const known = [command, ...command.commands].flatMap(({ options }) =>
+      options.map(({ envVar }) => envVar),
+    );
     assert.deepEqual(
       text.match(/MOSQUE_BROADCAST_\w+/g).filter((name) => !known.includes(name)),
       [],
@@ -27,7 +30,7 @@ test('every setting in deploy/ is one that its program reads', () => {
 
 test('systemd finds nothing wrong with the units', { skip }, async (t) => {
   const { dir } = await openSite(t);
-  for (const name of ['mosque-broadcast-server.service', 'mosque-broadcast-hub.service']) {
+  for (const name of ['server', 'hub', 'rigctld'].map(unitOf)) {
     writeFileSync(
       join(dir, name),
       deployed(name).replaceAll('=mosque-broadcast ', `=${process.execPath} ${CLI} `),

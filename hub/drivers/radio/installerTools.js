@@ -7,21 +7,19 @@ import { openRadio } from './radios.js';
 
 const UNKEY_TRIES = 3;
 const PAUSE_MS = 500;
-/** Longer than rigctld remembers what it was told, so that the reading comes from the radio. */
-const TEST_KEYING_MS = 1000;
 
 /** Whether the radio answers and is tuned. It neither keys nor unkeys. */
 export function checkRadio(spec, frequencyMHz) {
   return createCallQueue('radio_no_answer')(openRadio(parseKeyerSpec(spec), frequencyMHz).check);
 }
 
-/** Transmits a second of silence. */
-export async function testKeying(spec, frequencyMHz) {
+/** Keys while `transmit()` runs. That must take a second or more, or rigctld answers from memory afterwards. */
+export async function testKeying(spec, frequencyMHz, transmit) {
   const keyer = openKeyer(spec, { frequencyMHz });
   try {
     await keyer.key();
-    await sleep(TEST_KEYING_MS);
-    if (!(await keyer.isKeyed())) throw refusalFor('radio_dropped', 'It was unkeyed a second later');
+    await transmit();
+    if (!(await keyer.isKeyed())) throw refusalFor('radio_dropped', 'It was found unkeyed at the end');
     await keyer.unkey();
   } finally {
     await keyer.close();
