@@ -1,5 +1,6 @@
 // The server's libraries are loaded by each action, so that the other commands start without them.
 import { constants } from 'node:os';
+import { rerunWithInstalledSettings } from './installedSettings.js';
 
 async function backUp(storage, folder) {
   // Exiting, unlike dying of the signal, clears the partial backup away.
@@ -59,6 +60,11 @@ export function addServerTools(server, storageOf) {
     server
       .command(usage)
       .description(description)
+      .hook('preAction', () => {
+        const isStorageNamed = server.getOptionValueSource('data') !== 'default' || server.opts().database;
+        // Restored by root, the files would not be the service's to open.
+        if (!isStorageNamed && tool !== restore) rerunWithInstalledSettings('server');
+      })
       .action(function () {
         return tool(storageOf(this.optsWithGlobals()), ...this.args);
       });

@@ -9,6 +9,8 @@ const PROXY_HEADERS = ['x-forwarded-for', 'forwarded', 'x-real-ip', 'via'];
 
 const hashKey = (typed) => hashSecret(cleanCode(typed));
 
+export const hasServerKey = async (db) => (await countRows(db, 'server_keys', {})) > 0;
+
 /** Replaces the key, which is stored only as a hash. Hubs that are paired do not need it. */
 export async function newServerKey(db) {
   const key = `${newCode()}${newCode()}`.match(/.{4}/g).join('-');
