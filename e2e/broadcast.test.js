@@ -7,6 +7,7 @@ import { SAMPLE_RATE } from '../core/audioFormat.js';
 import { LIVE_LIMIT_MS } from '../core/broadcastState.js';
 import { startProcess } from './support/processes.js';
 import { startRigctld } from './support/rigctld.js';
+import { ScriptedSender } from './support/scriptedPeers.js';
 import { makeSpeech, peak, shareHeard, toBytes, toWav } from './support/speech.js';
 import { startStack } from './support/stack.js';
 import { waitFor } from './support/wait.js';
@@ -146,7 +147,7 @@ test('a mode switch racing Go Live never leaves a broadcast on the wrong output'
   }
 });
 
-test('a command sent twice acts once, and one that reaches a frozen hub late does not act', async () => {
+test('a repeated command acts once, also after a restart, and one that reaches a frozen hub late does not act', async () => {
   await idle();
   await stack.admin.hub.setMode('internet');
   const sendTest = () =>
@@ -154,6 +155,9 @@ test('a command sent twice acts once, and one that reaches a frozen hub late doe
   await sendTest();
   await idle();
   await sendTest();
+  await stack.hub.stop('SIGKILL');
+  await stack.startHub();
+  await waitFor('the restarted hub to answer', sendTest);
   const heard = stack.listen();
 
   await stack.hub.freeze();
@@ -163,6 +167,21 @@ test('a command sent twice acts once, and one that reaches a frozen hub late doe
   assert.equal((await stack.status()).broadcastState, 'idle');
   assert.equal(peak(heard('speaker')), 0);
   assert.equal((await stack.log()).filter(({ facts }) => facts.kind === 'test').length, 1);
+});
+
+test('a broadcast of nothing but invalid Opus is logged as failed', async () => {
+  const sender = await ScriptedSender.dial(stack.url, {
+    token: stack.admin.token,
+    mosqueId: stack.mosque.id,
+  });
+  const { broadcastId } = await sender.next('onAir');
+  // Two 5 ms frames of equal length, which an odd number of bytes cannot be.
+  sender.sendFrames(50, Uint8Array.of(0xe9, 1, 2, 3));
+  sender.send({ type: 'stop' });
+  assert.equal((await sender.next('ended')).error.code, 'bad_frame');
+  await stack.waitForLog('live_start', 'failed', ({ facts }) => facts.cause === 'bad_frame');
+  assert.equal((await stack.log()).filter(({ facts }) => facts.broadcastId === broadcastId).length, 1);
+  await stack.admin.hub.acknowledge();
 });
 
 test('a second hub on the same folder is refused', async () => {

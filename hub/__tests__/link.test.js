@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { WebSocketServer } from 'ws';
+import { FRAME_SAMPLES } from '../../core/audioFormat.js';
 import { COMMANDS } from '../../core/permissions.js';
 import { encodeFrames } from '../../core/protocol/frames.js';
+import { packetsOf } from '../../e2e/support/packets.js';
 import { startProcess } from '../../e2e/support/processes.js';
 import { ScriptedPeer } from '../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../e2e/support/wait.js';
@@ -75,6 +77,25 @@ test('the hub checks permissions itself, keeps its secret, and resends its log u
   second.send(CONFIGURE);
   assert.deepEqual((await second.next('log')).entries[0], entries[0]);
   assert.ok(!hub.output.includes(secret));
+});
+
+test('while live, a silent link is replaced with no change of state, and frames go on where they were', async (t) => {
+  const { link, nextLink } = await startLinkedHub(t);
+  const args = { broadcastId: 'id', signIn: 'phone', continuable: true };
+  const dialledAgain = nextLink();
+  link.on('heartbeat', () => link.send({ type: 'heartbeat', timeMs: Date.now() }));
+  link.send(CONFIGURE);
+  link.send(command('goLive', args));
+  await link.next('onAir');
+  link.send({ type: 'liveFrom', broadcastId: 'id', sequence: 0 });
+  link.send(encodeFrames(0, await packetsOf(new Int16Array(3 * FRAME_SAMPLES))));
+  link.removeAllListeners('heartbeat');
+
+  const second = await dialledAgain;
+  assert.equal((await second.next('hello')).status.broadcastState, 'live');
+  second.send(command('goLive', { ...args, resume: true }));
+  assert.equal((await second.next('onAir')).received, 3);
+  await link.closed;
 });
 
 /** A well-formed message with one value, at any depth, replaced by any JSON. */
