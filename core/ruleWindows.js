@@ -35,11 +35,12 @@ export function ruleWindows(days, rules) {
 
 /** The event at or last before `nowMs`, or null. */
 export function lastRuleEvent(windows, nowMs) {
-  const past = windows.flat().filter(({ atMs }) => atMs <= nowMs);
-  return past.pop() ?? null;
+  const isPast = ({ atMs }) => atMs <= nowMs;
+  return windows.findLast(([on]) => isPast(on))?.findLast(isPast) ?? null;
 }
 
 /** The first event after `nowMs`, or null. */
 export function nextRuleEvent(windows, nowMs) {
-  return windows.flat().find(({ atMs }) => atMs > nowMs) ?? null;
+  const isAhead = ({ atMs }) => atMs > nowMs;
+  return windows.find(([, off]) => isAhead(off))?.find(isAhead) ?? null;
 }

@@ -10,7 +10,7 @@ test('with no server and no phone, a restarted hub calls the adhan once and swit
   const stack = await startStack({ hubArgs: ['--relays', 'simulated'] });
   t.after(stack.close);
   const adhan = makeSpeech({ seconds: 3, seed: 31 });
-  const maghribMs = Date.parse(computeDay(CAIRO, '2027-03-15').maghrib);
+  const maghribMs = Date.parse(computeDay(CAIRO, '2026-03-15').maghrib);
   await stack.setHubClock(maghribMs - 30 * 60_000);
   const rules = [{ prayer: 'maghrib', onBeforeMin: 10, offAfterMin: 20, enabled: true }];
   await stack.admin.api.saveDevice(stack.mosque.id, { id: 'lights', name: 'Lights', relayChannel: 1, rules });
