@@ -8,9 +8,8 @@ const READ_BACK_MS = 60_000;
 const RETRY_MS = 5000;
 
 /**
- * Keeps each relay in the state that is due now. That state is worked out from the rules and what
- * the hub remembers of each channel, and never from events seen, so a restart, an outage or a jump
- * of the clock needs no special case.
+ * Keeps each relay in the state that is due now. That state is worked out from the rules and what the hub remembers
+ * of each channel, and never from events seen, so a restart, an outage or a jump of the clock needs no special case.
  */
 export class Automation {
   #hasBoard;

@@ -11,6 +11,8 @@ const LEAP_DOUBT_MS = 10 * MINUTE_MS;
 
 /** Friday's Dhuhr has an auto-play switch of its own. */
 const SWITCHES = [...PRAYERS, 'jumuah'];
+const switchOf = (adhan) => (isJumuah(adhan) ? 'jumuah' : adhan.prayer);
+
 const sinceSchema = object(Object.fromEntries(SWITCHES.map((name) => [name, number()])));
 const dateSchema = string().test((date) => !Number.isNaN(Date.parse(date)));
 
@@ -22,7 +24,8 @@ export class AdhanDuty {
   #armedSinceMs;
   #settledDate;
   #clock;
-  // A setting of the clock is { bootMs, setUptimeMs, believedUptimeMs }.
+  // Each jump begins a new setting of the clock: { bootMs, setUptimeMs, believedUptimeMs }. `bootMs` is the time
+  // that it gives for uptime 0, which stays the same until the next jump.
   #latest = null;
   #believed = null;
 
@@ -42,7 +45,7 @@ export class AdhanDuty {
   covers(adhan) {
     const sinceMs = this.#armedSinceMs.value[switchOf(adhan)];
     const jumpedToMs = this.doubtLeftMs > 0 ? this.#latest.bootMs + this.#latest.setUptimeMs : Infinity;
-    return adhan.atMs >= Math.min(sinceMs, jumpedToMs);
+    return sinceMs !== undefined && adhan.atMs >= Math.min(sinceMs, jumpedToMs);
   }
 
   /** For a covered adhan that new settings have moved to before its switch was turned on. */
@@ -56,7 +59,7 @@ export class AdhanDuty {
     const on = config?.schedule.filter((row) => row.autoPlay).map((row) => row.prayer) ?? [];
     if (on.includes('dhuhr') && config.settings.friday.autoPlay) on.push('jumuah');
     const before = this.#armedSinceMs.value;
-    if (SWITCHES.some((name) => on.includes(name) !== name in before))
+    if (SWITCHES.some((name) => on.includes(name) !== Object.hasOwn(before, name)))
       this.#armedSinceMs.set(Object.fromEntries(on.map((name) => [name, before[name] ?? nowMs])));
   }
 
@@ -106,8 +109,4 @@ export class AdhanDuty {
     this.#armedSinceMs.set(Object.fromEntries(entries.map(([name, sinceMs]) => [name, rebased(sinceMs)])));
     this.#believed = this.#latest;
   }
-}
-
-function switchOf(adhan) {
-  return isJumuah(adhan) ? 'jumuah' : adhan.prayer;
 }

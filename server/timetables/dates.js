@@ -7,6 +7,7 @@ import { fitToSun, mean } from './sunGuide.js';
 
 const HIJRI_HEADING = /hi[jc]r|islamic|rama[dz]|هجر|رمضان/i;
 const YEAR = /\b20\d\d\b/;
+const MAX_DATE_PARTS = 6;
 const SAMPLED_ROWS = 24;
 /** Readings whose five times a day are this close in all cannot be told apart by the sun. */
 const SAME_FIT_MIN = 30;
@@ -41,11 +42,12 @@ function yearOf({ cells, titles }, thisYear) {
 
 /** A year from the title does not say where a table passes from December to January. */
 function acrossNewYear(keys) {
-  let last = null;
-  return keys.map((key) => {
-    const isNextYear = key?.length === 10 && key < last && key.slice(5) < '07' && keys[0]?.slice(5) >= '07';
-    return (last = isNextYear ? `${Number(keys[0].slice(0, 4)) + 1}${key.slice(4)}` : key);
-  });
+  const monthOf = (key) => key?.slice(0, 'YYYY-MM'.length);
+  const year = Number(keys.find(Boolean).slice(0, 4));
+  const turn = keys.findIndex(
+    (key, at) => monthOf(keys[at - 1]) === `${year}-12` && monthOf(key) === `${year}-01`,
+  );
+  return keys.map((key, at) => (turn >= 0 && at >= turn ? key?.replace(year, year + 1) : key));
 }
 
 function readingsOf(days, columns, thisYear) {
@@ -76,22 +78,17 @@ function readingUnderTitles(days, column, thisYear) {
   return { columns: [column], keys };
 }
 
-const isDatePart = (cell) => /^\d\d?$/.test(cell) || (!/\d/.test(cell) && monthsIn(cell).length > 0);
+function holdsDaysOrMonths(days, column) {
+  const filled = days.map(({ cells }) => cells[column]).filter(Boolean);
+  return mean(filled.map((cell) => /^\d\d?$/.test(cell) || monthsIn(cell).length > 0)) > 0.5;
+}
 
 /** The readings of the plainest kind that the table has: whole dates, a month beside a day, or day numbers alone. */
 function possibleReadings(days, headings, thisYear) {
   const columns = [...headings.keys()].filter(
     (at) => !HIJRI_HEADING.test(headings[at]) && !holdsTimes(days, at),
   );
-  const parts = columns.filter(
-    (at) =>
-      mean(
-        days
-          .map(({ cells }) => cells[at])
-          .filter(Boolean)
-          .map(isDatePart),
-      ) > 0.5,
-  );
+  const parts = columns.filter((at) => holdsDaysOrMonths(days, at)).slice(0, MAX_DATE_PARTS);
   const pairs = parts.flatMap((first) => parts.filter((at) => at > first).map((second) => [first, second]));
   const kinds = [
     () => columns.flatMap((at) => readingsOf(days, [at], thisYear)),

@@ -1,5 +1,5 @@
 // Turns a file's rows into a timetable, or refuses with the row at fault. docs/prayer-times.md has the rules.
-import { timetableRowFault } from '../../core/prayerTimes.js';
+import { addDays, timetableRowFault } from '../../core/prayerTimes.js';
 import { PRAYERS } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
 import { MAX_TIMETABLE_DAYS, parseClockTime, timetableSpan } from '../../core/timetable.js';
@@ -91,7 +91,8 @@ function summaryOf(days, settings) {
     throw new Refusal('timetable_wrong_place');
   const timetable = timetableOf(days, settings);
   const span = timetableSpan(timetable);
-  if (span.dayCount > MAX_TIMETABLE_DAYS) throw new Refusal('timetable_too_large');
+  if (!span.isYearly && span.lastDate >= addDays(span.firstDate, MAX_TIMETABLE_DAYS))
+    throw new Refusal('timetable_too_large');
   return {
     timetable,
     ...span,

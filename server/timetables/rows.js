@@ -3,9 +3,10 @@ import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 import { PRAYERS } from '../../core/records.js';
 import { Refusal } from '../../core/refusal.js';
-import { DAY_MIN, formatClockTime, parseClockTime } from '../../core/timetable.js';
+import { DAY_MIN, formatClockTime, MAX_TIMETABLE_DAYS, parseClockTime } from '../../core/timetable.js';
 import { plainText } from '../../core/typed.js';
 
+const MAX_ROWS = 2 * MAX_TIMETABLE_DAYS;
 const MAX_COLUMNS = 64;
 const MAX_CELL_LENGTH = 200;
 const SAMPLE_LENGTH = 20_000;
@@ -79,10 +80,12 @@ function restoreZeros(rows) {
 }
 
 function numbered(grid) {
-  const rows = grid.flatMap((values, index) => {
-    const cells = values.slice(0, MAX_COLUMNS).map(cellText);
-    return cells.some(Boolean) ? [{ number: index + 1, cells }] : [];
-  });
+  const rows = [];
+  for (const [index, values] of grid.entries()) {
+    const cells = values.some(Boolean) ? values.slice(0, MAX_COLUMNS).map(cellText) : [];
+    if (cells.some(Boolean)) rows.push({ number: index + 1, cells });
+    if (rows.length > MAX_ROWS) throw new Refusal('timetable_too_large');
+  }
   return restoreZeros(rows);
 }
 
