@@ -70,7 +70,9 @@ export function createApi({ server, token, allowInsecure, onSignedOut }) {
 
     /** Rejects unless the address is that of a Mosque Broadcast server. */
     async checkServer() {
-      const health = await call('GET', '/health');
+      const health = await call('GET', '/health').catch((refusal) => {
+        if (['no_connection', 'unhealthy'].includes(refusal.code)) throw refusal;
+      });
       if (!health?.protocolVersion) throw new Refusal('not_a_server');
     },
 
