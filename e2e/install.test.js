@@ -1,44 +1,16 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, realpath } from 'node:fs/promises';
+import { readdir, realpath } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { fileURLToPath, pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
+import { pathToFileURL } from 'node:url';
+import { CHECKOUT, installGlobally, pack, run } from './support/install.js';
 import { addMosque, openSite } from './support/operator.js';
-
-const CHECKOUT = fileURLToPath(new URL('..', import.meta.url));
-// `npm test` passes its own project's settings down in these.
-const OUTSIDE = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !/^npm_(package|lifecycle|config_local_prefix)/.test(name)),
-);
-
-const run = (program, args, { cwd, env } = {}) =>
-  promisify(execFile)(program, args, { cwd, env: { ...OUTSIDE, ...env }, maxBuffer: Infinity });
-
-/**
- * Where better-sqlite3 cannot download its binary it compiles for minutes. Its installer first looks in a folder
- * of prebuilt archives, so the checkout's binary is offered there.
- */
-async function offerSqliteBinary(folder) {
-  const installed = join(CHECKOUT, 'node_modules/better-sqlite3');
-  const { version } = JSON.parse(await readFile(join(installed, 'package.json')));
-  const name = `better-sqlite3-v${version}-node-v${process.versions.modules}-${process.platform}-${process.arch}`;
-  await mkdir(folder);
-  await run('tar', ['-czf', join(folder, `${name}.tar.gz`), 'build/Release/better_sqlite3.node'], {
-    cwd: installed,
-  });
-  return { npm_config_better_sqlite3_local_prebuilds: folder };
-}
 
 /** Installs what `makeSource(folder)` names as an operator would, and carries a voice. Resolves to the server's URL. */
 async function installAndTry(t, makeSource) {
   const { dir } = await openSite(t);
-  const prefix = join(dir, 'prefix');
-  const env = await offerSqliteBinary(join(dir, 'prebuilds'));
-  const flags = ['--global', '--prefix', prefix, '--prefer-offline', '--no-audit', '--no-fund'];
-  await run('npm', ['install', ...flags, await makeSource(dir)], { cwd: dir, env });
+  const prefix = await installGlobally(dir, await makeSource(dir));
 
   const command = join(prefix, 'bin/mosque-broadcast');
   const installed = join(prefix, 'lib/node_modules/mosque-broadcast');
@@ -68,15 +40,12 @@ describe(
         'Build the web app first: npm run web',
       );
       const url = await installAndTry(t, async (folder) => {
-        const { stdout } = await run('npm', ['pack', '--json', '--pack-destination', folder], {
-          cwd: CHECKOUT,
-        });
-        const [{ filename, files }] = JSON.parse(stdout);
+        const tarball = await pack(folder);
         assert.deepEqual(
-          files.filter(({ path }) => /__tests__|^e2e|^data|^app\/(?!dist\/web\/)/.test(path)),
+          tarball.files.filter((path) => /__tests__|^e2e|^data|^app\/(?!dist\/web\/)/.test(path)),
           [],
         );
-        return join(folder, filename);
+        return tarball.path;
       });
 
       const page = await (await fetch(url)).text();

@@ -63,5 +63,6 @@ export async function interview(questions, settings, answered = []) {
   for (const [name, question] of Object.entries(questions)) {
     if (!answered.includes(name)) Object.assign(answers, await question(answers));
   }
+  for (const name of answered) answers[name] = settings[name];
   return answers;
 }
