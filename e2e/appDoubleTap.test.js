@@ -168,8 +168,8 @@ for (const [index, { gapMs, ...viewport }] of PHONES.entries()) {
       await fillIn(page, { name: 'Fans' });
       await doubleTap('save', 'add-device');
 
-      await goTo('Schedule', 'later-fajr');
-      const tapAgain = await tap('later-fajr');
+      await goTo('Schedule', 'more-offsets.fajr');
+      const tapAgain = await tap('more-offsets.fajr');
       await tapAgain();
       await waitFor('both steps', async () => (await byId(page, 'field-offsets.fajr').inputValue()) === '2');
       await assertQuiet();

@@ -65,7 +65,9 @@ test("the phone's location fills the form, a longitude far from the zone is refu
   await fillIn(london, { lng: '74' });
   await byId(london, 'save').click();
   await byText(london, 'does not fit these coordinates').waitFor();
-  await fillIn(london, { lng: '0,165 W' });
+  await fillIn(london, { lat: `30°02'40"N 31°14'09"E` });
+  await byId(london, 'use-zone').getByText('Use Africa/Cairo').waitFor();
+  await fillIn(london, { lat: '51.5289', lng: '0,165 W' });
   await byId(london, 'save').click();
   await byId(london, 'dialog').getByTestId('rule-seventh').click();
   await byId(london, 'dialog-confirm').click();
@@ -93,15 +95,16 @@ test('with location refused, coordinates are pasted; an offset of +5 moves Isha,
   await fillIn(page, { 'offsets.isha': '+5' });
   const sending = page.waitForRequest((request) => request.url().endsWith('/day-table'));
   await byId(page, 'save').click();
-  await byId(page, 'hub-has-table').waitFor();
+  await byId(page, 'hub-has-settings').waitFor();
 
   assert.equal(await byId(page, 'time-isha').innerText(), '20:05');
   const { revision, days } = (await sending).postDataJSON();
   assert.equal(localTime(days[0].isha, timezone), '20:05');
-  assert.deepEqual((await stack.status()).dayTable, { revision, lastDate: days[7].date });
+  const { dayTable } = await stack.waitForStatus((hub) => hub.dayTable?.revision === revision);
+  assert.deepEqual(dayTable, { revision, lastDate: days[7].date });
 });
 
-test('an automatic adhan needs a recording, and is not left unsaved without a question', async () => {
+test('an automatic adhan needs a recording, keeps it while off, and is not left unsaved without a question', async () => {
   const bytes = toWav(await makeSpeech({ seconds: 2, seed: 1 }));
   const recording = await stack.upload(bytes, { title: 'Fajr adhan', category: 'adhan' });
   await page.reload();
@@ -113,12 +116,21 @@ test('an automatic adhan needs a recording, and is not left unsaved without a qu
   await byText(page, 'Choose a recording to play').waitFor();
   await byId(page, 'recording-fajr').click();
   await byId(page, `option-${recording.id}`).click();
+  await byId(page, 'options-fajr').click();
+  await fillIn(page, { 'schedule.0.volume': '٤٠' });
+  await byId(page, 'more-schedule.0.waitMin').click();
+  await byId(page, 'auto-fajr').click();
+  await byId(page, 'save').click();
+  await byId(page, 'saved').waitFor();
+  await byId(page, 'auto-fajr').click();
   await byId(page, 'save').click();
   await byId(page, 'saved').waitFor();
   assert.deepEqual((await savedMosque()).schedule[0], {
     prayer: 'fajr',
     autoPlay: true,
     recordingId: recording.id,
+    volume: 40,
+    waitMin: 1,
   });
 });
 
@@ -132,6 +144,9 @@ test('a rule turns its device on ten minutes before Dhuhr', async () => {
   await fillIn(page, { 'rules.1.onBeforeMin': '10' });
   await byId(page, 'save').click();
   await byText(page, 'Turns on today').waitFor();
+  await byId(page, 'switch-1').click();
+  await byText(page, 'Turns off today').waitFor();
+  await byId(page, 'switch-1').click();
   await waitUntilChecked(byId(page, 'switch-1'), false);
 
   const dhuhrMs = Date.parse(computeDay(await savedMosque(), today).dhuhr);
@@ -199,7 +214,7 @@ test('offline, controls are disabled, and a draft survives a restart and is sent
   await waitFor('the draft on the server', async () => (await savedMosque()).offsets.asr === 3);
   await byId(page, 'offline-banner').waitFor({ state: 'hidden' });
   await openSection(page, 'Schedule');
-  await byId(page, 'hub-has-table').waitFor();
+  await byId(page, 'hub-has-settings').waitFor();
 });
 
 test("a draft does not overwrite someone's newer change, and can be applied on top of it", async () => {
@@ -212,7 +227,52 @@ test("a draft does not overwrite someone's newer change, and can be applied on t
   await page.context().setOffline(false);
   await byText(page, 'Someone else changed these settings').waitFor();
   assert.deepEqual((await savedMosque()).offsets, { fajr: 0, dhuhr: 0, asr: 3, maghrib: 4, isha: 5 });
+  await byId(page, 'their-changes')
+    .getByText(/Maghrib offset: .4/)
+    .waitFor();
+
+  await page.context().setOffline(true);
   await byId(page, 'draft-resend').click();
-  await byId(page, 'hub-has-table').waitFor();
+  const newer = await savedMosque();
+  await stack.admin.api.saveSettings(newer.id, { ...newer, offsets: { ...newer.offsets, dhuhr: 7 } });
+  await page.context().setOffline(false);
+  await byId(page, 'their-changes')
+    .getByText(/Dhuhr offset: .7. \(yours: .2/)
+    .waitFor();
+  assert.equal((await savedMosque()).offsets.dhuhr, 7);
+  await byId(page, 'draft-resend').click();
+  await byId(page, 'hub-has-settings').waitFor();
   assert.deepEqual((await savedMosque()).offsets, { fajr: 0, dhuhr: 2, asr: 3, maghrib: 4, isha: 5 });
+});
+
+test('a correction after a save whose reply was lost is saved without a conflict', async () => {
+  const isApiCall = ({ pathname }) => /^\/(mosques|recordings)/.test(pathname);
+  await fillIn(page, { 'offsets.fajr': 9 });
+  await page.route(isApiCall, async (route) => {
+    const isSave = route.request().url().endsWith('/settings');
+    if ((await savedMosque()).offsets.fajr === 9) return route.abort();
+    return isSave ? route.fetch().then(() => route.abort()) : route.continue();
+  });
+  await byId(page, 'save').click();
+  await byText(page, 'will be sent when it reconnects').waitFor();
+  await fillIn(page, { 'offsets.fajr': 0 });
+  await byId(page, 'save').click();
+  assert.equal((await savedMosque()).offsets.fajr, 9);
+  await page.unrouteAll({ behavior: 'wait' });
+  await byId(page, 'saved').waitFor();
+  assert.equal((await savedMosque()).offsets.fajr, 0);
+});
+
+test('an edit to a device that was deleted meanwhile can add it again', async () => {
+  const devices = () => stack.admin.api.listDevices(stack.mosque.id);
+  await openSection(page, 'Automation');
+  await byId(page, 'edit-1').click();
+  await fillIn(page, { name: 'Courtyard lights' });
+  await stack.admin.api.deleteDevice(stack.mosque.id, (await devices())[0].id);
+  await byId(page, 'save').click();
+  await byText(page, 'Someone has deleted this device').waitFor();
+  assert.deepEqual(await devices(), []);
+  await byId(page, 'draft-resend').click();
+  await byId(page, 'device-1').getByText('Courtyard lights').waitFor();
+  assert.equal((await devices())[0].rules[1].offAfterMin, 20);
 });

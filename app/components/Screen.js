@@ -43,9 +43,14 @@ export default function Screen({ title, action, isFirst, footer, scroll = true, 
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footerEdge, { borderColor: colors.outlineVariant }]}>
-          <View style={styles.footer}>{footer}</View>
-        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.footerEdge, { borderColor: colors.outlineVariant }]}
+          contentContainerStyle={styles.footer}
+        >
+          {footer}
+        </ScrollView>
       ) : null}
       <View style={{ height: insets.bottom }} />
     </KeyboardAvoidingView>
@@ -54,6 +59,6 @@ export default function Screen({ title, action, isFirst, footer, scroll = true, 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footerEdge: { borderTopWidth: 1 },
+  footerEdge: { flexGrow: 0, maxHeight: '70%', borderTopWidth: 1 },
   footer: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
 });

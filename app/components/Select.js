@@ -1,14 +1,16 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/layout';
 import { useTranslation } from '../hooks/useTranslation';
+import { createSearch } from '../utils/search';
 import Button from './Button';
 import CheckRow from './CheckRow';
 import Dialog from './Dialog';
 import { FieldError } from './Fact';
 import Icon from './Icon';
 import Input from './Input';
+import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 import UserText from './UserText';
@@ -19,7 +21,11 @@ function OptionList({ options, value, onChoose, searchLabel, emptyText }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const isLong = options.length > MAX_LISTED;
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
+  const find = useMemo(
+    () => createSearch(options, ({ label, keywords = '' }) => `${label}|${keywords}`),
+    [options],
+  );
+  const matches = find(search);
   return (
     <>
       {isLong && (
@@ -49,13 +55,23 @@ function OptionList({ options, value, onChoose, searchLabel, emptyText }) {
   );
 }
 
-/** One of many or long options, chosen in a dialog: `options` is [{ value, label, hint }]. */
-export default function Select({ label, options, value, onChange, errorText, testID, ...listProps }) {
+/** One of many or long options, chosen in a dialog: `options` is [{ value, label, hint, keywords }]. */
+export default function Select({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  errorText,
+  trailing,
+  testID,
+  ...listProps
+}) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? t('common.choose');
+  const shown = chosen?.label ?? placeholder ?? t('common.choose');
 
   function choose(newValue) {
     setOpen(false);
@@ -67,20 +83,24 @@ export default function Select({ label, options, value, onChange, errorText, tes
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <Touchable
-        testID={testID}
-        aria-label={`${label}: ${shown}`}
-        onPress={() => setOpen(true)}
-        style={[
-          styles.box,
-          { backgroundColor: colors.background, borderColor: errorText ? colors.warning : colors.outline },
-        ]}
-      >
-        <UserText tone={chosen ? 'plain' : 'muted'} style={styles.value}>
-          {shown}
-        </UserText>
-        <Icon name="chevron-down" tone="muted" />
-      </Touchable>
+      <Row gap={SPACE.xs}>
+        {' '}
+        <Touchable
+          testID={testID}
+          aria-label={`${label}: ${shown}`}
+          onPress={() => setOpen(true)}
+          style={[
+            styles.box,
+            { backgroundColor: colors.background, borderColor: errorText ? colors.warning : colors.outline },
+          ]}
+        >
+          <UserText tone={chosen ? 'plain' : 'muted'} style={styles.value}>
+            {shown}
+          </UserText>
+          <Icon name="chevron-down" tone="muted" />
+        </Touchable>
+        {trailing}
+      </Row>
       {errorText ? <FieldError>{errorText}</FieldError> : null}
       <Dialog visible={isOpen} title={label} onDismiss={() => setOpen(false)}>
         <OptionList options={options} value={value} onChoose={choose} {...listProps} />
@@ -93,6 +113,7 @@ export default function Select({ label, options, value, onChange, errorText, tes
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
   box: {
+    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

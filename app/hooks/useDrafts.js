@@ -1,13 +1,16 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import pLimit from 'p-limit';
+import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { Refusal } from '../../core/refusal.js';
 import { draftDropped, draftKept } from '../redux/draftsSlice';
 import { DRAFT_KINDS, sendDraft } from '../utils/drafts';
-import { storeRecord } from '../utils/queryClient';
+import { QUERY_KEYS, storeRecord } from '../utils/queryClient';
 import { useApi } from './useApi';
 import { useMosque } from './useMosque';
 import { useOnline } from './useOnline';
+
+const inTurn = pLimit(1);
 
 /** The open mosque's drafts. */
 export function useDrafts() {
@@ -28,8 +31,8 @@ export function useDraft(kind, id) {
   function keep(shown, edited) {
     const { revision, ...shownValues } = shown;
     const { revision: editedRevision, ...values } = edited;
-    const origin = draft ?? { base: shownValues, revision };
-    dispatch(draftKept({ id, kind, mosqueId, values, base: origin.base, revision: origin.revision }));
+    const bases = draft ? [...draft.bases, draft.values] : [shownValues];
+    dispatch(draftKept({ id, kind, mosqueId, values, bases, revision: draft?.revision ?? revision }));
   }
 
   /** What a form should show for `record`: the draft while there is one. */
@@ -49,14 +52,15 @@ async function deliver(draft, { api, store, queryClient }) {
     const saved = await sendDraft(api, draft);
     if (!isSameAccount()) return;
     await storeRecord(queryClient, queryKey, saved);
+    // The last status spoke of the settings before these.
+    await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.hub(draft.mosqueId) });
     if (latest() === draft) store.dispatch(draftDropped(draft.id));
-    // It was edited again on the way: what was just saved is not someone else's change.
-    else if (latest()) store.dispatch(draftKept({ ...latest(), base: draft.values }));
   } catch (error) {
     if (error.code === 'no_connection') return onlineManager.setOnline(false);
-    if (!isSameAccount() || latest() !== draft) return;
-    store.dispatch(draftKept({ ...draft, onTop: false, refusal: Refusal.from(error).toJSON() }));
-    queryClient.invalidateQueries({ queryKey });
+    // First, so that the review of a conflict shows the other change.
+    await queryClient.invalidateQueries({ queryKey });
+    if (isSameAccount() && latest() === draft)
+      store.dispatch(draftKept({ ...draft, refusal: Refusal.from(error).toJSON() }));
   }
 }
 
@@ -67,11 +71,10 @@ export function useDraftSender() {
   const queryClient = useQueryClient();
   const isOnline = useOnline();
   const drafts = useSelector((state) => state.drafts.byId);
-  const queue = useRef(Promise.resolve());
 
   useEffect(() => {
     for (const draft of Object.values(drafts).filter(({ refusal }) => !refusal)) {
-      queue.current = queue.current.then(() => {
+      inTurn(() => {
         const { session, drafts: current } = store.getState();
         const isDue = session.token && session.token === api?.token && current.byId[draft.id] === draft;
         return isDue && onlineManager.isOnline() && deliver(draft, { api, store, queryClient });

@@ -4,8 +4,9 @@ import { signedIn, signedOut } from './sessionSlice';
 const initialState = { ownerId: null, byId: {} };
 
 /**
- * Edits that the server has not accepted yet, as { id, kind, mosqueId, values, base, refusal }.
- * `id` is that of the mosque or device, and `base` is what the form showed before the edit.
+ * Edits that the server has not accepted yet, as { id, kind, mosqueId, values, bases, revision, refusal }.
+ * `id` is that of the mosque or device, and `revision` the one that was edited. `bases` is what the form showed
+ * before the edit, then each earlier version of the draft: any of these may have reached the server unanswered.
  */
 const draftsSlice = createSlice({
   name: 'drafts',

@@ -5,6 +5,7 @@ import Button from '../components/Button';
 import Card from '../components/Card';
 import DraftNotice from '../components/DraftNotice';
 import Fact from '../components/Fact';
+import HubCopy from '../components/HubCopy';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import { EmptyState, QueryState } from '../components/States';
@@ -62,6 +63,7 @@ export default function AutomationScreen({ navigation }) {
           )}
         </Card>
       ))}
+      {devices.length > 0 && drafts.length === 0 && <HubCopy />}
       {!mayEdit && <Fact icon="lock">{t('automation.readOnly')}</Fact>}
       {mayEdit && count > 0 && <Fact>{t('automation.overrideHelp')}</Fact>}
     </Screen>

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { CATEGORIES } from '../../core/records.js';
 import Card from '../components/Card';
 import Choices from '../components/Choices';
-import Fact from '../components/Fact';
+import { FieldError } from '../components/Fact';
 import LeaveGuard from '../components/LeaveGuard';
 import Notice from '../components/Notice';
 import AudioCard from '../components/recordings/AudioCard';
@@ -12,7 +12,6 @@ import DeleteRecording from '../components/recordings/DeleteRecording';
 import EditorFooter from '../components/recordings/EditorFooter';
 import TrimCard from '../components/recordings/TrimCard';
 import Screen from '../components/Screen';
-
 import TextField from '../components/TextField';
 import { useMosque } from '../hooks/useMosque';
 import { useOnline } from '../hooks/useOnline';
@@ -30,7 +29,7 @@ const trimOf = (audio) => ({
 
 /** Edits the recording `recordingId` of the route's params, or adds one, in `category` if that is given. */
 export default function RecordingEditorScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t, refusalText } = useTranslation();
   const { recordingId, category = '' } = route.params ?? {};
   const { can } = useMosque();
   const isOnline = useOnline();
@@ -112,9 +111,7 @@ export default function RecordingEditorScreen({ navigation, route }) {
             onChange={(value) => form.setFieldValue('category', value)}
           />
           {hasTried && form.errors.category ? (
-            <Fact role="alert" icon="alert-circle" tone="warning">
-              {t('editor.chooseCategory')}
-            </Fact>
+            <FieldError>{refusalText(form.errors.category)}</FieldError>
           ) : null}
         </Card>
         {audio && !isRecording && <TrimCard recording={recording} file={file} disabled={saving.isPending} />}

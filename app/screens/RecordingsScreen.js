@@ -46,19 +46,14 @@ export default function RecordingsScreen({ navigation }) {
   const { preview, play: startPreview, stop: stopPreview, isLiveHere } = usePreview();
   const [category, setCategory] = useState('all');
   const [search, setSearch] = useState('');
-  const { data: recordings, refetch } = query;
+  const recordings = query.data;
   const shown = useMemo(
     () => filterRecordings(recordings ?? [], { category, search }),
     [recordings, category, search],
   );
 
   const { reset: forgetRefusal } = playing;
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-      return forgetRefusal;
-    }, [refetch, forgetRefusal]),
-  );
+  useFocusEffect(useCallback(() => forgetRefusal, [forgetRefusal]));
 
   const edit = useCallback(
     ({ id }) => navigation.navigate('RecordingEditor', { recordingId: id }),

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, notifyManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import { STORAGE_VERSION, storageKey } from './storage';
+import { parseCache, STORAGE_VERSION, storageKey } from './storage';
 
 export const QUERY_KEYS = {
   mosques: ['mosques'],
@@ -46,7 +46,11 @@ export function createQueryClient() {
 
 /** Fills the cache from the phone's storage and keeps that up to date. Returns a function that wipes both. */
 export async function keepForOffline(queryClient) {
-  const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: storageKey('cache') });
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: storageKey('cache'),
+    deserialize: parseCache,
+  });
   const options = { queryClient, persister, buster: String(STORAGE_VERSION) };
   // The library throws a damaged cache away before it rejects, and the server fills it again.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { addDays, computeDays, mosqueDate } from '../../../core/prayerTimes.js';
 import { nextRuleEvent, ruleWindows } from '../../../core/ruleWindows.js';
 import { useDeviceSwitch } from '../../hooks/useDevices';
+import { useHubStatus } from '../../hooks/useHub';
 import { useMosque } from '../../hooks/useMosque';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -13,7 +14,8 @@ import DraftNotice from '../DraftNotice';
 import Fact from '../Fact';
 import Notice from '../Notice';
 
-function NextSwitching({ rules }) {
+/** `isOn` is null unless the hub has these rules and has reported the relay. Only then is a switching promised. */
+function NextSwitching({ rules, isOn }) {
   const { t } = useTranslation();
   const { mosque } = useMosque();
   const nowMs = useNow(60_000);
@@ -22,19 +24,21 @@ function NextSwitching({ rules }) {
     () => ruleWindows(computeDays(mosque, addDays(today, -1), 4), rules),
     [mosque, rules, today],
   );
-  const event = nextRuleEvent(windows, nowMs);
+  const next = nextRuleEvent(windows, nowMs);
+  // A device that was switched by hand may already be as the next event wants it.
+  const event = next?.on === isOn ? nextRuleEvent(windows, next.atMs) : next;
+  const wording = isOn === null ? 'automation.ruled' : 'automation.next';
   const idleText = rules.some(({ enabled }) => enabled) ? 'automation.needsTimes' : 'automation.noRules';
   const when = event && formatWhen(t, event.atMs, mosque.timezone, nowMs);
-  return (
-    <Fact icon="clock">
-      {event ? t(event.on ? 'automation.nextOn' : 'automation.nextOff', { when }) : t(idleText)}
-    </Fact>
-  );
+  return <Fact icon="clock">{event ? t(wording + (event.on ? 'On' : 'Off'), { when }) : t(idleText)}</Fact>;
 }
 
 export default function DeviceCard({ device, draft, onEdit }) {
   const { t } = useTranslation();
-  const { isOn, stateText, isDisabled, isSwitching, error, toggle } = useDeviceSwitch(device);
+  const { isOn, isKnown, stateText, isDisabled, isSwitching, error, toggle } = useDeviceSwitch(device);
+  const { hub } = useHubStatus();
+  const isHeldOn = device.isAmplifier && hub?.broadcastState !== 'idle';
+  const followsRules = isKnown && hub.hasSettings && hub.clockTrusted && !isHeldOn;
   const channel = t('automation.channelNumber', { channel: device.relayChannel });
   return (
     <Card testID={`device-${device.relayChannel}`}>
@@ -49,9 +53,9 @@ export default function DeviceCard({ device, draft, onEdit }) {
         onChange={toggle}
       />
       <Notice error={error} />
-      <NextSwitching rules={device.rules} />
+      <NextSwitching rules={device.rules} isOn={followsRules ? isOn : null} />
       {device.isAmplifier && <Fact icon="speaker">{t('automation.amplifierHint')}</Fact>}
-      <DraftNotice draft={draft} />
+      <DraftNotice draft={draft} record={device} />
       {onEdit && (
         <Button
           testID={`edit-${device.relayChannel}`}

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
-import moment from 'moment-timezone';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { parseCoordinatePair } from '../../../core/typed.js';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SIGNED_KEYPAD } from '../../utils/forms';
-import { devicePlace, deviceTimezone } from '../../utils/place';
+import { devicePlace } from '../../utils/place';
+import { zoneOptions } from '../../utils/timeZones';
 import Button from '../Button';
 import Card from '../Card';
 import Notice from '../Notice';
@@ -44,19 +44,10 @@ function CoordinateField({ name }) {
   );
 }
 
-/** The mosque's zone and the phone's come first. The fixed "Etc" zones have reversed signs and no summer time. */
-function zoneOptions(current) {
-  const places = moment.tz.names().filter((name) => name.includes('/') && !name.startsWith('Etc/'));
-  return [...new Set([current, deviceTimezone(), ...places])].map((name) => ({
-    value: name,
-    label: name.replaceAll('_', ' '),
-  }));
-}
-
-export default function LocationCard({ zoneError }) {
-  const { t } = useTranslation();
-  const { values, setValues, setFieldValue } = useFormikContext();
-  const zones = useMemo(() => zoneOptions(values.timezone), [values.timezone]);
+export default function LocationCard({ children }) {
+  const { t, refusalText, language } = useTranslation();
+  const { values, errors, setValues, setFieldValue } = useFormikContext();
+  const zones = useMemo(() => zoneOptions(values.timezone, language), [values.timezone, language]);
   const locate = useMutation({
     mutationFn: devicePlace,
     onSuccess: (place) => place && setValues((old) => ({ ...old, ...place })),
@@ -83,9 +74,10 @@ export default function LocationCard({ zoneError }) {
         searchLabel={t('schedule.timezoneSearch')}
         options={zones}
         value={values.timezone}
-        errorText={zoneError}
+        errorText={errors.timezone && refusalText(errors.timezone)}
         onChange={(timezone) => setFieldValue('timezone', timezone)}
       />
+      {children}
     </Card>
   );
 }

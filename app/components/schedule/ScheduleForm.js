@@ -2,7 +2,7 @@ import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useMemo, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { hasShortNights, mosqueDate } from '../../../core/prayerTimes.js';
-import { prayerSettingsSchema, settingsSchema } from '../../../core/schemas.js';
+import { settingsSchema } from '../../../core/schemas.js';
 import { useDraft } from '../../hooks/useDrafts';
 import { useMosque } from '../../hooks/useMosque';
 import { useOnline } from '../../hooks/useOnline';
@@ -21,12 +21,15 @@ import LocationCard from './LocationCard';
 import OffsetsCard from './OffsetsCard';
 import TodayCard from './TodayCard';
 import UnsavedReminder from './UnsavedReminder';
+import ZoneWarning from './ZoneWarning';
+
+const PREVIEWED_FIELDS = settingsSchema.omit(['schedule']);
 
 /** The typed settings with today's { day } or { refusal }; empty while a field cannot be read. */
-function previewOf(values) {
+function previewOf(values, timetable) {
   let settings;
   try {
-    settings = { ...cleanValues(prayerSettingsSchema, values), schedule: values.schedule };
+    settings = { ...cleanValues(PREVIEWED_FIELDS, values), schedule: values.schedule, timetable };
   } catch {
     return {};
   }
@@ -42,7 +45,7 @@ function validateZone(values) {
   const isFar = day
     ? dhuhr < DHUHR_HOURS.from || dhuhr > DHUHR_HOURS.to
     : refusal?.code === 'zone_far_from_location';
-  return isFar ? { timezone: 'schedule.zoneFar' } : {};
+  return isFar ? { timezone: 'zone_does_not_fit' } : {};
 }
 
 export default function ScheduleForm() {
@@ -63,7 +66,7 @@ export default function ScheduleForm() {
     },
   });
   const { values, initialValues, dirty, resetForm } = form;
-  const preview = useMemo(() => previewOf(values), [values]);
+  const preview = useMemo(() => previewOf(values, mosque.timetable), [values, mosque.timetable]);
 
   // Follows the server and the draft, but never while that would throw away what is being typed.
   useEffect(() => {
@@ -71,7 +74,10 @@ export default function ScheduleForm() {
   });
 
   function save() {
-    const edited = cleanValues(settingsSchema, values);
+    const clean = cleanValues(settingsSchema, values);
+    // A volume or a wait that was left empty keeps its value.
+    const schedule = clean.schedule.map((row, index) => ({ ...initialValues.schedule[index], ...row }));
+    const edited = { ...clean, schedule };
     keep(initialValues, edited);
     resetForm({ values: edited });
     setAskingRule(false);
@@ -80,9 +86,19 @@ export default function ScheduleForm() {
 
   const isSaved = !draft && isEqual({ ...lastSent, revision: current.revision }, current);
   const isSending = Boolean(draft && !draft.refusal && isOnline);
+  const hasPlace = initialValues.lat !== null;
+  const isPlaceEdited = ['lat', 'lng', 'timezone'].some((field) => values[field] !== initialValues[field]);
+  const zoneWarning = <ZoneWarning settings={preview.settings} />;
+  const placeCards = (
+    <>
+      <LocationCard>{!isPlaceEdited && zoneWarning}</LocationCard>
+      <CalculationCard hasShortNights={hasShortNights(preview.settings)} />
+    </>
+  );
   const footer = (
     <>
-      {!dirty && <DraftNotice draft={draft} />}
+      {isPlaceEdited && zoneWarning}
+      {!dirty && <DraftNotice draft={draft} record={mosque} />}
       {!dirty && isSaved && (
         <Fact testID="saved" icon="check-circle" tone="success">
           {t('schedule.saved')}
@@ -99,10 +115,10 @@ export default function ScheduleForm() {
           settings={preview.settings ?? mosque}
           isPreview={Boolean(preview.settings && (dirty || draft))}
         />
-        <LocationCard zoneError={form.errors.timezone && t('schedule.zoneFar')} />
-        <CalculationCard hasShortNights={hasShortNights(preview.settings)} />
-        <OffsetsCard day={preview.day} timezone={values.timezone} />
+        {!hasPlace && placeCards}
         <AutoPlayCard />
+        <OffsetsCard day={preview.day} timezone={values.timezone} />
+        {hasPlace && placeCards}
         <UnsavedReminder />
         <ConfirmDialog
           visible={isAskingRule}

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { playsAutomatically } from '../../../core/prayerTimes.js';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { useDayTable } from '../../hooks/useDayTable';
-import { useHubStatus } from '../../hooks/useHub';
-import { useMosque } from '../../hooks/useMosque';
 import { usePrayerTimes } from '../../hooks/usePrayerTimes';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatClock, formatDate } from '../../utils/format';
 import Card from '../Card';
 import Fact from '../Fact';
+import HubCopy from '../HubCopy';
 import Icon from '../Icon';
 import Notice from '../Notice';
 import Row from '../Row';
@@ -26,7 +25,7 @@ const ICONS = {
 function TimeRow({ name, day, settings, isNext }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const isAutomatic = settings.schedule.some(({ prayer, autoPlay }) => prayer === name && autoPlay);
+  const isAutomatic = playsAutomatically(settings, { date: day.date, prayer: name });
   const notes = [
     isAutomatic && t('schedule.automatic'),
     day.estimated.includes(name) && t('schedule.estimated'),
@@ -50,21 +49,6 @@ function TimeRow({ name, day, settings, isNext }) {
         {formatClock(day[name], settings.timezone)}
       </Text>
     </Row>
-  );
-}
-
-function HubCopy() {
-  const { t } = useTranslation();
-  const { mosque } = useMosque();
-  const { hub } = useHubStatus();
-  const { error } = useDayTable();
-  if (!hub) return null;
-  if (!hub.online) return <Fact icon="cloud-off">{t('schedule.hubAway')}</Fact>;
-  if (hub.dayTable?.revision !== mosque.revision) return <Notice error={error} />;
-  return (
-    <Fact testID="hub-has-table" icon="check-circle" tone="success">
-      {t('schedule.hubHasTimes')}
-    </Fact>
   );
 }
 

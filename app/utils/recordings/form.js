@@ -25,8 +25,13 @@ const withSeconds = (values) => ({
 });
 
 /** Formik's errors, as refusal codes. */
-export const findErrors = (values, durationSec) =>
-  validateYupSchema(withSeconds(values), schemaFor(durationSec)).then(() => ({}), yupToFormErrors);
+export async function findErrors(values, durationSec) {
+  const errors = await validateYupSchema(withSeconds(values), schemaFor(durationSec)).then(
+    () => ({}),
+    yupToFormErrors,
+  );
+  return errors.category ? { ...errors, category: 'category_required' } : errors;
+}
 
 export const readDetails = (values, durationSec) => cleanValues(schemaFor(durationSec), withSeconds(values));
 

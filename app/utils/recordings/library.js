@@ -1,14 +1,9 @@
-import { searchKey } from '../../../core/typed.js';
+import { createSearch } from '../search';
 
 /** `category` is one of CATEGORIES, or 'all'. */
 export function filterRecordings(recordings, { category, search }) {
-  const words = search.split(/\s+/).map(searchKey).filter(Boolean);
-  const hasWords = (title) => words.every((word) => title.includes(word));
-  return recordings.filter(
-    (recording) =>
-      (category === 'all' || recording.category === category) &&
-      (words.length === 0 || hasWords(searchKey(recording.title))),
-  );
+  const inCategory = recordings.filter((recording) => category === 'all' || recording.category === category);
+  return createSearch(inCategory, ({ title }) => title)(search);
 }
 
 export const playedSec = ({ trimStartSec, trimEndSec }) => trimEndSec - trimStartSec;
