@@ -14,6 +14,7 @@ export default function FormDialog({
   schema,
   initialValues,
   submitLabel,
+  destructive,
   onSubmit,
   onClose,
   children,
@@ -38,6 +39,7 @@ export default function FormDialog({
             <Notice error={submit.error} />
             <Button
               testID="dialog-confirm"
+              kind={destructive ? 'warning' : 'filled'}
               label={submitLabel}
               loading={submit.isPending}
               onPress={submitForm}

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedIn, signedOut } from './sessionSlice';
+import { mosqueLeft, signedIn, signedOut } from './sessionSlice';
 
 const initialState = { ownerId: null, byId: {} };
 
@@ -22,6 +22,10 @@ const draftsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(mosqueLeft, (state, { payload: mosqueId }) => {
+        for (const draft of Object.values(state.byId))
+          if (draft.mosqueId === mosqueId) delete state.byId[draft.id];
+      })
       .addCase(signedIn, (state, { payload: { user } }) =>
         user.id === state.ownerId ? state : { ...initialState, ownerId: user.id },
       ),

@@ -20,8 +20,16 @@ const sessionSlice = createSlice({
     mosqueChosen(state, { payload: mosqueId }) {
       state.mosqueId = mosqueId;
     },
+    /** The user knows that they are no longer a member. The payload is the mosque's id. */
+    mosqueLeft(state) {
+      state.mosqueId = null;
+    },
+    userChanged(state, { payload: user }) {
+      state.user = user;
+    },
   },
 });
 
-export const { signedIn, sessionExpired, signedOut, mosqueChosen } = sessionSlice.actions;
+export const { signedIn, sessionExpired, signedOut, mosqueChosen, mosqueLeft, userChanged } =
+  sessionSlice.actions;
 export default sessionSlice.reducer;

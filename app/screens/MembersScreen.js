@@ -5,6 +5,7 @@ import Button from '../components/Button';
 import Fact from '../components/Fact';
 import InviteDialog from '../components/members/InviteDialog';
 import MemberCard from '../components/members/MemberCard';
+import OpenInvites from '../components/members/OpenInvites';
 import Screen, { SCREEN_CONTENT } from '../components/Screen';
 import { EmptyState, QueryState } from '../components/States';
 import { useMembers } from '../hooks/useMembers';
@@ -45,9 +46,12 @@ export default function MembersScreen() {
             contentContainerStyle={SCREEN_CONTENT}
             ListHeaderComponent={isAdmin(member) ? null : <Fact>{t('members.limits')}</Fact>}
             ListFooterComponent={
-              members.length > 1 ? null : (
-                <EmptyState icon="users" title={t('members.alone')} text={t('members.aloneHelp')} />
-              )
+              <>
+                <OpenInvites />
+                {members.length === 1 && (
+                  <EmptyState icon="users" title={t('members.alone')} text={t('members.aloneHelp')} />
+                )}
+              </>
             }
           />
         )}

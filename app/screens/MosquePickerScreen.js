@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { newMosqueSchema, redeemSchema } from '../../core/schemas.js';
 import Button from '../components/Button';
 import Card from '../components/Card';
@@ -10,6 +10,7 @@ import FormDialog from '../components/FormDialog';
 import HubSummary from '../components/home/HubSummary';
 import Icon from '../components/Icon';
 import Logo from '../components/Logo';
+import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import { EmptyState, QueryState } from '../components/States';
 import Text from '../components/Text';
@@ -18,7 +19,7 @@ import { useApi } from '../hooks/useApi';
 import { useMosques } from '../hooks/useMosque';
 import { useOnline } from '../hooks/useOnline';
 import { useTranslation } from '../hooks/useTranslation';
-import { mosqueChosen } from '../redux/sessionSlice';
+import { mosqueChosen, mosqueLeft } from '../redux/sessionSlice';
 import { CODE_INPUT } from '../utils/forms';
 import { deviceTimezone } from '../utils/place';
 import { QUERY_KEYS, storeRecord } from '../utils/queryClient';
@@ -45,6 +46,19 @@ function MosqueList({ mosques }) {
       <Icon name="chevron-right" tone="muted" />
     </Card>
   ));
+}
+
+/** The picker opens by itself when the chosen mosque is no longer among the user's. */
+function RemovedNotice() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const mosqueId = useSelector((state) => state.session.mosqueId);
+  if (!mosqueId) return null;
+  return (
+    <Notice testID="removed" title={t('picker.removed')} text={t('picker.removedHelp')}>
+      <Button kind="text" label={t('common.dismiss')} onPress={() => dispatch(mosqueLeft(mosqueId))} />
+    </Notice>
+  );
 }
 
 export default function MosquePickerScreen({ navigation }) {
@@ -90,6 +104,7 @@ export default function MosquePickerScreen({ navigation }) {
       }}
       footer={footer}
     >
+      {query.isSuccess && query.isFetchedAfterMount && <RemovedNotice />}
       <QueryState query={query}>{(mosques) => <MosqueList mosques={mosques} />}</QueryState>
       {dialog === 'add' && (
         <FormDialog

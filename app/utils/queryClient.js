@@ -9,6 +9,7 @@ export const QUERY_KEYS = {
   hub: (mosqueId) => ['hub', mosqueId],
   recordings: (mosqueId) => ['recordings', mosqueId],
   devices: (mosqueId) => ['devices', mosqueId],
+  invites: (mosqueId) => ['invites', mosqueId],
 };
 
 /** How soon another user's change to a mosque shows on a phone that stays open. */

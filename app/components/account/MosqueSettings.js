@@ -1,21 +1,24 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { isAdmin } from '../../../core/permissions.js';
-import { pairingSchema } from '../../../core/schemas.js';
+import { Refusal } from '../../../core/refusal.js';
+import { mosqueNameSchema, pairingSchema } from '../../../core/schemas.js';
+import { searchKey } from '../../../core/typed.js';
 import { useApi } from '../../hooks/useApi';
 import { useMosque } from '../../hooks/useMosque';
 import { useOnline } from '../../hooks/useOnline';
 import { useTranslation } from '../../hooks/useTranslation';
-import { mosqueChosen } from '../../redux/sessionSlice';
+import { mosqueChosen, mosqueLeft } from '../../redux/sessionSlice';
 import { CODE_INPUT } from '../../utils/forms';
-import { QUERY_KEYS } from '../../utils/queryClient';
-import Button from '../Button';
+import { QUERY_KEYS, storeRecord } from '../../utils/queryClient';
+import ActionRow from '../ActionRow';
 import Card from '../Card';
-import ConfirmDialog from '../ConfirmDialog';
-import FormDialog from '../FormDialog';
+import CheckRow from '../CheckRow';
+import FormRow from '../FormRow';
 import Notice from '../Notice';
 import TextField from '../TextField';
+import LeaveMosque from './LeaveMosque';
 
 export default function MosqueSettings({ disabled }) {
   const { t } = useTranslation();
@@ -24,76 +27,93 @@ export default function MosqueSettings({ disabled }) {
   const queryClient = useQueryClient();
   const isOnline = useOnline();
   const { mosque, member } = useMosque();
-  const [dialog, setDialog] = useState(null);
-  const [isHubReplaced, setHubReplaced] = useState(false);
-  const leave = useMutation({
-    mutationFn: () => api.removeMember(mosque.id, member.userId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.mosques }),
-  });
+  const show = (saved) => storeRecord(queryClient, QUERY_KEYS.mosques, saved);
+  const mailAlerts = useMutation({ mutationFn: (isOn) => api.setMailAlerts(mosque.id, isOn).then(show) });
 
   async function replaceHub({ pairingCode }) {
     await api.replaceHub(mosque.id, pairingCode);
-    setHubReplaced(true);
     queryClient.invalidateQueries();
   }
 
-  function close() {
-    leave.reset();
-    setDialog(null);
+  function forgetMosque() {
+    dispatch(mosqueLeft(mosque.id));
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.mosques });
+  }
+
+  async function deleteMosque({ name }) {
+    if (searchKey(name) !== searchKey(mosque.name)) throw new Refusal('wrong_mosque_name');
+    await api.deleteMosque(mosque.id);
+    forgetMosque();
   }
 
   return (
     <Card title={mosque.name}>
-      <Button
-        testID="switch-mosque"
-        kind="outlined"
-        icon="repeat"
-        label={t('settings.switchMosque')}
-        disabled={disabled}
-        onPress={() => dispatch(mosqueChosen(null))}
-      />
-      {isAdmin(member) && (
-        <Button
-          testID="replace-hub"
-          kind="outlined"
-          icon="cpu"
-          label={t('settings.replaceHub')}
-          disabled={disabled || !isOnline}
-          onPress={() => setDialog('hub')}
+      {typeof mosque.mailAlerts === 'boolean' && (
+        <CheckRow
+          role="switch"
+          testID="mail-alerts"
+          label={t('settings.mailAlerts')}
+          hint={t('settings.mailAlertsHelp')}
+          value={mosque.mailAlerts}
+          disabled={!isOnline}
+          loading={mailAlerts.isPending}
+          onChange={mailAlerts.mutate}
         />
       )}
-      {isHubReplaced && <Notice tone="success" text={t('settings.hubReplaced')} />}
-      <Button
-        testID="leave-mosque"
-        kind="text"
-        label={t('settings.leave')}
-        disabled={disabled || !isOnline}
-        onPress={() => setDialog('leave')}
-      />
-      {dialog === 'hub' && (
-        <FormDialog
-          title={t('settings.replaceHub')}
-          text={t('settings.replaceHubHelp')}
-          schema={pairingSchema}
-          initialValues={{ pairingCode: '' }}
-          submitLabel={t('settings.replaceHub')}
-          onSubmit={replaceHub}
-          onClose={close}
-        >
-          <TextField name="pairingCode" label={t('picker.pairingCode')} {...CODE_INPUT} />
-        </FormDialog>
-      )}
-      <ConfirmDialog
-        destructive
-        visible={dialog === 'leave'}
-        title={t('settings.leave')}
-        text={t('settings.leaveHelp', { name: mosque.name })}
-        confirmLabel={t('settings.leave')}
-        loading={leave.isPending}
-        error={leave.error}
-        onConfirm={leave.mutate}
-        onCancel={close}
-      />
+      <Notice error={mailAlerts.error} />
+      <View>
+        <ActionRow
+          testID="switch-mosque"
+          icon="repeat"
+          label={t('settings.switchMosque')}
+          disabled={disabled}
+          onPress={() => dispatch(mosqueChosen(null))}
+        />
+        {isAdmin(member) && (
+          <>
+            <FormRow
+              testID="rename-mosque"
+              icon="edit-2"
+              label={t('settings.renameMosque')}
+              schema={mosqueNameSchema}
+              initialValues={{ name: mosque.name }}
+              onSubmit={({ name }) => api.renameMosque(mosque.id, name).then(show)}
+            >
+              <TextField name="name" label={t('picker.name')} />
+            </FormRow>
+            <FormRow
+              testID="replace-hub"
+              icon="cpu"
+              label={t('settings.replaceHub')}
+              text={t('settings.replaceHubHelp')}
+              submitLabel={t('settings.replaceHub')}
+              doneText={t('settings.hubReplaced')}
+              disabled={disabled}
+              schema={pairingSchema}
+              initialValues={{ pairingCode: '' }}
+              onSubmit={replaceHub}
+            >
+              <TextField name="pairingCode" label={t('picker.pairingCode')} {...CODE_INPUT} />
+            </FormRow>
+          </>
+        )}
+        <LeaveMosque disabled={disabled} onLeft={forgetMosque} />
+        {isAdmin(member) && (
+          <FormRow
+            destructive
+            testID="delete-mosque"
+            icon="trash-2"
+            label={t('settings.deleteMosque')}
+            text={t('settings.deleteMosqueHelp', { name: mosque.name })}
+            disabled={disabled}
+            schema={mosqueNameSchema}
+            initialValues={{ name: '' }}
+            onSubmit={deleteMosque}
+          >
+            <TextField name="name" label={t('settings.typeName')} />
+          </FormRow>
+        )}
+      </View>
     </Card>
   );
 }

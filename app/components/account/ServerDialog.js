@@ -1,10 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { object, string } from 'yup';
+import { createApi } from '../../../client/api.js';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useTranslation } from '../../hooks/useTranslation';
 import { preferencesChanged } from '../../redux/preferencesSlice';
 import { selectServerUrl } from '../../redux/selectors';
-import { addressProblem, cleanAddress } from '../../utils/serverAddress';
+import { ADDRESS_OPTIONS, addressProblem, cleanAddress } from '../../utils/serverAddress';
 import FormDialog from '../FormDialog';
 import TextField from '../TextField';
 
@@ -22,9 +23,10 @@ export default function ServerDialog({ onClose }) {
   const current = useSelector(selectServerUrl);
   const isSignedIn = useSelector((state) => Boolean(state.session.token));
 
-  function changeServer({ server }) {
+  async function changeServer({ server }) {
     const serverUrl = cleanAddress(server);
     if (serverUrl === current) return;
+    await createApi({ ...ADDRESS_OPTIONS, server: serverUrl }).checkServer();
     // First, so that one server's token and drafts never reach another.
     signOut();
     dispatch(preferencesChanged({ serverUrl }));

@@ -1,13 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { mayInvite } from '../../../core/permissions.js';
 import { useApi } from '../../hooks/useApi';
 import { useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatCode, formatDate } from '../../utils/format';
+import { QUERY_KEYS } from '../../utils/queryClient';
 import CodeDialog from '../CodeDialog';
 import ConfirmDialog from '../ConfirmDialog';
-import PermissionList from './PermissionList';
+import PermissionList, { toggled } from './PermissionList';
 
 function InviteCode({ invite, onClose }) {
   const { t } = useTranslation();
@@ -32,7 +33,11 @@ export default function InviteDialog({ onClose }) {
   const api = useApi();
   const { mosqueId, member } = useMosque();
   const [perms, setPerms] = useState([]);
-  const invite = useMutation({ mutationFn: () => api.createInvite(mosqueId, perms) });
+  const queryClient = useQueryClient();
+  const invite = useMutation({
+    mutationFn: () => api.createInvite(mosqueId, perms),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.invites(mosqueId) }),
+  });
   if (invite.data) return <InviteCode invite={invite.data} onClose={onClose} />;
   return (
     <ConfirmDialog
@@ -47,9 +52,10 @@ export default function InviteDialog({ onClose }) {
     >
       <PermissionList
         withHints
+        repeatable
         perms={perms}
         allows={(wanted) => !invite.isPending && mayInvite(member, wanted)}
-        onChange={setPerms}
+        onToggle={(permission) => setPerms(toggled(perms, permission))}
       />
     </ConfirmDialog>
   );

@@ -42,44 +42,46 @@ function MemberCard({ target }) {
   const { t } = useTranslation();
   const { member } = useMosque();
   const isOnline = useOnline();
-  const change = useMemberChange(target);
-  /** `{ name, grant }`: the `members.ask` key of the open question, and what a yes sends. */
+  const { send, pending, error, forgetError } = useMemberChange(target);
+  /** `{ name, change }`: the `members.ask` key of the open question, and what a yes sends. */
   const [question, setQuestion] = useState(null);
   const isSelf = target.userId === member.userId;
-  const isLocked = !isOnline || change.isPending;
+  const isSaving = pending.length > 0;
+  const isLocked = !isOnline || isSaving;
   const otherRole = isAdmin(target)
-    ? { name: 'demote', grant: { role: 'official', perms: target.perms } }
-    : { name: 'promote', grant: { role: 'admin', perms: target.perms } };
+    ? { name: 'demote', change: { role: 'official' } }
+    : { name: 'promote', change: { role: 'admin' } };
 
   function ask(asked) {
-    change.reset();
+    forgetError();
     setQuestion(asked);
   }
 
-  function setPerms(perms) {
-    const grant = { role: target.role, perms };
+  function toggle(permission, isOn) {
+    const change = { [isOn ? 'grant' : 'withdraw']: [permission] };
     // Nobody can give themselves back what they have given up.
-    if (isSelf) ask({ name: 'giveUp', grant });
-    else change.mutate(grant);
+    if (isSelf) ask({ name: 'giveUp', change });
+    else send(change);
   }
 
   return (
     <Card testID="member" role="group" aria-label={target.displayName}>
-      <Heading target={target} isSelf={isSelf} isSaving={change.isPending} />
+      <Heading target={target} isSelf={isSelf} isSaving={isSaving} />
       {isAdmin(target) ? (
         <Fact icon="shield">{t('members.adminHoldsAll')}</Fact>
       ) : (
         <PermissionList
           perms={target.perms}
-          allows={(perms) => !isLocked && mayChangeMember(member, target, { role: target.role, perms })}
-          onChange={setPerms}
+          repeatable={!isSelf}
+          allows={(perms) => isOnline && mayChangeMember(member, target, { ...target, perms })}
+          onToggle={toggle}
         />
       )}
       {!isAdmin(target) && target.perms.length === 0 && <Fact icon="eye">{t('members.listenerOnly')}</Fact>}
-      {!question && <Notice error={change.error} />}
+      {!question && <Notice error={error} />}
       {mayRemoveMember(member, target) && (
         <Row wrap gap={SPACE.sm}>
-          {mayChangeMember(member, target, otherRole.grant) && (
+          {mayChangeMember(member, target, { ...target, ...otherRole.change }) && (
             <Button
               testID={otherRole.name}
               kind="outlined"
@@ -94,7 +96,7 @@ function MemberCard({ target }) {
             kind="warning"
             label={t('members.ask.remove.confirm')}
             disabled={isLocked}
-            onPress={() => ask({ name: isSelf ? 'leave' : 'remove', grant: null })}
+            onPress={() => ask({ name: isSelf ? 'leave' : 'remove', change: null })}
             style={styles.grow}
           />
         </Row>
@@ -105,10 +107,10 @@ function MemberCard({ target }) {
           destructive={question.name !== 'promote'}
           title={t(`members.ask.${question.name}.title`)}
           confirmLabel={t(`members.ask.${question.name}.confirm`)}
-          loading={change.isPending}
-          error={change.error}
-          onConfirm={() => change.mutate(question.grant, { onSuccess: () => setQuestion(null) })}
-          onCancel={() => (change.isPending ? setQuestion(null) : ask(null))}
+          loading={isSaving}
+          error={error}
+          onConfirm={() => send(question.change, { onSuccess: () => setQuestion(null) })}
+          onCancel={() => ask(null)}
         >
           <UserText bold>{target.displayName}</UserText>
           <Text>{t(`members.ask.${question.name}.text`)}</Text>

@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { PERMISSIONS } from '../../../core/records.js';
 import { SPACE } from '../../constants/layout';
+import { useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
 import CheckRow from '../CheckRow';
 
-const toggled = (perms, permission) =>
+export const toggled = (perms, permission) =>
   PERMISSIONS.filter((other) => perms.includes(other) !== (other === permission));
 
 /** A checkbox for each permission. `allows(perms)` says whether a change to that set may be made. */
-export default function PermissionList({ perms, allows, withHints, onChange }) {
+export default function PermissionList({ perms, allows, withHints, repeatable, onToggle }) {
   const { t } = useTranslation();
+  const { followerCount } = useMosque().mosque;
+  const shown = PERMISSIONS.filter((permission) => permission !== 'central' || followerCount > 0);
   return (
     <View style={withHints ? styles.list : styles.grid}>
-      {PERMISSIONS.map((permission) => (
+      {shown.map((permission) => (
         <View key={permission} style={!withHints && styles.cell}>
           <CheckRow
             testID={`perm-${permission}`}
@@ -20,7 +23,8 @@ export default function PermissionList({ perms, allows, withHints, onChange }) {
             hint={withHints && t(`permissionHints.${permission}`)}
             value={perms.includes(permission)}
             disabled={!allows(toggled(perms, permission))}
-            onChange={() => onChange(toggled(perms, permission))}
+            repeatable={repeatable}
+            onChange={(isOn) => onToggle(permission, isOn)}
           />
         </View>
       ))}
