@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { COLUMN, RADIUS, SPACE } from '../constants/layout';
@@ -18,6 +20,13 @@ export default function Dialog({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
+  const navigation = useContext(NavigationContext);
+  // A browser's Back leaves the screen from under its dialog.
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', () => onDismiss()) : undefined),
+    [navigation, onDismiss, visible],
+  );
+
   if (!visible) return null;
   return (
     <Portal>

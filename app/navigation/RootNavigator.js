@@ -16,6 +16,7 @@ import RecordingEditorScreen from '../screens/RecordingEditorScreen';
 import ResetPasswordScreen from '../screens/ResetPasswordScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import SignInScreen from '../screens/SignInScreen';
+import { LINKING } from './linking';
 import SectionsDrawer from './SectionsDrawer';
 
 const Stack = createStackNavigator();
@@ -53,6 +54,7 @@ export default function RootNavigator() {
       <NavigationContainer
         // No screen, and nothing typed into one, outlives its account or its mosque.
         key={mosque?.id ?? stage}
+        linking={LINKING}
         direction={isRTL ? 'rtl' : 'ltr'}
         theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }}
         documentTitle={{ formatter: () => t('common.appName') }}

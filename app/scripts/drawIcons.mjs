@@ -1,4 +1,4 @@
-// Draws the icons in assets/ from constants/logo.json. Run: node app/scripts/drawIcons.mjs
+// Draws the icons in assets/ and public/ from constants/logo.json. Run: node app/scripts/drawIcons.mjs
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { launchBrowser } from '../../e2e/support/browser.js';
@@ -13,6 +13,8 @@ const ICONS = [
   { name: 'adaptive-icon', size: 1024, share: 0.56, background: 'none' },
   { name: 'splash-icon', size: 512, share: 1, background: 'none' },
   { name: 'favicon', size: 96, share: 0.9, background: `${GREEN}; border-radius: 22%` },
+  { name: 'icon-192', folder: 'public', size: 192, share: 0.64, background: GREEN },
+  { name: 'icon-512', folder: 'public', size: 512, share: 0.64, background: GREEN },
 ];
 
 const draw = ({ size, share, background }) => `
@@ -31,7 +33,7 @@ const browser = await launchBrowser();
 for (const icon of ICONS) {
   const page = await browser.newPage({ viewport: { width: icon.size, height: icon.size } });
   await page.setContent(draw(icon));
-  const path = fileURLToPath(new URL(`../assets/${icon.name}.png`, import.meta.url));
-  await page.screenshot({ path, omitBackground: icon.name !== 'icon' });
+  const path = fileURLToPath(new URL(`../${icon.folder ?? 'assets'}/${icon.name}.png`, import.meta.url));
+  await page.screenshot({ path, omitBackground: icon.background !== GREEN });
 }
 await browser.close();

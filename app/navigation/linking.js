@@ -1,0 +1,2 @@
+/** No link opens a screen of the app. */
+export const LINKING = undefined;
