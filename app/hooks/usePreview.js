@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectIsLiveHere } from '../redux/liveSlice';
-import { playOnDevice } from '../utils/recordings/player';
-import { previewSource } from '../utils/recordings/previewSource';
+import { playPreview } from '../utils/recordings/preview';
 import { useApi } from './useApi';
 
 /**
@@ -34,10 +33,8 @@ export function usePreview() {
       setPreview({ id, positionSec: null });
       try {
         const onProgress = (share) => show('percentLoaded', Math.floor(share * 100));
-        const source = file ? { uri: file.uri } : await previewSource(api, recording, { onProgress, signal });
         const onPosition = (seconds) => show('positionSec', Math.floor(seconds));
-        const isCutShort = endSec < (file ?? recording).durationSec;
-        await playOnDevice({ source, startSec, endSec: isCutShort ? endSec : null, onPosition, signal });
+        await playPreview(api, { recording, file, startSec, endSec, onProgress, onPosition, signal });
         if (!signal.aborted) stop();
       } catch (error) {
         if (!signal.aborted) setPreview({ id, error });

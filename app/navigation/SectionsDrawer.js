@@ -1,7 +1,10 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useEffect } from 'react';
 import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import DrawerMenu from '../components/DrawerMenu';
 import { useMosque } from '../hooks/useMosque';
+import { selectInterruptedEdit } from '../redux/interruptedEditSlice';
 import ActivityLogScreen from '../screens/ActivityLogScreen';
 import AutomationScreen from '../screens/AutomationScreen';
 import HomeScreen from '../screens/HomeScreen';
@@ -22,10 +25,15 @@ const SECTIONS = [
   { name: 'Settings', icon: 'settings', component: SettingsScreen },
 ];
 
-export default function SectionsDrawer() {
+export default function SectionsDrawer({ navigation }) {
   const { colors } = useTheme();
   const { can } = useMosque();
   const sections = SECTIONS.filter(({ permission }) => !permission || can(permission));
+  const hasInterruptedEdit = Boolean(useSelector(selectInterruptedEdit));
+  useEffect(() => {
+    if (hasInterruptedEdit) navigation.navigate('RecordingEditor');
+  }, [hasInterruptedEdit, navigation]);
+
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerMenu {...props} sections={sections} />}

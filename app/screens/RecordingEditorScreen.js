@@ -1,9 +1,11 @@
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CATEGORIES } from '../../core/records.js';
+import Button from '../components/Button';
 import Card from '../components/Card';
 import Choices from '../components/Choices';
+import Dialog from '../components/Dialog';
 import { FieldError } from '../components/Fact';
 import LeaveGuard from '../components/LeaveGuard';
 import Notice from '../components/Notice';
@@ -16,67 +18,30 @@ import TextField from '../components/TextField';
 import { useMosque } from '../hooks/useMosque';
 import { useOnline } from '../hooks/useOnline';
 import { useRecorder } from '../hooks/useRecorder';
-import { useRecordings } from '../hooks/useRecordings';
-import { useSaveRecording } from '../hooks/useSaveRecording';
+import { useRecordingForm } from '../hooks/useRecordingForm';
 import { useTranslation } from '../hooks/useTranslation';
 import { selectIsLiveHere } from '../redux/liveSlice';
-import { findErrors, readDetails, titleFromFileName } from '../utils/recordings/form';
-
-const trimOf = (audio) => ({
-  trimStartSec: audio?.trimStartSec ?? 0,
-  trimEndSec: audio?.trimEndSec ?? audio?.durationSec ?? '',
-});
 
 /** Edits the recording `recordingId` of the route's params, or adds one, in `category` if that is given. */
 export default function RecordingEditorScreen({ navigation, route }) {
   const { t, refusalText } = useTranslation();
-  const { recordingId, category = '' } = route.params ?? {};
   const { can } = useMosque();
   const isOnline = useOnline();
   const isLiveHere = useSelector(selectIsLiveHere);
-  const recordings = useRecordings().data;
-  // As it was when the editor opened: a refresh of the library must not change the form under the user.
-  const [recording] = useState(() => recordings?.find(({ id }) => id === recordingId));
-  const [file, setFile] = useState(null);
   const [isDone, setDone] = useState(false);
-  const saving = useSaveRecording(recording, () => setDone(true));
-  const audio = file ?? recording;
-  const durationSec = audio?.durationSec;
-
-  const form = useFormik({
-    initialValues: {
-      title: recording?.title ?? '',
-      category: recording?.category ?? category,
-      ...trimOf(recording),
-    },
-    validate: (values) => findErrors(values, durationSec),
-    async onSubmit(values) {
-      if (audio) saving.save({ details: readDetails(values, durationSec), file });
-    },
-  });
-  const { setValues, validateForm } = form;
-
-  function takeFile(chosen) {
-    saving.reset();
-    setFile(chosen);
-    const titleFor = ({ title }) => (title.trim() || !chosen?.name ? title : titleFromFileName(chosen.name));
-    setValues((values) => ({ ...values, title: titleFor(values), ...trimOf(chosen ?? recording) }), false);
-  }
+  const [isSilent, setSilent] = useState(false);
+  const { form, recording, file, takeFile, saving } = useRecordingForm(route.params ?? {}, (saved) =>
+    saved.isSilent ? setSilent(true) : setDone(true),
+  );
   const recorder = useRecorder(takeFile);
-
-  useEffect(() => {
-    validateForm();
-  }, [file, validateForm]);
-
-  // A browser holds a file's bytes for as long as its address stands.
-  useEffect(() => (file?.blob ? () => URL.revokeObjectURL(file.uri) : undefined), [file]);
+  const audio = file ?? recording;
 
   // The Start handle rests where a swipe back begins.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   // After the render that lifts the guard against leaving.
   useEffect(() => {
-    if (isDone) navigation.goBack();
+    if (isDone && navigation.isFocused()) navigation.goBack();
   }, [isDone, navigation]);
 
   const isRecording = recorder.phase !== 'idle';
@@ -122,7 +87,11 @@ export default function RecordingEditorScreen({ navigation, route }) {
             onDeleted={() => setDone(true)}
           />
         )}
-        <LeaveGuard when={!isDone && (form.dirty || Boolean(file) || isRecording)} />
+        <Dialog visible={isSilent && !isDone} title={t('editor.silentTitle')} onDismiss={() => setDone(true)}>
+          <Notice text={t('editor.silentText')} />
+          <Button testID="dialog-cancel" label={t('common.close')} onPress={() => setDone(true)} />
+        </Dialog>
+        <LeaveGuard when={!isDone && !isSilent && (form.dirty || Boolean(file) || isRecording)} />
       </Screen>
     </FormikProvider>
   );

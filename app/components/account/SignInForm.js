@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { loginSchema, registerSchema } from '../../../core/schemas.js';
 import { useApi } from '../../hooks/useApi';
+import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { useTranslation } from '../../hooks/useTranslation';
+import { selectInterruptedEdit } from '../../redux/interruptedEditSlice';
 import { signedIn } from '../../redux/sessionSlice';
 import { cleanValues } from '../../utils/forms';
 import Button from '../Button';
@@ -19,6 +21,8 @@ export default function SignInForm() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { user, hasExpired } = useSelector((state) => state.session);
+  const hasUnsavedEdit = Boolean(useSelector(selectInterruptedEdit));
+  useCloseWarning(hasUnsavedEdit);
   const [isNew, setNew] = useState(false);
   const schema = isNew ? registerSchema : loginSchema;
   const title = t(isNew ? 'account.create' : 'account.signIn');
@@ -43,6 +47,7 @@ export default function SignInForm() {
         <>
           <Card title={title}>
             {hasExpired && <Notice tone="info" text={t('account.expired')} />}
+            {hasUnsavedEdit && <Notice icon="mic" text={t('account.editKept')} />}
             {isNew && <TextField name="displayName" label={t('account.name')} autoComplete="name" />}
             <TextField ltr name="email" label={t('account.email')} inputMode="email" autoComplete="email" />
             <TextField

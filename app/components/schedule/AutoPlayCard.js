@@ -15,7 +15,7 @@ export default function AutoPlayCard() {
   const { t, refusalText } = useTranslation();
   const { data: recordings, error } = useRecordings();
   const options = recordings
-    ?.slice()
+    ?.filter(({ isSilent }) => !isSilent)
     .sort((first, second) => isAdhan(second) - isAdhan(first))
     .map((recording) => ({
       value: recording.id,

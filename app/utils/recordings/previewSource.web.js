@@ -10,7 +10,7 @@ export async function previewSource(api, recording, { onProgress, signal }) {
     const reply = await transfer({ url, headers: api.headers, responseType: 'blob', onProgress, signal });
     if (reply.status !== 200) api.readReply(reply.status, await reply.response.text());
     if (kept) URL.revokeObjectURL(kept.uri);
-    kept = { fileKey: recording.fileKey, uri: URL.createObjectURL(reply.response) };
+    kept = { fileKey: recording.fileKey, blob: reply.response, uri: URL.createObjectURL(reply.response) };
   }
   return { uri: kept.uri };
 }

@@ -30,9 +30,8 @@ export function createSaver({ api, mosqueId, userId, recording }) {
 
   const replace = (id, sending) => upload(api, 'PUT', path('recordings', id, 'file'), sending);
 
-  async function add(sending) {
+  async function add(sending, recordings) {
     const { fields, file } = sending;
-    const recordings = await api.listRecordings(mosqueId);
     const arrived = recordings.find(
       ({ id, title, createdBy }) =>
         title === unanswered?.title && createdBy === userId && !unanswered.olderIds.has(id),
@@ -51,10 +50,13 @@ export function createSaver({ api, mosqueId, userId, recording }) {
     }
   }
 
-  return function save({ details, file, ...options }) {
+  return async function save({ details, file, ...options }) {
     if (!file) return api.saveRecording(recording.id, changedDetails(details, recording));
     const fields = { title: details.title, category: details.category, ...movedTrim(details, file) };
     const sending = { ...options, fields, file };
-    return recording ? replace(recording.id, sending) : add(sending);
+    const recordings = await api.listRecordings(mosqueId);
+    // Someone may have deleted it meanwhile. A new take exists nowhere else, so it then becomes a new recording.
+    const isReplacing = recordings.some(({ id }) => id === recording?.id);
+    return isReplacing ? replace(recording.id, sending) : add(sending, recordings);
   };
 }
