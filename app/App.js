@@ -9,12 +9,14 @@ import { startUp } from './utils/startUp';
 
 startCrashReports();
 SplashScreen.preventAutoHideAsync();
+// Once, not at each mount: a live broadcast outlives Android's activity, and its store must too.
+const starting = startUp(reportError);
 
 export default function App() {
   const [services, setServices] = useState(null);
 
   useEffect(() => {
-    startUp(reportError).then(setServices);
+    starting.then(setServices);
   }, []);
 
   useEffect(() => {

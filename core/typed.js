@@ -32,11 +32,11 @@ export function cleanName(text) {
 /** A clean name, shortened without splitting a character. */
 export const cutName = (text, maxLength) => cleanName(cleanName(text).slice(0, maxLength));
 
-/** What a search compares: no case, accents, vowel marks or punctuation, and one form for letters that people swap. */
+/** What a search compares: no case, accents, vowel marks, spaces or dashes, and one form for letters that people swap. */
 export function searchKey(text) {
   return plainText(text.normalize('NFKD'))
     .toLowerCase()
-    .replace(/[\u0300-\u036f\u064b-\u065f\u0670]|[\u0640\u200c\s'‘’ʻʿ.,_\-/]/g, '')
+    .replace(/[\u0300-\u036f\u064b-\u065f\u0670]|[\u0640\u200c\s'‘’ʻʿ._\-/]/g, '')
     .replace(/[ةہۃ]/g, 'ه')
     .replace(/[ىی]/g, 'ي')
     .replace(/ک/g, 'ك')

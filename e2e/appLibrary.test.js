@@ -68,7 +68,7 @@ test('start 100 and end 90 blocks Save, and leaving asks before it loses the edi
   await edit('Fajr adhan');
   await fillIn(page, { trimStartSec: 100, trimEndSec: 90 });
   await byId(page, 'save').click();
-  await byText(page, 'The start must be before the end').waitFor();
+  await byId(page, 'form-error').getByText('The start must be before the end').waitFor();
 
   await byId(page, 'back').click();
   await byId(page, 'dialog-cancel').click();

@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { MAX_UPLOAD_BYTES } from '../core/records.js';
 import { byId, byText, fillIn, launchBrowser, openSection } from './support/browser.js';
-import { cardOf, chooseFile, makeMp3, openLibrary, saveAndReturn } from './support/library.js';
-import { startStack } from './support/stack.js';
+import { cardOf, chooseFile, convert, makeMp3, openLibrary, saveAndReturn } from './support/library.js';
+import { PASSWORD, startStack } from './support/stack.js';
 
 const MP3 = { name: 'Friday sermon.mp3', buffer: makeMp3(60) };
 
@@ -137,6 +137,75 @@ test('saving a title keeps a trim that someone else set in the meantime', async 
   await stack.admin.api.saveRecording(id, { trimEndSec: 30 });
   await saveAndReturn(page);
   assert.equal(await cardOf(page, 'On thanks').getByTestId('duration').textContent(), '0:30');
+});
+
+test('a variable-bitrate mp3 without a header shows its true length, and previews the seconds that the hub plays', async () => {
+  // Noise for a minute, then silence, with a tone from 2:01 to 2:02.
+  const sound = "aevalsrc='lt(t,60)*(random(0)-0.5)+between(t,121,122)*0.5*sin(2765*t)':s=22050:d=180";
+  await startNew(
+    { name: 'v.mp3', buffer: convert(`-f lavfi -i ${sound} -q:a 2 -write_xing 0 -f mp3`) },
+    'Variable',
+  );
+  assert.match(await byId(page, 'audio-summary').innerText(), /3:00/);
+  await fillIn(page, { trimStartSec: 120, trimEndSec: 123 });
+  await page.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      window.played = { uri: this.src, fromSec: this.currentTime };
+      return play.call(this);
+    };
+  });
+
+  async function assertPreview(button) {
+    await button.click();
+    await byId(page, 'preview-progress').waitFor();
+    await page.getByTestId('preview-progress').waitFor({ state: 'detached' });
+    const seconds = await page.evaluate(async () => {
+      const bytes = await (await fetch(window.played.uri)).arrayBuffer();
+      const samples = (await new OfflineAudioContext(1, 1, 8000).decodeAudioData(bytes)).getChannelData(0);
+      const isLoud = (sample) => sample > 0.2;
+      const places = [samples.findIndex(isLoud), samples.findLastIndex(isLoud), samples.length];
+      return places.map((place) => Math.round((place / 8000 - window.played.fromSec) * 5) / 5);
+    });
+    assert.deepEqual(seconds, [1, 2, 3]);
+  }
+  await assertPreview(byId(page, 'preview'));
+  await saveAndReturn(page);
+  await assertPreview(cardOf(page, 'Variable').getByTestId('preview'));
+});
+
+test('a silent file is saved, and said to be silent', async () => {
+  await startNew({ name: 's.mp3', buffer: convert('-f lavfi -i anullsrc=d=3 -f mp3') }, 'Nothing');
+  await byId(page, 'save').click();
+  await byText(page, 'Saved, but it is silent').waitFor();
+  await byId(page, 'dialog-cancel').click();
+  await page.getByTestId('recording-editor').waitFor({ state: 'detached' });
+});
+
+test('a take outlasts the end of its sign-in, and the deletion of the recording that it was to replace', async () => {
+  const account = await stack.addMember(['editRecordings']);
+  const { id } = await stack.upload(MP3.buffer, { title: 'Lesson' });
+  const phone = await openLibrary(browser, stack, { account });
+  await cardOf(phone, 'Lesson').getByTestId('edit').click();
+  await fillIn(phone, { title: 'New lesson' });
+  await byId(phone, 'record').click();
+  await byId(phone, 'recorder-elapsed')
+    .getByText(/0:(0[2-9]|[1-5]\d)/)
+    .waitFor();
+  await stack.admin.api.deleteRecording(id);
+  await account.api.logout();
+
+  await byText(phone, 'Your unsaved recording is kept').waitFor();
+  await fillIn(phone, { password: PASSWORD });
+  await byId(phone, 'submit').click();
+  await byId(phone, 'audio-summary').getByText('Your new recording').waitFor();
+  await saveAndReturn(phone);
+  const { durationSec } = (await library()).find(({ title }) => title === 'New lesson');
+  assert.ok(durationSec >= 2 && durationSec < 60, `It lasts ${durationSec} s`);
+  assert.deepEqual(phone.errors, []);
+  await phone.context().close();
+  // On the other phone, whose library stayed open.
+  await cardOf(page, 'New lesson').waitFor();
 });
 
 test('of 1,000 recordings only those near the screen are drawn, and any can be found', async () => {

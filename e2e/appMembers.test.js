@@ -79,7 +79,7 @@ test('a checkbox moves only when the server has taken the change', async () => {
   await openSection(adminPage, 'Members');
   const checkbox = cardOf(adminPage, 'Bilal').getByTestId('perm-manageUsers');
   await checkbox.waitFor();
-  await adminPage.route('**/members', (route) => route.abort(), { times: 1 });
+  await adminPage.route('**/members/*', (route) => route.abort(), { times: 1 });
   await checkbox.click();
   await cardOf(adminPage, 'Bilal').getByText('No connection').waitFor();
   await waitUntilChecked(checkbox, false);
@@ -87,6 +87,39 @@ test('a checkbox moves only when the server has taken the change', async () => {
   await checkbox.click();
   await waitUntilChecked(checkbox);
   assert.deepEqual((await stored('Bilal')).perms, ['play', 'manageUsers']);
+});
+
+test("quick ticks all count and undo nobody else's change, and a demoted admin has what they had", async () => {
+  const { user } = await stack.addMember(['live'], 'Umar');
+  await adminPage.reload();
+  await openSection(adminPage, 'Members');
+  const umar = cardOf(adminPage, 'Umar');
+  await waitUntilChecked(umar.getByTestId('perm-live'));
+  assert.equal(await umar.getByTestId('perm-central').count(), 0);
+  await stack.admin.api.changeMember(stack.mosque.id, user.id, { withdraw: ['live'] });
+  const slowTick = new Promise((resolve) => adminPage.route('**/members/*', resolve, { times: 1 }));
+  await umar.getByTestId('perm-play').click();
+  await umar.getByTestId('perm-automation').click();
+  await waitUntilChecked(umar.getByTestId('perm-automation'));
+  await (await slowTick).continue();
+  await waitUntilChecked(umar.getByTestId('perm-play'));
+
+  await confirm(adminPage, 'Umar', 'promote');
+  await confirm(adminPage, 'Umar', 'demote');
+  await waitUntilChecked(umar.getByTestId('perm-live'), false);
+  assert.deepEqual((await stored('Umar')).perms, ['play', 'automation']);
+});
+
+test('an unused invite is listed, and stops working once withdrawn', async () => {
+  await byId(adminPage, 'invite').click();
+  await byId(adminPage, 'perm-live').click();
+  await byId(adminPage, 'dialog-confirm').click();
+  const code = await byId(adminPage, 'code').textContent();
+  await byId(adminPage, 'dialog-cancel').click();
+  assert.match(await byId(adminPage, 'open-invite').innerText(), /Go live\s+From Imam Yusuf/);
+  await byId(adminPage, 'withdraw-invite').click();
+  await adminPage.getByTestId('open-invites').waitFor({ state: 'detached' });
+  await assert.rejects((await signUp(stack.url)).api.redeemInvite(code), { status: 400 });
 });
 
 test('someone who manages users gives only what they hold, and cannot touch an admin', async () => {

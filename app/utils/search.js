@@ -4,7 +4,10 @@ import { searchKey } from '../../core/typed.js';
 export function createSearch(items, textOf) {
   let keys;
   return (typed) => {
-    const words = typed.split(/\s+/).map(searchKey).filter(Boolean);
+    const words = typed
+      .split(/[\s,،]+/)
+      .map(searchKey)
+      .filter(Boolean);
     if (words.length === 0) return items;
     keys ??= items.map((item) => searchKey(textOf(item)));
     return items.filter((_, index) => words.every((word) => keys[index].includes(word)));

@@ -16,8 +16,11 @@ jest.mock('../../utils/recordings/transfer', () => ({
   isCancellation: () => false,
   transfer: jest.fn(async () => ({ status: 413, responseText: '{"code":"file_too_long"}' })),
 }));
+jest.mock('../../utils/recordings/localFile', () => ({
+  readBytes: async () => Buffer.from('\0\0\0 ftypM4A '),
+}));
 jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cache/a.mp3', name: 'خطبة.mp3', size: 1e6 }] }),
+  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cache/a.m4a', name: 'خطبة.m4a', size: 1e6 }] }),
 }));
 jest.mock('expo-av', () => ({
   Audio: {
