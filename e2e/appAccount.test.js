@@ -31,7 +31,7 @@ async function submit(values) {
 }
 
 before(async () => {
-  smtp = new SMTPServer({ closeTimeout: 100 });
+  smtp = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'], closeTimeout: 100 });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const serverArgs = [
     '--smtp',
@@ -120,7 +120,7 @@ test('an address that is not a server signs nobody out', async () => {
   await openSection(page, 'Settings');
   await byId(page, 'change-server').click();
   await submit({ server: `${stack.url}/mistyped` });
-  await byId(page, 'dialog').getByRole('alert').getByText('not a Mosque Broadcast server').waitFor();
+  await byId(page, 'dialog').getByRole('alert').getByText('did not answer as a Mosque Broadcast').waitFor();
   await byId(page, 'dialog-cancel').click();
   assert.ok(await savedMosque());
 });

@@ -22,10 +22,9 @@ export default function Dialog({
   const keyboardHeight = useKeyboardHeight();
   const navigation = useContext(NavigationContext);
   // A browser's Back leaves the screen from under its dialog.
-  useEffect(
-    () => (visible ? navigation?.addListener('blur', () => onDismiss()) : undefined),
-    [navigation, onDismiss, visible],
-  );
+  useEffect(() => {
+    if (visible && navigation?.isFocused()) return navigation.addListener('blur', () => onDismiss());
+  }, [navigation, onDismiss, visible]);
 
   if (!visible) return null;
   return (

@@ -28,7 +28,7 @@ export default function Input({ label, hint, errorText, ltr, trailing, style, ..
           placeholderTextColor={colors.outline}
           outlineStyle={styles.outline}
           contentStyle={direction}
-          style={styles.input}
+          style={[styles.input, props.multiline && styles.tall]}
           // A double tap selects a word.
           onPressIn={allowSecondTap}
           {...(ltr && { autoCapitalize: 'none', autoCorrect: false })}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   input: { flex: 1, minWidth: 0, height: 52 },
+  tall: { height: 120 },
   outline: { borderRadius: RADIUS.control },
 });

@@ -84,7 +84,6 @@ export default function Select({
         {label}
       </Text>
       <Row gap={SPACE.xs}>
-        {' '}
         <Touchable
           testID={testID}
           aria-label={`${label}: ${shown}`}

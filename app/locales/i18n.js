@@ -10,6 +10,7 @@ import arLive from './ar/live.json';
 import arLog from './ar/log.json';
 import arRefusals from './ar/refusals';
 import arSchedule from './ar/schedule.json';
+import arTimetable from './ar/timetable.json';
 import enAccount from './en/account.json';
 import enCentral from './en/central.json';
 import enCommon from './en/common.json';
@@ -18,6 +19,7 @@ import enLibrary from './en/library.json';
 import enLive from './en/live.json';
 import enLog from './en/log.json';
 import enSchedule from './en/schedule.json';
+import enTimetable from './en/timetable.json';
 
 /** Each language under its own name, so that it can be found from any other. */
 export const LANGUAGE_NAMES = { en: 'English', ar: 'العربية' };
@@ -35,6 +37,7 @@ export const TRANSLATIONS = {
     ...enLive,
     ...enLibrary,
     ...enLog,
+    ...enTimetable,
     ...enCentral,
     refusals: enRefusals,
   },
@@ -46,6 +49,7 @@ export const TRANSLATIONS = {
     ...arLive,
     ...arLibrary,
     ...arLog,
+    ...arTimetable,
     ...arCentral,
     refusals: arRefusals,
   },

@@ -5,7 +5,7 @@ import Card from '../Card';
 import StepperField from '../StepperField';
 import Text from '../Text';
 
-/** `day` is today under the values in the form, so each label shows where its offset leads. */
+/** `day` is today under the values in the form, so each label shows where its offset leads. None moves an imported day. */
 export default function OffsetsCard({ day, timezone }) {
   const { t } = useTranslation();
   return (
@@ -17,7 +17,7 @@ export default function OffsetsCard({ day, timezone }) {
           <StepperField
             key={key}
             name={`offsets.${key}`}
-            label={day ? `${prayer} · ${formatClock(day[key], timezone)}` : prayer}
+            label={day?.source === 'calculation' ? `${prayer} · ${formatClock(day[key], timezone)}` : prayer}
             min={-30}
             max={30}
             lessLabel={t('schedule.earlier', { prayer })}

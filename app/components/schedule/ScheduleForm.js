@@ -15,6 +15,7 @@ import DraftNotice from '../DraftNotice';
 import Fact from '../Fact';
 import SaveButton from '../SaveButton';
 import Screen from '../Screen';
+import TimetableCard from '../timetable/TimetableCard';
 import AutoPlayCard from './AutoPlayCard';
 import CalculationCard, { ShortNightRules } from './CalculationCard';
 import LocationCard from './LocationCard';
@@ -118,6 +119,7 @@ export default function ScheduleForm() {
         {!hasPlace && placeCards}
         <AutoPlayCard />
         <OffsetsCard day={preview.day} timezone={values.timezone} />
+        <TimetableCard />
         {hasPlace && placeCards}
         <UnsavedReminder />
         <ConfirmDialog

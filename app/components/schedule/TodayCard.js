@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { playsAutomatically } from '../../../core/prayerTimes.js';
+import { isJumuah, playsAutomatically } from '../../../core/prayerTimes.js';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { usePrayerTimes } from '../../hooks/usePrayerTimes';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -25,7 +25,8 @@ const ICONS = {
 function TimeRow({ name, day, settings, isNext }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const isAutomatic = playsAutomatically(settings, { date: day.date, prayer: name });
+  const adhan = { date: day.date, prayer: name };
+  const isAutomatic = playsAutomatically(settings, adhan);
   const notes = [
     isAutomatic && t('schedule.automatic'),
     day.estimated.includes(name) && t('schedule.estimated'),
@@ -40,7 +41,7 @@ function TimeRow({ name, day, settings, isNext }) {
     >
       <Icon name={ICONS[name]} size={20} tone={isNext ? 'accent' : 'muted'} />
       <Text bold={isNext} tone={tone}>
-        {t(`prayers.${name}`)}
+        {t(`prayers.${isJumuah(adhan) ? 'jumuah' : name}`)}
       </Text>
       <Text variant="caption" tone="muted" style={styles.notes}>
         {notes.filter(Boolean).join(' · ')}
@@ -72,6 +73,11 @@ export default function TodayCard({ settings, isPreview }) {
             />
           ))}
         </View>
+      )}
+      {day && (
+        <Fact testID="times-source" icon="calendar">
+          {t(`timetable.sources.${day.source}`)}
+        </Fact>
       )}
       {isPreview ? (
         <Fact icon="eye" tone="warning">
