@@ -4,7 +4,8 @@ import { Listener } from './listener.js';
 import { audiencesOn, EVERY_AUDIENCE, Presence, relaysOn, TICK_MS } from './servers.js';
 
 /** A write costs the same whatever it holds, so a larger audience gets more frames to a message, in turns. */
-const WRITES_PER_FRAME = 350;
+const WRITES_PER_FRAME = 300;
+const MAX_BATCH = 10;
 const MAX_FRAMES_PER_MESSAGE = 100;
 
 /** Answers relays, on this server or another, for the hubs in `links`. Returns the function that stops. */
@@ -79,7 +80,7 @@ class Audience {
   push(frames) {
     if (!this.#keep(frames)) return;
     this.#hasNewFrames = true;
-    const batch = Math.ceil(this.#listeners.size / WRITES_PER_FRAME);
+    const batch = Math.min(MAX_BATCH, Math.ceil(this.#listeners.size / WRITES_PER_FRAME));
     for (const listener of this.#listeners.values()) listener.feed(batch, frames.packets.length);
   }
 
@@ -118,7 +119,7 @@ class Audience {
       this.#message = {
         sequence,
         end,
-        bytes: encodeFrames(sequence, this.kept.read(sequence, end - sequence)),
+        bytes: Buffer.from(encodeFrames(sequence, this.kept.read(sequence, end - sequence))),
       };
     return this.#message;
   }
