@@ -40,7 +40,9 @@ export function readFrames(bytes) {
     packets.push(bytes.subarray(at, at + length));
     at += length;
   }
-  return packets.length > 0 ? { sequence: sequenceOf(bytes), packets } : null;
+  const sequence = sequenceOf(bytes);
+  // Reports name the next frame, so its number must fit too.
+  return packets.length > 0 && sequence + packets.length < 2 ** 32 ? { sequence, packets } : null;
 }
 
 export const encodeReceipt = (sequence) => withHeader(RECEIPT, sequence, 0);

@@ -123,7 +123,7 @@ export const hubToServer = direction({
   },
   heartbeat: { uptimeMs: amount },
   status: { status: readStatus },
-  result: { id, error: optional(hubRefusal), status: optional(readStatus) },
+  result: { id, error: optional(hubRefusal) },
   onAir: { broadcastId: id, mode, received: optional(count) },
   report: { broadcastId: id, ...playout },
   broken: { broadcastId: id, cause: word },

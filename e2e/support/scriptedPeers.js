@@ -133,7 +133,9 @@ export class ScriptedHub extends ScriptedPeer {
   }
 
   answer({ id }, { error = null, ...changes } = {}) {
-    this.send({ type: 'result', id, error, status: { ...IDLE_STATUS, ...changes } });
+    if (Object.keys(changes).length > 0)
+      this.send({ type: 'status', status: { ...IDLE_STATUS, ...changes } });
+    this.send({ type: 'result', id, error });
   }
 
   /**

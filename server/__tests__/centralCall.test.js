@@ -176,7 +176,7 @@ describe('a call to followers', { concurrency: true }, () => {
       ['not_permitted', await centre.newMember(['central']), 'all'],
       ['not_a_member', chosen.admin, 'all'],
       ['not_a_member', stranger.admin, 'all'],
-      ['not_a_follower', centre.admin, [chosen.id, stranger.id]],
+      ['not_a_follower', centre.admin, [...Array(3537).fill(chosen.id), stranger.id]],
     ];
     for (const [code, who, to] of refusals) {
       assert.equal((await (await centre.dial(who, { ...CALL, to })).next('ended')).reason, code);

@@ -136,6 +136,31 @@ test('whatever a sender sends, the hub gets only good frames and is never left o
   await assertStillWorks();
 });
 
+test('whatever numbers a continuing sender names, the hub gets frames in order and the server stays up', async () => {
+  const { hub, goLive, admin } = await newMosque();
+  const sequence = fc.oneof(fc.nat(3), fc.integer({ min: 2 ** 32 - 3, max: 2 ** 32 - 1 }));
+  const step = fc.record({ type: fc.constantFrom('gap', 'jump', 'stillHere'), sequence });
+  let runs = 0;
+  const property = fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 4 }), async (steps) => {
+    hub.air.sounded.length = 0;
+    const broadcastId = `b${runs++}`;
+    const sender = await goLive(admin, { broadcastId });
+    for (const { type, sequence } of steps) {
+      sender.send({ type, sequence });
+      sender.sendRange(sequence, sequence + 1);
+    }
+    await drained(sender);
+    hub.send({ type: 'report', broadcastId });
+    await drained(hub);
+    sender.send({ type: 'stop' });
+    await sender.closed;
+    await waitFor('the end', () => hub.air.call === null, { everyMs: 1 });
+    assert.ok(hub.air.sounded.every((frame, index, all) => index === 0 || frame > all[index - 1]));
+  });
+  await fc.assert(property, { ...RUNS, numRuns: 100 });
+  await assertStillWorks();
+});
+
 test('any greeting on either socket is answered', async () => {
   const { id, admin, hub } = await newMosque();
   const hello = {

@@ -135,7 +135,6 @@ export class HubLink extends EventEmitter {
       case 'status':
         return this.#takeStatus(message.status);
       case 'result':
-        if (message.status) this.#takeStatus(message.status);
         if (STALE_CONFIG_CAUSES.includes(message.error?.code)) this.sync();
         return this.#results.settle(message.id, message.error);
       case 'log':

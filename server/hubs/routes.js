@@ -2,7 +2,7 @@ import { COMMAND_ROUTES, COMMAND_SCHEMAS } from '../../core/commandSchemas.js';
 import { id } from '../../core/fields.js';
 import { mayCallFollowers, mayCommand } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
-import { HUB_PATH } from '../../core/protocol/sockets.js';
+import { HUB_PATH, MAX_MESSAGE_BYTES } from '../../core/protocol/sockets.js';
 import { bearerToken, route } from '../http/route.js';
 import { sendRecordingFile } from '../recordings/sendFile.js';
 import { findRecording, toHubRecording } from '../recordings/store.js';
@@ -26,38 +26,50 @@ async function requireRecording(db, recordingId, mosqueId) {
   return recording;
 }
 
+const tellHub = (app, { member, arrivedAtMs }, order) =>
+  app.hubs.command(member.mosqueId, order, arrivedAtMs);
+
+async function play(app, request, order) {
+  const { to, recordingId, skipAdhan } = order.args;
+  const recording = await requireRecording(app.db, recordingId, request.member.mosqueId);
+  if (!to)
+    return tellHub(app, request, { ...order, args: { ...order.args, recording: toHubRecording(recording) } });
+  if (!mayCallFollowers(request.member, 'play')) throw new Refusal('not_permitted');
+  return app.live.play(request.member, { id: order.id, recording, to, skipAdhan }, request.arrivedAtMs);
+}
+
+async function stop(app, request, order) {
+  try {
+    return await tellHub(app, request, order);
+  } catch (error) {
+    // A call goes on at the followers after the centre's own hub has failed.
+    const mayBeACall = ['nothing_on_air', 'hub_unreachable'].includes(error.code);
+    if (!mayBeACall || !(await app.live.calls.stop(request.member, order.args.broadcastId))) throw error;
+    return app.hubs.status(request.member.mosqueId);
+  }
+}
+
 function commandRoute(app, name) {
+  const carryOut = { play, stop }[name] ?? tellHub;
   route(app, {
     method: 'POST',
     url: `/mosques/:id/hub/${COMMAND_ROUTES[name]}`,
     summary: SUMMARIES[name],
     access: 'member',
     body: COMMAND_SCHEMAS[name].shape({ commandId: id().optional() }),
+    // `to` may name as many followers as on the live socket.
+    bodyLimit: name === 'play' ? MAX_MESSAGE_BYTES : undefined,
     rates: ['change'],
     reply: 'Hub',
-    async handler({ member, arrivedAtMs, body: { commandId, to, ...args } }) {
-      const { mosqueId, userId } = member;
-      if (!(to ? mayCallFollowers : mayCommand)(member, name)) throw new Refusal('not_permitted');
+    handler(request) {
+      const {
+        member,
+        body: { commandId, ...args },
+      } = request;
+      if (!mayCommand(member, name)) throw new Refusal('not_permitted');
       // Scoped, so that nobody can pass off a command as a repeat of someone else's.
-      const scopedId = commandId && hashSecret(`${userId}/${name}/${commandId}`).slice(0, 32);
-      if (name === 'play') {
-        const recording = await requireRecording(app.db, args.recordingId, mosqueId);
-        if (to)
-          return app.live.play(
-            member,
-            { id: scopedId, recording, to, skipAdhan: args.skipAdhan },
-            arrivedAtMs,
-          );
-        args.recording = toHubRecording(recording);
-      }
-      return app.hubs
-        .command(mosqueId, { id: scopedId, name, userId, args }, arrivedAtMs)
-        .catch(async (error) => {
-          const mayBeACall = name === 'stop' && ['nothing_on_air', 'hub_unreachable'].includes(error.code);
-          if (mayBeACall && (await app.live.calls.stop(member, args.broadcastId)))
-            return app.hubs.status(mosqueId);
-          throw error;
-        });
+      const scopedId = commandId && hashSecret(`${member.userId}/${name}/${commandId}`).slice(0, 32);
+      return carryOut(app, request, { id: scopedId, name, userId: member.userId, args });
     },
   });
 }

@@ -47,7 +47,7 @@ export class SenderSocket {
   /** A socket that a phone left behind on another network never closes by itself. */
   dropIfDead() {
     const silentSinceMs = this.#held?.sinceMs ?? this.#heardAtMs ?? Infinity;
-    if (performance.now() - silentSinceMs > DEAD_AFTER_MS) this.#peer.drop();
+    if (this.#isContinuable && performance.now() - silentSinceMs > DEAD_AFTER_MS) this.#peer.drop();
   }
 
   /** The server is shutting down. A sender that can continue is left to dial again. */
