@@ -9,6 +9,7 @@ import Providers from '../../components/Providers';
 import { MosqueContext } from '../../hooks/useMosque';
 import { liveChanged } from '../../redux/liveSlice';
 import { createStore } from '../../redux/store';
+import ActivityLogScreen from '../../screens/ActivityLogScreen';
 import AudienceScreen from '../../screens/AudienceScreen';
 import CallScreen from '../../screens/CallScreen';
 import HomeScreen from '../../screens/HomeScreen';
@@ -21,7 +22,13 @@ jest.mock('../../utils/live/liveSession', () => ({
   dismissLive: jest.requireActual('../../utils/live/liveSession').dismissLive,
 }));
 
-const SCREENS = { Sections: HomeScreen, Live: LiveScreen, Audience: AudienceScreen, Call: CallScreen };
+const SCREENS = {
+  Sections: HomeScreen,
+  Live: LiveScreen,
+  Audience: AudienceScreen,
+  Call: CallScreen,
+  ActivityLog: ActivityLogScreen,
+};
 const Stack = createStackNavigator();
 
 export const MOSQUE = {
@@ -64,7 +71,7 @@ export async function press(name, role = 'button') {
 export async function showScreen(route, { hub, mosque, live, replies, params } = {}) {
   const server = { replies: { hub: hubWith(hub), devices: [], recordings: [], ...replies }, posts: [] };
   global.fetch = async (url, { method, body }) => {
-    const path = url.match(/\.org\/(?:mosques\/m\/)?([^?]*)/)[1];
+    const path = url.match(/\.org\/(?:mosques\/m\/)?(.*?)(\?(mosqueId=m)?)?$/)[1];
     if (method === 'POST') server.posts.push([path, JSON.parse(body)]);
     const reply = await (server.replies[path] ?? server.replies.hub);
     return { status: 200, text: async () => JSON.stringify(reply) };

@@ -110,9 +110,7 @@ test('in Arabic, no entry of a hub shows an English word', () => {
       mode: fc.constantFrom(...MODES),
       on: fc.boolean(),
       note: fc.constantFrom('delayed', 'missed', 'skipped', 'stopped', 'continued', 'renewed'),
-      cause: fc.constantFrom(
-        ...Object.keys(BROADCAST_REFUSALS).filter((code) => code !== 'still_downloading'),
-      ),
+      cause: fc.constantFrom(...Object.keys(BROADCAST_REFUSALS)),
       continuable: fc.boolean(),
       audience: fc.nat(),
       durationSec: fc.nat(),
