@@ -28,7 +28,7 @@ function noticesOf({
       minutesLeft <= LIVE_WARNING_MS / 60_000 &&
       `The broadcast stops by itself within 5 minutes. ${TO_GO_ON}`,
     kbps < FIRST_SNAPSHOT.kbps && `The connection is slow, so the sound is sent at ${kbps} kbps`,
-    behindSec > 1 && !outage && 'The mosque hears you more than a second late',
+    behindSec > 0 && !outage && 'The mosque hears you more than a second late',
     waitingAdhan && `The ${waitingAdhan} adhan is due, and will follow this broadcast`,
     audience && `Sounding in ${audience.sounding} of ${audience.total}`,
   ].filter(Boolean);

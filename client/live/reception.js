@@ -1,5 +1,11 @@
 import { FRAME_MS } from '../../core/audioFormat.js';
-import { RENEW_WINDOW_MS } from '../../core/broadcastState.js';
+import { RENEW_WINDOW_MS, STALL_TIMEOUT_MS } from '../../core/broadcastState.js';
+import { KEPT_SOUND_MS } from '../../core/protocol/sockets.js';
+
+/** A hub reports five times a second, so it is seldom known to lack more than this of what the server has. */
+const USUALLY_UNREPORTED_MS = 350;
+/** Beyond the hub's buffer: the way there, and the sound card. */
+const PLAY_OUT_MARGIN_MS = 500;
 
 /** A bad grade stays this long, so that the label does not flicker. */
 const GRADE_HOLD_MS = 4000;
@@ -36,6 +42,15 @@ export class Reception {
     const grade = GRADES.find((limits) => this.#behindMs >= limits.behindMs || gapMs >= limits.gapMs);
     if (grade) this.#gradedUntilMs[grade.name] = nowMs + GRADE_HOLD_MS;
     this.#report = report;
+  }
+
+  /** When the hub must have played all that can reach it, if nothing more is sent. */
+  surelySilentAtMs({ confirmed, inFlight }, nowMs) {
+    const unreportedMs = (confirmed - this.arrived) * FRAME_MS;
+    const heldMs = Math.min(KEPT_SOUND_MS, this.#report.bufferMs + unreportedMs + inFlight * FRAME_MS);
+    // If the mosque's link has stalled too, the hub takes what waits there for as long as it rides out a stall.
+    const arrivesByMs = unreportedMs > USUALLY_UNREPORTED_MS ? nowMs + STALL_TIMEOUT_MS : nowMs;
+    return arrivesByMs + heldMs + PLAY_OUT_MARGIN_MS;
   }
 
   /** Its part of the snapshot. */

@@ -13,8 +13,7 @@ const CHECK_EVERY_MS = 100;
 const GRACE_MS = 6000;
 /** How long a Stop that was tapped on air keeps trying to bring the last words through. */
 const STOP_PATIENCE_MS = 3000;
-/** Beyond the hub's buffer: the way there, and the sound card. */
-const PLAY_OUT_MARGIN_MS = 500;
+const STUCK_MS = 2000;
 
 /** It is no secret, since only the sign-in that began a broadcast can attach to it. Hermes has no `crypto`. */
 const newBroadcastId = () =>
@@ -130,7 +129,10 @@ export class Sender {
   get #cutLink() {
     if (!this.#hasBeenOnAir) return null;
     if (!this.#uplink.isAnswering) return 'phone';
-    return this.#isMosqueCutOff ? 'mosque' : null;
+    // After a Stop the server no longer says `broken`.
+    const areLastWordsStuck =
+      this.#ending && this.#unheardMs > 0 && this.#clock.now() - this.#reception.arrivedAtMs > STUCK_MS;
+    return this.#isMosqueCutOff || areLastWordsStuck ? 'mosque' : null;
   }
 
   get #unheardMs() {
@@ -160,8 +162,8 @@ export class Sender {
 
   #takeEnded({ reason, error, stoppedByName = null, droppedMs = 0 }) {
     const cause = this.#api.refusalFrom(error ?? { code: reason });
-    if (!this.#ending) return this.#end(cause, { stoppedByName, droppedMs });
-    if (reason === 'cannot_continue') return this.#endCutOff();
+    if (!this.#ending || stoppedByName) return this.#end(cause, { stoppedByName, droppedMs });
+    if (reason === 'cannot_continue' || (!error && this.#cutLink)) return this.#endCutOff();
     this.#end(this.#ending.problem ?? (error && this.#hasBeenOnAir ? cause : null), { droppedMs });
   }
 
@@ -185,8 +187,7 @@ export class Sender {
 
   /** The speaker is told that it has ended only once all that the hub may hold must have played. */
   #giveUpLink() {
-    const heldMs = this.#reception.report.bufferMs + this.#uplink.unconfirmedMs + PLAY_OUT_MARGIN_MS;
-    this.#ending.silentAtMs = this.#clock.now() + heldMs;
+    this.#ending.silentAtMs = this.#reception.surelySilentAtMs(this.#uplink.progress, this.#clock.now());
     this.#uplink.close();
   }
 

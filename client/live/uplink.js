@@ -24,6 +24,7 @@ export class Uplink {
   #sockets = [];
   #dialledAtMs;
   #hasBegun = false;
+  #confirmed = 0;
   /** Every hub has the frames before this. On a central call the sender cannot know, so it stays 0. */
   #noLongerNeeded = 0;
   /** The quickest receipt since the last report. A lost packet delays only some, but a queue delays all. */
@@ -56,9 +57,12 @@ export class Uplink {
     return this.#hasBegun || this.#inState('waiting').length > 0;
   }
 
-  /** Sound that may have arrived with no word of it having come back. */
-  get unconfirmedMs() {
-    return Math.max(0, ...this.#sockets.map((socket) => socket.framesInFlight * FRAME_MS));
+  /** How many frames the server has confirmed, and how many more it may have. */
+  get progress() {
+    return {
+      confirmed: this.#confirmed,
+      inFlight: Math.max(0, ...this.#sockets.map((socket) => socket.framesInFlight)),
+    };
   }
 
   dial() {
@@ -155,8 +159,8 @@ export class Uplink {
 
   #takeReceipt(socket) {
     const lagMs = (this.#frames.total - socket.confirmed) * FRAME_MS;
-    const furthest = Math.max(...this.#sockets.map(({ confirmed }) => confirmed));
-    const leadMs = (furthest - socket.confirmed) * FRAME_MS;
+    this.#confirmed = Math.max(this.#confirmed, socket.confirmed);
+    const leadMs = (this.#confirmed - socket.confirmed) * FRAME_MS;
     this.#leastLagMs = Math.min(this.#leastLagMs, lagMs);
     // What helps a lossy link would choke a thin one.
     if (this.#pacer.pace.batch === 1) this.#loss.takeReceipt(socket, { lagMs, leadMs }, this.#clock.now());
