@@ -11,6 +11,8 @@ export const FRAME_SAMPLES = (SAMPLE_RATE * FRAME_MS) / 1000;
 
 export const samplesIn = (ms) => Math.round((ms * SAMPLE_RATE) / 1000);
 
+export const framesIn = (ms) => Math.round(ms / FRAME_MS);
+
 export const msOf = (sampleCount) => (sampleCount * 1000) / SAMPLE_RATE;
 
 /** Cuts buffers of any size into whole frames. Each frame is a new array that the caller may keep. */

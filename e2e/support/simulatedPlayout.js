@@ -1,4 +1,4 @@
-// The hub's real playout buffer and feeder, on a simulated sound card.
+// The hub's real live source and feeder, on a simulated sound card.
 import {
   FRAME_MS,
   FRAME_SAMPLES,
@@ -8,12 +8,14 @@ import {
   toWholeSamples,
 } from '../../core/audioFormat.js';
 import { Feeder } from '../../hub/audio/feeder.js';
-import { PauseDetector } from '../../hub/audio/live/pauseDetector.js';
-import { PlayoutBuffer } from '../../hub/audio/live/playoutBuffer.js';
 import { Output } from '../../hub/audio/outputs/output.js';
+import { LiveSource } from '../../hub/audio/sources/live.js';
 import { badLink } from './badLink.js';
+import { makeHall } from './hall.js';
 
 const TICK_MS = 20;
+
+const NO_CODEC = { encoder: { encodeFloat: (frame) => frame }, decoder: { decodeFloat: (frame) => frame } };
 
 /** Takes sound a period at a time, as a card does. */
 class SimulatedCard extends Output {
@@ -27,14 +29,18 @@ class SimulatedCard extends Output {
 
 /**
  * Speaks `sound` (16-bit, repeated to fill `seconds`) over a `link` (see badLink), from a microphone whose clock
- * runs `driftPpm` fast. Returns what was `heard` (unless `listen` is false) and, for each second of the
- * sound, `{ delayMs, bufferMs, concealedMs }`: from mouth to card, at the frame's arrival, and so far.
+ * runs `driftPpm` fast, and which may be in a `hall` (see makeHall) with the loudspeaker. Frames go as they are,
+ * unless a `codec` is given (see openCodec).
+ *
+ * Returns what was `heard` (unless `listen` is false), the hub's figures, and its `course`: for each second of the
+ * sound, the hub's report and the `delayMs` from mouth to card.
  */
-export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = true } = {}) {
+export function simulatePlayout(sound, options = {}) {
+  const { link, hall, codec = NO_CODEC, levelling = false, driftPpm = 0, seconds, listen = true } = options;
   const card = new SimulatedCard();
   const feeder = new Feeder(card, () => 1);
-  const buffer = new PlayoutBuffer(feeder);
-  const pauses = new PauseDetector();
+  const source = new LiveSource(codec.decoder, { source: { kind: 'live' }, levelling, feeders: new Set([feeder]) });
+  const room = hall && makeHall(hall);
   const arrivalOf = badLink(link);
   const soundFrames = Math.floor(sound.length / FRAME_SAMPLES);
   const played = [];
@@ -47,6 +53,8 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
       card.nowMs = tickAtMs;
       const samples = card.collect();
       if (listen) played.push(Buffer.from(toWholeSamples(samples).buffer));
+      room?.play(samples);
+      source.tick(samples, feeder);
       feeder.feed();
     }
     card.nowMs = timeMs;
@@ -54,26 +62,20 @@ export function simulatePlayout(sound, { link, driftPpm = 0, seconds, listen = t
 
   feeder.begin();
   const frameCount = seconds ? (seconds * 1000) / FRAME_MS : soundFrames;
-  for (let frame = 1; frame <= frameCount; frame++) {
-    const sentAtMs = (frame * FRAME_MS) / (1 + driftPpm / 1e6);
-    const at = ((frame - 1) % soundFrames) * FRAME_SAMPLES;
+  for (let count = 1; count <= frameCount; count++) {
+    const sentAtMs = (count * FRAME_MS) / (1 + driftPpm / 1e6);
+    const at = ((count - 1) % soundFrames) * FRAME_SAMPLES;
+    const frame = toFloatSamples(sound.subarray(at, at + FRAME_SAMPLES));
     runUntil(arrivalOf(sentAtMs));
-    const block = toFloatSamples(sound.subarray(at, at + FRAME_SAMPLES));
-    buffer.push(block, pauses.kindOf(block));
+    room?.addEcho(frame);
+    source.push(codec.encoder.encodeFloat(frame));
     mostLead = Math.max(mostLead, feeder.lead);
-    if ((frame * FRAME_MS) % 1000 > 0) continue;
-    const delayMs = msOf(card.position() + feeder.lead) - sentAtMs;
-    course.push({ delayMs, bufferMs: msOf(feeder.lead), concealedMs: msOf(feeder.gapSamples) });
+    if ((count * FRAME_MS) % 1000 > 0) continue;
+    course.push({ delayMs: msOf(card.position() + feeder.lead) - sentAtMs, ...source.report(feeder) });
   }
   feeder.finish();
   while (!feeder.hasEnded) runUntil(tickAtMs);
 
   const heard = new Int16Array(new Uint8Array(Buffer.concat(played)).buffer);
-  return {
-    heard,
-    course,
-    mostBufferMs: msOf(mostLead),
-    concealedMs: msOf(feeder.gapSamples),
-    droppedMs: msOf(feeder.droppedSamples),
-  };
+  return { heard, course, mostBufferMs: msOf(mostLead), ...source.figures(feeder) };
 }

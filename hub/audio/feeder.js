@@ -55,6 +55,10 @@ export class Feeder {
     return this.#queue.length + (this.#head === null ? 0 : this.#head - this.output.position());
   }
 
+  get volume() {
+    return this.#volume.wanted();
+  }
+
   get soundedSamples() {
     if (this.startsAt === null) return 0;
     // A gap that is still open is not sound.

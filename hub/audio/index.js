@@ -52,7 +52,7 @@ export async function openAudio({ outputs, logger = NO_LOGGER }) {
    * - `{ kind: 'test' }`, the chime, or `{ kind: 'code', system, digits }`
    */
   function prepare(request) {
-    const sound = remoteSound(runningPlayout(), { outputs: [request.output], ...request }, logger);
+    const sound = remoteSound(runningPlayout(), request, logger);
     sounds.add(sound);
     sound.done.then(() => sounds.delete(sound));
     return sound;

@@ -3,13 +3,13 @@ import { Feeder } from './feeder.js';
 import { openChime } from './sources/chime.js';
 import { openCode } from './sources/code.js';
 import { openFile } from './sources/file.js';
-import { openLive } from './sources/live.js';
+import { LiveSource } from './sources/live.js';
 
 /**
  * A source adds its samples to each of `feeders`, a set that loses the feeder of an output that is lost.
- * It may have `push(packet)`, `jump()`, `tick(played)`, `report(feeder)`, `figures(feeder)` and `close()`.
+ * It may have `push(packet)`, `jump()`, `tick(played, feeder)`, `report(feeder)`, `figures(feeder)` and `close()`.
  */
-const SOURCES = { live: openLive, stream: openLive, file: openFile, test: openChime, code: openCode };
+const SOURCES = { live: LiveSource.open, stream: LiveSource.open, file: openFile, test: openChime, code: openCode };
 
 const REPORT_SAMPLES = samplesIn(200);
 
@@ -83,7 +83,7 @@ export class Sound {
     if (!this.#source || this.#isOver) return;
     const played = playedBy[this.#main.name];
     const feeders = [...this.#feeders];
-    this.#source.tick?.(played);
+    this.#source.tick?.(played, this.#main.feeder);
     for (const feeder of feeders) feeder.feed();
     if (!this.#isSounding && this.#main.feeder.soundedSamples > 0) {
       this.#isSounding = true;

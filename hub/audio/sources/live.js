@@ -1,36 +1,49 @@
 import { createDecoder } from 'libopus-wasm';
-import { FRAME_MS, FRAME_SAMPLES, msOf, SAMPLE_RATE } from '../../../core/audioFormat.js';
+import { FRAME_MS, FRAME_SAMPLES, framesIn, msOf, SAMPLE_RATE } from '../../../core/audioFormat.js';
 import { PauseDetector } from '../live/pauseDetector.js';
 import { PlayoutBuffer } from '../live/playoutBuffer.js';
+import { VoiceChain } from '../voice/voiceChain.js';
 
 /** A sender whose packets are all corrupt for this long is not sending Opus. */
-const MOST_CORRUPT_IN_A_ROW = 3000 / FRAME_MS;
+const MOST_CORRUPT_IN_A_ROW = framesIn(3000);
 
 /** Opus packets as they arrive. They are decoded once; each output has a buffer, since each card has its own clock. */
-class LiveSource {
+export class LiveSource {
   #opus;
   #feeders;
   #bufferOf;
   #onFailure;
+  #voice;
   #pauses = new PauseDetector();
   #voicedSamples = 0;
   #packets = { all: 0, corrupt: 0, corruptInARow: 0 };
 
-  constructor(opus, { feeders, onFailure }) {
+  static async open(options) {
+    return new LiveSource(await createDecoder({ sampleRate: SAMPLE_RATE, channels: 1 }), options);
+  }
+
+  constructor(opus, { source, levelling, feeders, onFailure }) {
     this.#opus = opus;
     this.#feeders = feeders;
     this.#bufferOf = new Map([...feeders].map((feeder) => [feeder, new PlayoutBuffer(feeder)]));
     this.#onFailure = onFailure;
+    this.#voice = source.kind === 'live' ? new VoiceChain(levelling) : null;
   }
 
   push(packet) {
     const samples = this.#decode(packet);
     for (let at = 0; at < samples.length; at += FRAME_SAMPLES) {
-      const block = samples.subarray(at, at + FRAME_SAMPLES);
-      const kind = this.#pauses.kindOf(block);
-      if (kind === 'voice') this.#voicedSamples += block.length;
+      const frame = samples.subarray(at, at + FRAME_SAMPLES);
+      // Before any gain, which would hide the level of the room.
+      const kind = this.#pauses.kindOf(frame);
+      if (this.#pauses.isSpeaking) this.#voicedSamples += frame.length;
+      const block = this.#voice?.apply(frame, this.#pauses) ?? frame;
       for (const feeder of this.#feeders) this.#bufferOf.get(feeder).push(block, kind);
     }
+  }
+
+  tick(played, feeder) {
+    this.#voice?.notePlayed(played, feeder);
   }
 
   jump() {
@@ -78,8 +91,4 @@ class LiveSource {
     this.#onFailure('bad_frame', new Error('The packets are not Opus'));
     for (const feeder of this.#feeders) feeder.finish();
   }
-}
-
-export async function openLive(options) {
-  return new LiveSource(await createDecoder({ sampleRate: SAMPLE_RATE, channels: 1 }), options);
 }

@@ -1,7 +1,7 @@
 import { peakOf, samplesIn } from '../../../core/audioFormat.js';
 
-/** -1 dBFS: leaves the converter room for peaks that fall between samples. */
-export const CEILING = 0.89;
+/** -1.5 dBFS, so that peaks that fall between samples stay under -1 dBFS too. */
+export const CEILING = 0.84;
 
 /** The gain comes down over this long ahead of a peak. */
 const ATTACK_STEP = 1 / samplesIn(2);

@@ -5,17 +5,16 @@ const STEP = 1 / samplesIn(200);
 
 /** Follows a volume that may change at any moment. It comes after the limiter, so it also sets the highest peak. */
 export class Volume {
-  #wanted;
   #gain = null;
 
   /** `wanted()` gives the volume, from 0 to 1. */
   constructor(wanted) {
-    this.#wanted = wanted;
+    this.wanted = wanted;
   }
 
   /** Scales the block in place. */
   apply(block) {
-    const wanted = this.#wanted();
+    const wanted = this.wanted();
     let gain = this.#gain ?? wanted;
     for (let index = 0; index < block.length; index++) {
       if (gain !== wanted) gain = Math.max(gain - STEP, Math.min(gain + STEP, wanted));
