@@ -1,8 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 
-/** Low among real-time priorities. The service files allow exactly this. */
-const REAL_TIME_PRIORITY = 5;
+/** Low among real-time priorities, and the most that the service files allow. */
+export const CARD_PRIORITY = 5;
+
+/** Below the thread that feeds a card, which would otherwise wait its turn behind a decoder for up to 100 ms. */
+const REAL_TIME_PRIORITY = CARD_PRIORITY - 1;
 
 /**
  * Puts the main thread, which carries live sound, ahead of other programs. On a busy machine a normal thread

@@ -55,6 +55,12 @@ test('a card that is missing or busy is refused, and its twin does not take its 
   assert.deepEqual([peak(cards[0].read()), peak(cards[1].read())], [0, 0]);
 });
 
+test('a device that swallows sound at any speed is refused', async (t) => {
+  const audio = await open(t, 'null');
+  assert.equal((await play(audio, CHIME)).failure, 'output_lost');
+  assert.ok(audio.warnings.some(({ cause }) => /real time/.test(cause)));
+});
+
 test('a card that takes another format plays under its hw: name too', async (t) => {
   const [card] = plugIn(t, ['Studio']);
   assert.equal((await play(await open(t, 'hw:CARD=Studio,DEV=0'), BEEP)).failure, null);

@@ -28,6 +28,14 @@ const alsa = {
   freeHints: library.func('int snd_device_name_free_hint(void *hints)'),
 };
 
+const SCHED_RR = 2;
+const setScheduler = koffi
+  .load('libc.so.6')
+  .func('int sched_setscheduler(int id, int policy, int *priority)');
+
+/** For the calling thread alone. Does nothing where the account may not. */
+export const setRealTimePriority = (priority) => setScheduler(0, SCHED_RR, [priority]);
+
 /** The card played all that it had, and stays stopped until it is prepared again. */
 export class Underrun extends Error {}
 
