@@ -144,7 +144,7 @@ function restartHubAt(machine, nowMs) {
 
 test(
   'a server and a hub, installed by their setup commands',
-  { skip: !canBootMachine() && 'needs root' },
+  { skip: !canBootMachine() && 'needs root, systemd, control groups and overlay mounts' },
   async (t) => {
     const machine = await prepareMachine(t);
     const pairingCode = await setUpHub(machine, await setUpServer(machine));

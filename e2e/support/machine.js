@@ -17,8 +17,19 @@ const PATH = '/srv/test/prefix/bin:/opt/node:/usr/sbin:/usr/bin:/sbin:/bin';
 
 const findControlGroups = () => /^\S+ (\S+) cgroup2 rw/m.exec(readFileSync('/proc/mounts', 'utf8'))?.[1];
 
-export const canBootMachine = () =>
-  spawnSync('unshare', [...NAMESPACES, '--fork', 'true']).status === 0 && Boolean(findControlGroups());
+/** A container often has the namespaces, but no systemd, or no file system that can hold an overlay. */
+const TRY_THE_PARTS = `test -x /lib/systemd/systemd && test -w "$0" && mkdir root changes work &&
+  mount -t overlay overlay -o lowerdir=/,upperdir=changes,workdir=work root &&
+  test -x root/lib/systemd/systemd && mount -t proc proc root/proc && mount -t cgroup2 cgroup2 root/sys`;
+
+export function canBootMachine() {
+  if (process.getuid?.() !== 0) return false;
+  const cwd = mkdtempSync(join(tmpdir(), 'mosque-machine-'));
+  const trial = [...NAMESPACES, '--fork', 'sh', '-c', TRY_THE_PARTS, findControlGroups() ?? ''];
+  const { status } = spawnSync('unshare', trial, { cwd });
+  rmSync(cwd, { recursive: true });
+  return status === 0;
+}
 
 /** Inside it, its `dir` is /srv/test and the checkout /srv/checkout. */
 export async function bootMachine(t) {
