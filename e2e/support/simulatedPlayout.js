@@ -11,7 +11,7 @@ import { Feeder } from '../../hub/audio/feeder.js';
 import { Output } from '../../hub/audio/outputs/output.js';
 import { LiveSource } from '../../hub/audio/sources/live.js';
 import { badLink } from './badLink.js';
-import { makeHall } from './hall.js';
+import { Hall } from './hall.js';
 
 const TICK_MS = 20;
 
@@ -29,7 +29,7 @@ class SimulatedCard extends Output {
 
 /**
  * Speaks `sound` (16-bit, repeated to fill `seconds`) over a `link` (see badLink), from a microphone whose clock
- * runs `driftPpm` fast, and which may be in a `hall` (see makeHall) with the loudspeaker. Frames go as they are,
+ * runs `driftPpm` fast, and which may be in a `hall` (see Hall) with the loudspeaker. Frames go as they are,
  * unless a `codec` is given (see openCodec).
  *
  * Returns what was `heard` (unless `listen` is false), the hub's figures, and its `course`: for each second of the
@@ -39,8 +39,12 @@ export function simulatePlayout(sound, options = {}) {
   const { link, hall, codec = NO_CODEC, levelling = false, driftPpm = 0, seconds, listen = true } = options;
   const card = new SimulatedCard();
   const feeder = new Feeder(card, () => 1);
-  const source = new LiveSource(codec.decoder, { source: { kind: 'live' }, levelling, feeders: new Set([feeder]) });
-  const room = hall && makeHall(hall);
+  const source = new LiveSource(codec.decoder, {
+    source: { kind: 'live' },
+    levelling,
+    feeders: new Set([feeder]),
+  });
+  const room = hall && new Hall(hall);
   const arrivalOf = badLink(link);
   const soundFrames = Math.floor(sound.length / FRAME_SAMPLES);
   const played = [];
@@ -77,5 +81,5 @@ export function simulatePlayout(sound, options = {}) {
   while (!feeder.hasEnded) runUntil(tickAtMs);
 
   const heard = new Int16Array(new Uint8Array(Buffer.concat(played)).buffer);
-  return { heard, course, mostBufferMs: msOf(mostLead), ...source.figures(feeder) };
+  return { heard, course, howlMs: room?.howlMs, mostBufferMs: msOf(mostLead), ...source.figures(feeder) };
 }

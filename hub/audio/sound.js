@@ -9,7 +9,13 @@ import { LiveSource } from './sources/live.js';
  * A source adds its samples to each of `feeders`, a set that loses the feeder of an output that is lost.
  * It may have `push(packet)`, `jump()`, `tick(played, feeder)`, `report(feeder)`, `figures(feeder)` and `close()`.
  */
-const SOURCES = { live: LiveSource.open, stream: LiveSource.open, file: openFile, test: openChime, code: openCode };
+const SOURCES = {
+  live: LiveSource.open,
+  stream: LiveSource.open,
+  file: openFile,
+  test: openChime,
+  code: openCode,
+};
 
 const REPORT_SAMPLES = samplesIn(200);
 

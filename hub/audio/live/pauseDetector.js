@@ -64,7 +64,8 @@ export class PauseDetector {
     const { floor, voice } = this.#whole;
     const isPitched = this.#isPitched();
     this.#vowelSamples = isPitched && power > floor * NEAR_FLOOR ? this.#vowelSamples + block.length : 0;
-    this.#samplesSinceVowel = this.#vowelSamples >= VOWEL_SAMPLES ? 0 : this.#samplesSinceVowel + block.length;
+    this.#samplesSinceVowel =
+      this.#vowelSamples >= VOWEL_SAMPLES ? 0 : this.#samplesSinceVowel + block.length;
     if (power <= voice * INAUDIBLE) return 'silence';
 
     const hisses = hiss > this.#hiss.floor * NEAR_FLOOR && hiss > voice * INAUDIBLE;

@@ -52,7 +52,12 @@ export class LiveSource {
 
   report(feeder) {
     const voicedMs = Math.round(msOf(this.#voicedSamples));
-    return { warnings: [], voicedMs, ...this.#bufferOf.get(feeder).state, ...this.#losses(feeder) };
+    return {
+      warnings: this.#voice?.warnings ?? [],
+      voicedMs,
+      ...this.#bufferOf.get(feeder).state,
+      ...this.#losses(feeder),
+    };
   }
 
   figures(feeder) {

@@ -86,7 +86,10 @@ export class EchoFinder {
     for (let at = Math.max(0, this.#placeOf(fromOffset)); at <= last; at++) {
       if (Math.abs(this.#matches[2 * at]) > best) best = Math.abs(this.#matches[2 * (bestAt = at)]);
     }
-    return { offset: (bestAt + this.#played.count - this.#heard.count) * STEP, strength: best * Math.sqrt(KEPT) };
+    return {
+      offset: (bestAt + this.#played.count - this.#heard.count) * STEP,
+      strength: best * Math.sqrt(KEPT),
+    };
   }
 
   lagSamplesAt(offset) {
@@ -97,10 +100,14 @@ export class EchoFinder {
   bandsAt(offset) {
     const echo = this.#echo.of(this.#heard.samples, LATEST);
     const cause = this.#cause.of(this.#played.samples, this.#placeOf(offset));
-    const logRatios = BAND_STARTS.map((start) => meanOfBand(start, (bin) => Math.log(echo.powerAt(bin) / cause.powerAt(bin))));
+    const logRatios = BAND_STARTS.map((start) =>
+      meanOfBand(start, (bin) => Math.log(echo.powerAt(bin) / cause.powerAt(bin))),
+    );
     const { parts } = echo.keepPhaseAgainst(cause);
     return BAND_STARTS.map((start, band) => {
-      const agreement = Math.hypot(...[0, 1].map((part) => meanOfBand(start, (bin) => parts[2 * bin + part])));
+      const agreement = Math.hypot(
+        ...[0, 1].map((part) => meanOfBand(start, (bin) => parts[2 * bin + part])),
+      );
       // How the correlation of two noises follows from the agreement of their phases, to within a hundredth.
       const clarity = agreement * (1.27 - 0.27 * agreement ** 2);
       return { clarity, coupling: clarity * Math.exp(logRatios[band] / 2) };
@@ -115,7 +122,8 @@ export class EchoFinder {
       whole += latest.powerAt(bin);
       if (latest.powerAt(bin) > latest.powerAt(top)) top = bin;
     }
-    for (let bin = Math.max(0, top - TONE_BINS); bin < Math.min(latest.binCount, top + TONE_BINS); bin++) tone += latest.powerAt(bin);
+    for (let bin = Math.max(0, top - TONE_BINS); bin < Math.min(latest.binCount, top + TONE_BINS); bin++)
+      tone += latest.powerAt(bin);
     return tone / whole;
   }
 

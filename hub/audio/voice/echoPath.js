@@ -56,7 +56,10 @@ export class EchoPath {
 
   /** Takes in the finder's latest look. */
   follow() {
-    const { offset, strength } = this.#finder.bestMatch(this.offset - WANDER_SAMPLES, this.offset + WANDER_SAMPLES);
+    const { offset, strength } = this.#finder.bestMatch(
+      this.offset - WANDER_SAMPLES,
+      this.offset + WANDER_SAMPLES,
+    );
     this.strength = strength;
     this.evidence = this.evidence * FADING + Math.min(MOST_STRENGTH, strength);
     if (!this.isHeard) return;
@@ -68,7 +71,9 @@ export class EchoPath {
 
   /** The most gain from the microphone to the output at which this path does not ring. */
   get safeGain() {
-    const couplings = this.#bandsByLook[0].map((_, band) => median(this.#bandsByLook.map((bands) => bands[band].coupling)));
+    const couplings = this.#bandsByLook[0].map((_, band) =>
+      median(this.#bandsByLook.map((bands) => bands[band].coupling)),
+    );
     return Math.max(SAFE_WHEN_BLURRED, SAFE_WHEN_CLEAR * this.#bestClarity ** 4) / Math.max(...couplings);
   }
 }

@@ -94,7 +94,8 @@ export class HowlGuard {
   #followPaths() {
     const { offset } = this.#finder.bestMatch();
     const paths = this.#paths;
-    if (!paths.some((path) => path.isNear(offset))) paths.splice(MOST_PATHS - 1, 1, new EchoPath(this.#finder, offset));
+    if (!paths.some((path) => path.isNear(offset)))
+      paths.splice(MOST_PATHS - 1, 1, new EchoPath(this.#finder, offset));
     for (const path of paths) path.follow();
     paths.sort((one, other) => other.evidence - one.evidence);
   }
@@ -124,7 +125,10 @@ export class HowlGuard {
     for (let look = 0; look < VERDICT_LOOKS && sureLooks < SURE_LOOKS; look++) {
       yield;
       // The drift corrector may have undone half of the shift.
-      const shifted = this.#finder.bestMatch(path.offset - 1.5 * TEST_SHIFT_SAMPLES, path.offset - 0.5 * TEST_SHIFT_SAMPLES);
+      const shifted = this.#finder.bestMatch(
+        path.offset - 1.5 * TEST_SHIFT_SAMPLES,
+        path.offset - 0.5 * TEST_SHIFT_SAMPLES,
+      );
       if (path.isHeard && path.strength > shifted.strength * SURE_RATIO) sureLooks += 1;
     }
     path.isPinned = false;
@@ -144,7 +148,8 @@ export class HowlGuard {
       if (looks !== SCREAM_LOOKS) continue;
       this.log?.('s');
       // The limiter is holding the gain round the loop at just 1, unless a clipping microphone hides more.
-      this.#duckedGain = Math.sqrt(SCREAM_POWER / power) * amplitudeOf(SCREAM_CUT_DB * (power > CLIPPED_POWER ? 2 : 1));
+      this.#duckedGain =
+        Math.sqrt(SCREAM_POWER / power) * amplitudeOf(SCREAM_CUT_DB * (power > CLIPPED_POWER ? 2 : 1));
       let hasFallen = false;
       for (let left = looksIn(lead + LONGEST_LOOP_SAMPLES); left > 0 && !hasFallen; left--) {
         hasFallen = (yield).power < power * powerOf(SCREAM_CUT_DB / 2);

@@ -62,7 +62,8 @@ export class Leveller {
     const lufs = decibelsOf(this.#meanPower) + LUFS_OFFSET;
     const changeDb = gainDbFor(lufs) - this.#gainDb;
     this.#gainDb += changeDb / (changeDb < 0 ? GLIDE_DOWN_FRAMES : GLIDE_UP_FRAMES);
-    this.isTooQuiet = this.#voiceFrames > SURE_FRAMES && lufs < (this.isTooQuiet ? LOUD_ENOUGH_LUFS : TOO_QUIET_LUFS);
+    this.isTooQuiet =
+      this.#voiceFrames > SURE_FRAMES && lufs < (this.isTooQuiet ? LOUD_ENOUGH_LUFS : TOO_QUIET_LUFS);
   }
 
   #noticeSofterVoice(power) {

@@ -22,7 +22,8 @@ export class Spectrum {
 
   /** Takes the samples that begin at `start`. */
   of(samples, start) {
-    for (let at = 0; at < this.#window.length; at++) this.#windowed[at] = samples[start + at] * this.#window[at];
+    for (let at = 0; at < this.#window.length; at++)
+      this.#windowed[at] = samples[start + at] * this.#window[at];
     this.#fft.realTransform(this.parts, this.#windowed);
     return this;
   }
