@@ -108,7 +108,7 @@ it('walks through every prayer once when asked for the next', () => {
   });
 });
 
-it("delays Makkah's Isha on the nights that the platform's own Umm al-Qura calendar calls Ramadan", () => {
+it("delays Makkah's Isha on the dates that the platform's own Umm al-Qura calendar calls Ramadan", () => {
   const hijriMonth = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', {
     month: 'numeric',
     timeZone: 'UTC',
@@ -116,10 +116,10 @@ it("delays Makkah's Isha on the nights that the platform's own Umm al-Qura calen
   const makkah = { lat: 21.427, lng: 39.829, timezone: 'Asia/Riyadh', calcMethod: 'Makkah' };
   // Further ahead, published Umm al-Qura tables differ from one another by a day here and there.
   for (const day of computeDays(makkah, '2020-01-01', 3653)) {
-    const isRamadanNight = hijriMonth.format(Date.parse(addDays(day.date, 1))) === '9';
+    const isRamadan = hijriMonth.format(Date.parse(day.date)) === '9';
     assert.equal(
       (Date.parse(day.isha) - Date.parse(day.maghrib)) / MINUTE_MS,
-      isRamadanNight ? 120 : 90,
+      isRamadan ? 120 : 90,
       day.date,
     );
   }
