@@ -29,7 +29,7 @@ export default fastifyPlugin(async (app, options) => {
   const cluster = new Cluster(app.redis, logger);
   const hubs = new Switchboard({ db, cluster, storeLog, limits, now, logger });
   const live = new Relays({ db, cluster, hubs, recordingsDir, limits, now, logger });
-  const closeAudiences = serveAudiences(cluster, hubs.links);
+  const closeAudiences = serveAudiences(cluster, hubs.links, limits.writesPerFrame);
   app.decorate('hubs', hubs);
   app.decorate('live', live);
   app.addHook('onReady', () => cluster.start());

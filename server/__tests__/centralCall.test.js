@@ -4,34 +4,17 @@ import { createDecoder } from 'libopus-wasm';
 import { peakOf } from '../../core/audioFormat.js';
 import { readFrames } from '../../core/protocol/frames.js';
 import { waitFor } from '../../e2e/support/wait.js';
+import { leaveCentre } from '../central/store.js';
+import { Course } from '../live/course.js';
+import { Roll } from '../live/roll.js';
+import { findCall, saveCall } from '../live/store.js';
 import { upload, wav } from './support/audio.js';
 import { times } from './support/records.js';
 import { ok } from './support/server.js';
 import { range, speakUntilHeard, startFrontAndBack, stop } from './support/twoServers.js';
 
-const { front, back, newMosque } = await startFrontAndBack({ limitScale: 10 });
+const { front, back, newMosque, newTown } = await startFrontAndBack({ limitScale: 10 });
 const CALL = { broadcastId: 'call', to: 'all' };
-
-async function newTown(followerCount) {
-  const centre = await newMosque();
-  const { code } = await ok(front.call(centre.admin, 'POST', `${centre.path}/follow-code`, {}));
-  const followers = await times(followerCount, async () => {
-    const follower = await newMosque();
-    await ok(front.call(follower.admin, 'PUT', `${follower.path}/centre`, { code }));
-    return follower;
-  });
-  const readCall = (id = 'call', who = centre.admin) => back.call(who, 'GET', `${centre.path}/calls/${id}`);
-
-  /** Each mosque's state and cause, the centre's first. */
-  async function outcomes(id) {
-    const { mosques } = await ok(readCall(id));
-    return [centre, ...followers].map(({ id }) => {
-      const { state, cause } = mosques.find((mosque) => mosque.id === id) ?? {};
-      return cause ?? state;
-    });
-  }
-  return { centre, followers, readCall, outcomes };
-}
 
 async function goOffline(mosque) {
   await mosque.air.link.close();
@@ -100,26 +83,34 @@ describe('a call to followers', { concurrency: true }, () => {
     assert.ok(later.air.sounded[0] >= 1050);
   });
 
-  test("goes on after the sender's reset, wherever it had not been stopped", async () => {
-    const {
-      centre,
-      followers: [well, stopping, offline],
-      outcomes,
-    } = await newTown(3);
-    await goOffline(offline);
+  test("goes on after the sender's reset, wherever it had not been stopped or refused", async () => {
+    const { centre, followers, outcomes } = await newTown(5);
+    const [well, stopping, late, busy, offline] = followers;
+    const [own] = await Promise.all([busy.goLive(), goOffline(late), goOffline(offline)]);
     const sender = await centre.goLive(centre.admin, CALL);
     await speakUntilHeard(sender, well, stopping);
     stopping.air.end('call', 'stopped', null, 'Their imam');
     await sender.close();
     await well.hub.next('liveLost');
-    await offline.reconnect();
+    await waitFor(
+      'the save',
+      async () => (await findCall(back.db, centre.id, 'call')).mosques[0].cause === 'sender_lost',
+    );
+    await Promise.all([late.reconnect(), stop(own)]);
     const again = await centre.goLive(centre.admin, { ...CALL, resume: true }, back);
     again.sendRange(0, sender.nextSequence + 100);
-    await speakUntilHeard(again, centre, well, offline);
+    await speakUntilHeard(again, centre, well, late);
     await stop(again);
-    for (const { air } of [centre, well, offline])
-      assert.deepEqual(air.sounded, range(0, again.nextSequence));
-    assert.deepEqual(await outcomes(), ['sounded', 'sounded', 'stopped', 'sounded']);
+    for (const { air } of [centre, well, late]) assert.deepEqual(air.sounded, range(0, again.nextSequence));
+    assert.deepEqual(busy.hub.frames, []);
+    assert.deepEqual(await outcomes(), [
+      'sounded',
+      'sounded',
+      'stopped',
+      'sounded',
+      'busy',
+      'hub_unreachable',
+    ]);
   });
 
   test("needs the centre's hub to start, outlasts its failure, and ends with its Stop", async () => {
@@ -214,17 +205,18 @@ describe('a call to followers', { concurrency: true }, () => {
   test('stops at a mosque whose link either side ends, and never reaches it again', async () => {
     const {
       centre,
-      followers: [removed, leaving, staying],
+      followers: [removed, leaving, unannounced, staying],
       outcomes,
-    } = await newTown(3);
+    } = await newTown(4);
     const sender = await centre.goLive(centre.admin, CALL);
     await ok(back.call(centre.admin, 'DELETE', `${centre.path}/followers/${removed.id}`));
     await ok(back.call(leaving.admin, 'DELETE', `${leaving.path}/centre`));
-    for (const { hub } of [removed, leaving])
+    await leaveCentre(back.db, unannounced.id);
+    for (const { hub } of [removed, leaving, unannounced])
       assert.equal((await hub.next('liveLost')).cause, 'centre_unlinked');
     await speakUntilHeard(sender, staying);
     await stop(sender);
-    assert.deepEqual(await outcomes(), ['sounded', 'centre_unlinked', 'centre_unlinked', 'sounded']);
+    assert.deepEqual(await outcomes(), ['sounded', ...Array(3).fill('centre_unlinked'), 'sounded']);
 
     await speakUntilHeard(await centre.goLive(centre.admin, { ...CALL, broadcastId: 'next' }), centre);
     for (const { hub } of [removed, leaving])
@@ -267,4 +259,39 @@ describe('a call to followers', { concurrency: true }, () => {
     );
     assert.equal(fetched.status, 404);
   });
+
+  test('a large audience gets several frames to a message: the first together, and then in turns', async () => {
+    const crowded = await startFrontAndBack({ socketLimits: { writesPerFrame: 1 } });
+    const { centre, followers } = await crowded.newTown(3);
+    const sender = await centre.goLive(centre.admin, CALL);
+    sender.sendFrames(41);
+    await stop(sender);
+    const startsByHub = [centre, ...followers].map(({ hub, air }) => {
+      assert.deepEqual(air.sounded, range(0, 41));
+      return hub.frames.map((bytes) => readFrames(bytes).sequence);
+    });
+    assert.ok(startsByHub.every((starts) => starts[1] === 4 && starts.length < 20));
+    assert.deepEqual(startsByHub.map((starts) => starts[2]).sort(), [5, 6, 7, 8]);
+  });
+
+  test('a server that wakes from a freeze does not undo the outcomes of a finished call', async () => {
+    const { centre, outcomes } = await newTown(1);
+    await stop(await centre.goLive(centre.admin, CALL));
+    const saved = () => findCall(back.db, centre.id, 'call');
+    await waitFor('the save', async () => (await saved())?.mosques[0].state === 'sounded');
+    const mosques = (await saved()).mosques.map((mosque) => ({ ...mosque, state: 'failed' }));
+    await saveCall(back.db, { mosqueId: centre.id, broadcastId: 'call', atMs: Date.now() }, { mosques });
+    assert.equal((await saved()).mosques[0].state, 'sounded');
+    assert.deepEqual(await outcomes(), ['sounded', 'sounded']);
+  });
+});
+
+test("a resumed call takes no frames until the centre's hub has said whether it was stopped", () => {
+  const [own, follower] = ['own', 'follower'].map((id) => ({ id, hubId: id, isOnline: true }));
+  const roll = new Roll([own, follower], true);
+  const course = new Course(roll, { resume: true, continuable: true }, Infinity);
+  roll.note('server', { ...follower, state: 'sounding' });
+  assert.deepEqual([course.review(), course.standing], [null, null]);
+  roll.note('server', { ...own, state: 'ended', cause: 'stopped', error: null });
+  assert.deepEqual([course.review().ended.reason, course.standing], ['stopped', null]);
 });

@@ -26,6 +26,11 @@ export function listFollowers(db, centreId) {
     .execute();
 }
 
+export async function followerIdsOf(db, centreId) {
+  const rows = await db.selectFrom('mosques').select('id').where('centre_id', '=', centreId).execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Replaces any earlier code. It is stored only as a hash, so this is the one time that it can be shown. */
 export async function createFollowCode(trx, centreId, nowMs) {
   if ((await readLink(trx, centreId)).centre_id) throw new Refusal('follower_cannot_lead');

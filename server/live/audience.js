@@ -3,13 +3,11 @@ import { KeptFrames } from '../../core/protocol/keptFrames.js';
 import { Listener } from './listener.js';
 import { audiencesOn, EVERY_AUDIENCE, Presence, relaysOn, TICK_MS } from './servers.js';
 
-/** A write costs the same whatever it holds, so a larger audience gets more frames to a message, in turns. */
-const WRITES_PER_FRAME = 300;
 const MAX_BATCH = 10;
 const MAX_FRAMES_PER_MESSAGE = 100;
 
 /** Answers relays, on this server or another, for the hubs in `links`. Returns the function that stops. */
-export function serveAudiences(cluster, links) {
+export function serveAudiences(cluster, links, writesPerFrame) {
   const audiences = new Map();
   const tellRelay = (server, message) =>
     cluster.tell(relaysOn(server), { ...message, server: cluster.serverId });
@@ -28,7 +26,10 @@ export function serveAudiences(cluster, links) {
       const { key } = message;
       if (!audiences.has(key)) {
         const tellNews = (server, news) => tellRelay(server, { type: 'news', key, ...news });
-        audiences.set(key, new Audience({ links, tellNews, onClose: () => audiences.delete(key) }));
+        audiences.set(
+          key,
+          new Audience({ links, writesPerFrame, tellNews, onClose: () => audiences.delete(key) }),
+        );
       }
       audiences.get(key).call(message);
     },
@@ -46,6 +47,7 @@ export function serveAudiences(cluster, links) {
 class Audience {
   kept = new KeptFrames();
   #links;
+  #writesPerFrame;
   #tellNews;
   #onClose;
   #listeners = new Map();
@@ -58,8 +60,9 @@ class Audience {
   #hasNewFrames = false;
   #message = { sequence: -1, end: -1, bytes: null };
 
-  constructor({ links, tellNews, onClose }) {
+  constructor({ links, writesPerFrame, tellNews, onClose }) {
     this.#links = links;
+    this.#writesPerFrame = writesPerFrame;
     this.#tellNews = tellNews;
     this.#onClose = onClose;
   }
@@ -80,7 +83,7 @@ class Audience {
   push(frames) {
     if (!this.#keep(frames)) return;
     this.#hasNewFrames = true;
-    const batch = Math.min(MAX_BATCH, Math.ceil(this.#listeners.size / WRITES_PER_FRAME));
+    const batch = Math.min(MAX_BATCH, Math.ceil(this.#listeners.size / this.#writesPerFrame));
     for (const listener of this.#listeners.values()) listener.feed(batch, frames.packets.length);
   }
 

@@ -21,12 +21,13 @@ export class Calls {
     this.#logger = logger;
   }
 
-  /** It is saved at once as well as at its end, in case this server is killed. */
+  /** It is saved at once and when on air, as well as at its end, in case this server is killed. */
   follow(relay, caller, { broadcastId, recording }) {
     const { mosqueId, userId } = caller;
-    let running = true;
+    const { roll } = relay;
+    let closeCause = null;
     const services = {
-      read: () => ({ running, mosques: relay.roll.outcomes(running) }),
+      read: () => ({ running: !closeCause, mosques: roll.outcomes(closeCause) }),
       stop({ member, stoppedByName }) {
         if (!mayStop(member, { userId, userIsAdmin: isAdmin(caller) }))
           throw new Refusal('not_your_broadcast');
@@ -36,14 +37,16 @@ export class Calls {
     const addresses = [callAddress(mosqueId, broadcastId), callAddress(mosqueId)];
     const stopsListening = addresses.map((address) => this.#cluster.listen(address, services));
     const save = coalesce(async () => {
-      const call = { recordingId: recording?.id, mosques: relay.roll.outcomes(false) };
+      const mosques = roll.outcomes(closeCause ?? 'server_lost');
+      const call = { recordingId: recording?.id, mosques, leftIds: roll.leftIds };
       await saveCall(this.#db, { mosqueId, broadcastId, atMs: this.#now() }, call).catch((error) =>
         this.#logger.warn({ mosqueId, reason: error.message }, "A call's outcomes could not be saved"),
       );
     });
     save();
-    relay.once('close', async () => {
-      running = false;
+    relay.once('standing', save);
+    relay.once('close', async (cause) => {
+      closeCause = cause;
       const saved = save();
       this.#lastSaves.add(saved);
       await saved;

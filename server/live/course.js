@@ -83,6 +83,8 @@ export class Course {
     }
     if (this.#isGivenUp) return failedEnding(own.cause ?? 'connect_timeout');
 
+    // It may have been stopped at the centre meanwhile, and then no follower is to get another word.
+    if (this.#isResumed && own.state === 'invited' && this.#isAboutToResume) return null;
     if (hasStarted ? isSounding : this.#isReady) this.standing = 'onAir';
     else if (hasStarted && this.#isContinuable && !this.#isAboutToResume) this.standing = 'broken';
     return null;

@@ -67,13 +67,18 @@ export class Listener {
     }
   }
 
-  /** Sends what is new, unless waiting for `arrivedCount` more frames would not take it past `batch`. */
+  /**
+   * Sends what is new if `arrivedCount` more frames would take it past `batch`, or sooner to fall into its turn. The
+   * first message is always full, so that all hubs begin together and with enough to last until the next.
+   */
   feed(batch, arrivedCount) {
     if (this.#next === null) return;
     const size = Math.max(batch, this.#gauge.batch);
-    // A longer first message gives each hub its own turn from then on.
-    const dueAt = this.#next + size + (this.#isNumbered ? 0 : this.#turn % size);
-    if (this.#audience.kept.total + arrivedCount > dueAt) this.#sendFrames(MAX_UNCONFIRMED_FRAMES);
+    const { total } = this.#audience.kept;
+    const turns = Math.max(1, Math.floor(size / arrivedCount));
+    const isItsTurn = (Math.floor(total / arrivedCount) + this.#turn) % turns === 0;
+    if (total + arrivedCount > this.#next + size || (isItsTurn && this.#isNumbered))
+      this.#sendFrames(MAX_UNCONFIRMED_FRAMES);
   }
 
   flushBatch() {

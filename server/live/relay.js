@@ -14,7 +14,7 @@ const SENDER_PRESENT_MS = 1000;
  * each frame once to each server that holds some, and tells the senders how they stand.
  *
  * A sender has `hear(message)`, `dismiss()` and perhaps `dropIfDead()`. Emits `accepted` when the first hub takes the
- * broadcast, and `close`.
+ * broadcast, `standing` when it goes on air or breaks off, and `close` with the cause for any hub still sounding.
  */
 export class Relay extends EventEmitter {
   #plan;
@@ -101,7 +101,8 @@ export class Relay extends EventEmitter {
 
   /** Ends the call at the mosques that are not among `followerIds` any more. */
   keepFollowers(followerIds) {
-    this.#tellServers({ type: 'dismiss', hubIds: this.roll.keepFollowers(followerIds) });
+    const hubIds = this.roll.keepFollowers(followerIds);
+    if (hubIds.length > 0) this.#tellServers({ type: 'dismiss', hubIds });
   }
 
   /** Messages between servers may have been lost, so their hubs are called again. */
@@ -207,7 +208,10 @@ export class Relay extends EventEmitter {
       const { standing } = course;
       const ending = course.review();
       if (ending) this.#end(ending);
-      else if (course.standing !== standing) this.#tellSenders(this.#announcement());
+      else if (course.standing !== standing) {
+        this.#tellSenders(this.#announcement());
+        this.emit('standing');
+      }
     }
   }
 
@@ -238,7 +242,7 @@ export class Relay extends EventEmitter {
     clearInterval(this.#timer);
     this.#tellServers({ type: 'leave', cause });
     this.#isClosed = true;
-    this.emit('close');
+    this.emit('close', cause);
   }
 
   #tellSenders(message) {

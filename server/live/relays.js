@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { mayCallFollowers, mayCommand } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
 import { findSession } from '../accounts/sessions.js';
-import { listFollowers } from '../central/store.js';
+import { followerIdsOf, listFollowers } from '../central/store.js';
 import { coalesce } from '../coalesce.js';
 import { COMMAND_TIMEOUT_MS } from '../hubs/hubLink.js';
 import { deadlineOf } from '../hubs/switchboard.js';
@@ -125,10 +125,11 @@ export class Relays {
     if (!args.resume && !reach.mosques[0].isOnline) throw new Refusal('hub_unreachable');
     if (!args.resume) deadlineOf(arrivedAtMs);
 
-    const { mosques, centre } = reach;
+    const { mosques, centre, earlier } = reach;
     const audience = mosques.length - 1 || null;
     const plan = { ...args, key, userId: member.userId, ownHubId: mosques[0].hubId, audience, centre };
     const roll = new Roll(mosques, args.resume);
+    if (earlier) roll.inherit(earlier);
     const relay = new Relay({ plan, roll, cluster: this.#cluster, startedAtMs: arrivedAtMs });
     const checkAccess = coalesce(() => this.#checkAccess(relay, request));
     // Broadcasts that began together must not all be checked in the same instant.
@@ -142,7 +143,7 @@ export class Relays {
     return relay;
   }
 
-  /** The mosques that are to hear it, the member's own first, and the name that followers know it by. */
+  /** The mosques that are to hear it, the member's own first, the name that followers know it by, and its past. */
   async #reachOf({ member, to, args }) {
     const { userName, ...own } = await findCaller(this.#db, member);
     const chosen = new Set(Array.isArray(to) ? [own.id, ...to] : []);
@@ -154,33 +155,28 @@ export class Relays {
     return {
       mosques: mosques.map((mosque) => ({ ...mosque, isOnline: online.has(mosque.hubId) })),
       centre: { id: own.id, name: own.name, userName },
+      earlier: to && args.resume ? await findCall(this.#db, own.id, args.broadcastId) : null,
     };
   }
 
   /** News only says what to read again from the database, so hearing it twice or late does no harm. */
   async #checkAccessOf({ userId, mosqueId }) {
-    for (const { relay, member, checkAccess } of [...this.#running.values()]) {
+    for (const { member, checkAccess } of [...this.#running.values()])
       if (member.userId === userId || member.mosqueId === mosqueId) await checkAccess();
-      if (member.mosqueId === mosqueId && relay.roll.size > 1) await this.#checkFollowers(relay, mosqueId);
-    }
   }
 
-  /** Ends the broadcast if its sender has signed out or lost the permission. A database that is away ends nothing. */
+  /**
+   * Ends the broadcast if its sender has signed out or lost the permission, and at any mosque that has stopped
+   * following. A database that is away ends nothing.
+   */
   async #checkAccess(relay, { member: { mosqueId, userId }, token, to, args: { recording } }) {
     try {
       const isSignedIn = recording || (await findSession(this.#db, token, this.#now()));
       const member = isSignedIn ? await findMember(this.#db, mosqueId, userId) : null;
       if (!mayStart(member, { to, recording })) relay.fail('permission_withdrawn');
+      else if (relay.roll.size > 1) relay.keepFollowers(await followerIdsOf(this.#db, mosqueId));
     } catch (error) {
-      this.#logger.warn({ reason: error.message }, "A sender's permission could not be read");
-    }
-  }
-
-  async #checkFollowers(relay, centreId) {
-    try {
-      relay.keepFollowers(new Set((await listFollowers(this.#db, centreId)).map(({ id }) => id)));
-    } catch (error) {
-      this.#logger.warn({ reason: error.message }, "A centre's followers could not be read");
+      this.#logger.warn({ reason: error.message }, "A broadcast's permissions could not be read");
     }
   }
 }

@@ -93,11 +93,31 @@ export class Roll {
     for (const entry of this.#entries.values()) if (entry.state === 'invited') entry.state = 'away';
   }
 
-  /** The `mosques` of the API's Call. */
-  outcomes(isRunning) {
-    return Array.from(this.#entries.values(), ({ id, name, droppedMs, ...entry }) => {
-      return { id, name, ...outcomeOf(entry, isRunning), droppedMs };
+  /** The `mosques` of the API's Call. With `closeCause`, those still on air have been cut off by it. */
+  outcomes(closeCause = null) {
+    return Array.from(this.#entries.values(), (entry) => {
+      const { id, name, droppedMs } = entry;
+      return { id, name, ...outcomeOf(entry, closeCause), droppedMs };
     });
+  }
+
+  /** The followers that have left the call for good. */
+  get leftIds() {
+    const hasLeft = (entry) => entry !== this.own && entry.state === 'ended' && !entry.isWhole;
+    return [...this.#entries.values()].filter(hasLeft).map(({ id }) => id);
+  }
+
+  /**
+   * Takes over from what an earlier relay saved. A follower that was busy with its own adhan must not be given the
+   * rest of the centre's, and one that never answered is not to be blamed on the break.
+   */
+  inherit({ mosques, leftIds }) {
+    const [earlier, left] = [new Map(mosques.map((mosque) => [mosque.id, mosque])), new Set(leftIds)];
+    for (const entry of this.#entries.values()) {
+      const { cause, droppedMs } = earlier.get(entry.id) ?? {};
+      if (left.has(entry.id)) Object.assign(entry, { state: 'ended', cause, droppedMs });
+      else if (cause === 'hub_unreachable') entry.cause = cause;
+    }
   }
 
   /** While it reconnects, the cause is still that of the break. */
@@ -113,14 +133,14 @@ export class Roll {
 
   /** A follower that does not know the call, or no longer does, joins it as a newcomer. */
   #admitAfresh(entry) {
-    Object.assign(entry, { state: 'away', cause: 'server_lost', hasJoined: false, cutOffAtMs: -Infinity });
+    Object.assign(entry, { state: 'away', hasJoined: false, cutOffAtMs: -Infinity });
   }
 }
 
-function outcomeOf({ state, cause, isWhole }, isRunning) {
+function outcomeOf({ state, cause, isWhole }, closeCause) {
   if (isWhole) return { state: 'sounded', cause: null };
-  if (isRunning && state === 'sounding') return { state, cause: null };
-  if (isRunning && (state === 'invited' || state === 'connecting'))
+  if (!closeCause && state === 'sounding') return { state, cause: null };
+  if (!closeCause && (state === 'invited' || state === 'connecting'))
     return { state: 'connecting', cause: null };
-  return { state: 'failed', cause: cause ?? 'sender_lost' };
+  return { state: 'failed', cause: cause ?? closeCause };
 }

@@ -17,7 +17,7 @@ export async function findCaller(db, { mosqueId, userId }) {
   return caller;
 }
 
-/** `{ mosques, recordingId? }`, or null. */
+/** `{ mosques, leftIds, recordingId? }`, or null. */
 export async function findCall(db, mosqueId, broadcastId) {
   const row = await db
     .selectFrom('calls')
@@ -28,7 +28,11 @@ export async function findCall(db, mosqueId, broadcastId) {
   return row ? JSON.parse(row.outcomes) : null;
 }
 
+const hasSounded = (call) => call?.mosques.some(({ state }) => state === 'sounded');
+
 export async function saveCall(db, { mosqueId, broadcastId, atMs }, call) {
+  // A server that wakes from a freeze does not know that another has carried the call to its end.
+  if (!hasSounded(call) && hasSounded(await findCall(db, mosqueId, broadcastId))) return;
   const outcomes = JSON.stringify(call);
   await db
     .insertInto('calls')

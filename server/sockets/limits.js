@@ -20,8 +20,10 @@ const SIZES_AND_TIMES = {
   greetingMs: 10_000,
   linkSilenceMs: LINK_TIMEOUT_MS,
   pairingCodeMs: 30 * 60_000,
-  /** A live sender's session and permission are read again within this, in case word of a change was lost. */
+  /** A broadcast's session, permission and followers are read again within this, in case word of a change was lost. */
   accessCheckMs: 5000,
+  /** A write costs the same whatever it holds, so an audience larger than this gets several frames to a message. */
+  writesPerFrame: 300,
 
   hubMessages: { perSecond: 200, burst: 1000 },
   /** Each frame counts as one. A tenth over real time allows for a fast clock, and the burst for a stall. */

@@ -1,5 +1,6 @@
 import { ScriptedHub, ScriptedSender } from '../../../e2e/support/scriptedPeers.js';
 import { waitFor } from '../../../e2e/support/wait.js';
+import { times } from './records.js';
 import { ok, ON_POSTGRES, startTestServer } from './server.js';
 
 export const range = (first, end) => Array.from({ length: end - first }, (_, index) => first + index);
@@ -60,5 +61,26 @@ export async function startFrontAndBack(options) {
       log: async () => (await ok(front.call(mosque.admin, 'GET', `${mosque.path}/log`))).entries,
     };
   }
-  return { front, back, newMosque };
+
+  async function newTown(followerCount) {
+    const centre = await newMosque();
+    const { code } = await ok(front.call(centre.admin, 'POST', `${centre.path}/follow-code`, {}));
+    const followers = await times(followerCount, async () => {
+      const follower = await newMosque();
+      await ok(front.call(follower.admin, 'PUT', `${follower.path}/centre`, { code }));
+      return follower;
+    });
+    const readCall = (id = 'call', who = centre.admin) => back.call(who, 'GET', `${centre.path}/calls/${id}`);
+
+    /** Each mosque's state and cause, the centre's first. */
+    async function outcomes(id) {
+      const { mosques } = await ok(readCall(id));
+      return [centre, ...followers].map(({ id }) => {
+        const { state, cause } = mosques.find((mosque) => mosque.id === id) ?? {};
+        return cause ?? state;
+      });
+    }
+    return { centre, followers, readCall, outcomes };
+  }
+  return { front, back, newMosque, newTown };
 }
