@@ -32,6 +32,14 @@ export function changedSettings(program, variables) {
   return `${[...kept, ...assignments].join('\n')}\n`;
 }
 
+export const hasInstalledSettings = () => Boolean(process.env[IS_RERUN]);
+
+/** For good. Files that root made in the server's folder would not be the service's to open. */
+export function becomeServerUser() {
+  process.setgid('mosque-server');
+  process.setuid('mosque-server');
+}
+
 /**
  * Where there are installed settings, runs this command again with them, and exits with it. Flags and variables
  * still win. It takes a new process because Node reads some, such as NODE_EXTRA_CA_CERTS, only as it starts.
@@ -39,7 +47,7 @@ export function changedSettings(program, variables) {
 export function rerunWithInstalledSettings(program) {
   const assignments = readLines(program).map((line) => ASSIGNMENT.exec(line));
   const installed = assignments.filter(Boolean).map(([, name, value]) => [name, unquote(value)]);
-  if (installed.length === 0 || process.env[IS_RERUN]) return;
+  if (installed.length === 0 || hasInstalledSettings()) return;
   const defaults = { MOSQUE_BROADCAST_DATA: installedData(program), ...Object.fromEntries(installed) };
   // Ctrl-C reaches the new process too, which may have tidying to do.
   process.on('SIGINT', () => {});

@@ -1,6 +1,6 @@
 // The server's libraries are loaded by each action, so that the other commands start without them.
 import { constants } from 'node:os';
-import { rerunWithInstalledSettings } from './installedSettings.js';
+import { becomeServerUser, hasInstalledSettings, rerunWithInstalledSettings } from './installedSettings.js';
 
 async function backUp(storage, folder) {
   // Exiting, unlike dying of the signal, clears the partial backup away.
@@ -62,8 +62,8 @@ export function addServerTools(server, storageOf) {
       .description(description)
       .hook('preAction', () => {
         const isStorageNamed = server.getOptionValueSource('data') !== 'default' || server.opts().database;
-        // Restored by root, the files would not be the service's to open.
-        if (!isStorageNamed && tool !== restore) rerunWithInstalledSettings('server');
+        if (!isStorageNamed) rerunWithInstalledSettings('server');
+        if (hasInstalledSettings()) becomeServerUser();
       })
       .action(function () {
         return tool(storageOf(this.optsWithGlobals()), ...this.args);

@@ -254,6 +254,21 @@ test(
       assert.match(await machine.type('server new-key'), /Server key/);
     });
 
+    await t.test(
+      'a backup, typed as the manual has it, restores a server that the service can open',
+      async () => {
+        const [data, backups] = ['/var/lib/mosque-broadcast-server', '/var/backups/mosque'];
+        const makeFolders = `install -d -o mosque-server -m 700 ${backups} ${data}`;
+        await machine.run(makeFolders);
+        await machine.type(`server backup ${backups}/today`);
+        await machine.run(`systemctl stop mosque-broadcast-server; mv ${data} ${data}.old; ${makeFolders}`);
+        assert.match(await machine.type(`server restore ${backups}/today`), /1 recording/);
+        assert.equal(await machine.run(`find ${data} ! -user mosque-server`), '');
+        await machine.run('systemctl start mosque-broadcast-server');
+        await waitForIdle();
+      },
+    );
+
     await t.test('after a power cut all starts again, and a hub that has lost ffmpeg says so', async () => {
       await machine.run(
         `printf '\\nInaccessiblePaths=/usr/bin/ffmpeg' >> /etc/systemd/system/${HUB}.d/cards.conf`,

@@ -19,6 +19,7 @@ const TO_HEAR = [
   onPath('pulseaudio'),
   onPath('pactl', 'pulseaudio-utils'),
   { test: 'ls /usr/lib/*/alsa-lib/libasound_module_pcm_pulse.so', packages: 'libasound2-plugins' },
+  { test: 'PATH=$PATH:/usr/sbin command -v ip', packages: 'iproute2' },
 ];
 
 export const TO_TEST_NATIVE = [
@@ -53,7 +54,6 @@ export const TO_BENCHMARK = [
   onPath('sqlite3'),
   onPath('openssl'),
   { test: 'PATH=$PATH:/usr/sbin command -v murmurd', packages: 'mumble-server' },
-  { test: 'PATH=$PATH:/usr/sbin command -v ip', packages: 'iproute2' },
 ];
 
 /** Installs what is missing if this user is root. Otherwise it stops, and prints the command that would. */

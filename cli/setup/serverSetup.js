@@ -6,7 +6,7 @@ import { createMailer } from '../../server/mail/mailer.js';
 import { hasServerKey, newServerKey } from '../../server/serverKey.js';
 import { openStorage } from '../../server/storage.js';
 import { explain } from '../explain.js';
-import { installedData } from '../installedSettings.js';
+import { becomeServerUser, installedData } from '../installedSettings.js';
 import { NONE } from '../options.js';
 import { requireProgram } from '../requireProgram.js';
 import { addCaddySite, removeCaddySite } from './caddy.js';
@@ -68,9 +68,7 @@ async function checkedSettings(command, serverOptions) {
 
 /** Only its hash is stored, so a key is shown just once. */
 async function showNewKey(storage, settings) {
-  // As the service's user, which owns the database. Nothing after this needs root.
-  process.setgid('mosque-server');
-  process.setuid('mosque-server');
+  becomeServerUser();
   const db = await openStorage({ ...storage, mustExist: true });
   const question = 'Replace the key with which hubs pair? Hubs that are paired need none';
   const isWanted =
