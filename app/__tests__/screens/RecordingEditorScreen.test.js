@@ -17,7 +17,7 @@ jest.mock('../../utils/recordings/transfer', () => ({
   transfer: jest.fn(async () => ({ status: 413, responseText: '{"code":"file_too_long"}' })),
 }));
 jest.mock('../../utils/recordings/localFile', () => ({
-  readBytes: async () => Buffer.from('\0\0\0 ftypM4A '),
+  readBytes: async (file, from) => Buffer.from('\0\0\0 ftypM4A mp42').subarray(from),
 }));
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cache/a.m4a', name: 'خطبة.m4a', size: 1e6 }] }),
@@ -68,6 +68,6 @@ test("the file goes last, by its URI, and the phone's estimate of its length is 
     ['title', 'خطبة'],
     ['category', 'sermon'],
     ['trimStartSec', '12'],
-    ['file', 'file:///cache/a.mp3'],
+    ['file', 'file:///cache/a.m4a'],
   ]);
 });
