@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { FONT_FILES } from '../constants/fonts';
 import { restoreStore } from '../redux/persistence';
 import { createQueryClient, keepForOffline } from './queryClient';
+import { deleteLocalFiles } from './recordings/localFile';
 
 function followDevice(queryClient) {
   // NetInfo would otherwise probe a third party's server.
@@ -20,6 +21,15 @@ function followDevice(queryClient) {
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
 
+function onChange(store, select, act) {
+  let last = select(store.getState());
+  store.subscribe(() => {
+    if (select(store.getState()) === last) return;
+    last = select(store.getState());
+    act();
+  });
+}
+
 /** Everything that the splash screen waits for. */
 export async function startUp(reportError) {
   const queryClient = createQueryClient();
@@ -30,13 +40,18 @@ export async function startUp(reportError) {
     loadFonts(FONT_FILES).catch(reportError),
   ]);
 
-  let { token } = store.getState().session;
-  store.subscribe(() => {
-    if (store.getState().session.token === token) return;
-    token = store.getState().session.token;
-    wipeCache().catch(reportError);
-    onlineManager.setOnline(true);
-  });
+  onChange(
+    store,
+    ({ session }) => session.token,
+    () => {
+      wipeCache().catch(reportError);
+      onlineManager.setOnline(true);
+    },
+  );
+  // A sign-in that has only expired keeps its user, and so its unsaved take.
+  const deleteFiles = () => deleteLocalFiles().catch(reportError);
+  onChange(store, ({ session }) => session.user?.id, deleteFiles);
+  deleteFiles();
   followDevice(queryClient);
   return { store, queryClient };
 }

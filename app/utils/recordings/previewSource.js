@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import pLimit from 'p-limit';
+import { previewFile } from './localFile';
 import { indexMp3 } from './mp3';
 
 const MAX_MP3_BYTES_PER_SEC = 40_000;
@@ -13,7 +14,7 @@ let kept = null;
 
 async function download({ uri, headers }, range) {
   kept = null;
-  const file = new File(Paths.cache, 'preview.mp3');
+  const file = previewFile('whole.mp3');
   await File.downloadFileAsync(uri, file, { headers: { ...headers, ...range }, idempotent: true });
   return { uri: file.uri };
 }
@@ -37,7 +38,7 @@ export async function previewSource(api, recording, { startSec, signal }) {
   };
   if (format !== 'mp3' || startSec === 0) return stream;
   return inTurn(async () => {
-    if (kept?.fileKey === fileKey) return kept;
+    if (kept?.fileKey === fileKey && new File(kept.uri).exists) return kept;
     if (signal.aborted || (await canSeek(stream, startSec))) return stream;
     kept = { ...(await download(stream)), fileKey };
     return kept;

@@ -22,12 +22,24 @@ function openHandle(file) {
   };
 }
 
-export class File {
-  static downloadFileAsync = jest.fn();
-
+class Entry {
   constructor(...parts) {
-    this.uri = path.join(...parts);
+    this.uri = path.join(...parts.map((part) => part.uri ?? part));
   }
+
+  get exists() {
+    return fs.existsSync(this.uri);
+  }
+
+  delete = () => fs.rmSync(this.uri, { recursive: true });
+}
+
+export class Directory extends Entry {
+  create = ({ idempotent }) => fs.mkdirSync(this.uri, { recursive: idempotent });
+}
+
+export class File extends Entry {
+  static downloadFileAsync = jest.fn();
 
   get size() {
     return fs.statSync(this.uri).size;

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
+import { deleteLocalFiles } from '../../../utils/recordings/localFile';
 import { indexMp3 } from '../../../utils/recordings/mp3';
 import { playOnDevice } from '../../../utils/recordings/player';
 import { playPreview } from '../../../utils/recordings/preview';
@@ -64,7 +65,7 @@ test('other files are left to the player', async () => {
     expect(await indexMp3(localFile(bytes))).toBeNull();
 });
 
-test('of a variable bitrate, the player gets just the trimmed seconds, and the file is fetched once', async () => {
+test('of a variable bitrate, the player gets just the trimmed seconds, and the file is fetched once while it lasts', async () => {
   const { source, startSec, endSec } = await previewSaved(VARIABLE, 'variable');
   expect([startSec, endSec]).toEqual([0, null]);
   const samples = [...ffmpeg(`-i ${source.uri} -ar 8000 -f u8`)];
@@ -76,6 +77,10 @@ test('of a variable bitrate, the player gets just the trimmed seconds, and the f
   File.downloadFileAsync.mockClear();
   await previewSaved(VARIABLE, 'variable');
   expect(File.downloadFileAsync).not.toHaveBeenCalled();
+
+  await deleteLocalFiles();
+  await previewSaved(VARIABLE, 'variable');
+  expect(File.downloadFileAsync).toHaveBeenCalled();
 });
 
 test('a constant bitrate is streamed, after a look at its beginning', async () => {
