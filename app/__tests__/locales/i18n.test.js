@@ -39,16 +39,28 @@ test('no two files of a language claim the same top key', () => {
   expect(keys).toEqual([...new Set(keys)]);
 });
 
-test('every key that the code names exists', () => {
-  const sources = ['components', 'hooks', 'screens', 'utils'].flatMap((folder) =>
+const SOURCE = ['components', 'hooks', 'locales', 'navigation', 'screens', 'utils']
+  .flatMap((folder) =>
     fs
       .readdirSync(path.join(APP, folder), { recursive: true })
       .filter((file) => file.endsWith('.js'))
       .map((file) => fs.readFileSync(path.join(APP, folder, file), 'utf8')),
-  );
-  const named = sources.flatMap((source) => [...source.matchAll(/\bt\('([\w.]+)'/g)].map(([, key]) => key));
+  )
+  .join('\n');
+const found = (pattern) => [...SOURCE.matchAll(pattern)].map(([, text]) => text);
+
+test('every key that the code names exists', () => {
+  const named = found(/\bt\('([\w.]+)'/g);
   expect(named.length).toBeGreaterThan(100);
   expect(named.filter((key) => !english[key] && !english[`${key}.0`])).toEqual([]);
+});
+
+test('every key is named by the code, whole or up to a part that it fills in', () => {
+  const whole = new Set(found(/['"](\w+\.[\w.]+)['"]/g));
+  const beginnings = found(/`(\w+\.[\w.]*)\$\{/g);
+  const isNamed = (key) =>
+    whole.has(key.replace(/\.\d+$/, '')) || beginnings.some((beginning) => key.startsWith(beginning));
+  expect(Object.keys(english).filter((key) => !isNamed(key))).toEqual([]);
 });
 
 describe('refusalText', () => {
