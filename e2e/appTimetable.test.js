@@ -23,6 +23,8 @@ test('a timetable is previewed, corrected, used, warned of as it ends, and remov
   const page = await openApp(browser, stack.url, { account: stack.admin, mosqueId: stack.mosque.id });
   const rows = printedRows({ ...CAIRO, offsets: { fajr: 17 } }, mosqueDate(CAIRO.timezone, Date.now()), 10);
   await openSection(page, 'Schedule');
+  await fillIn(page, { 'friday.dhuhr': '11:00' });
+  await byId(page, 'friday-misfit').getByText("before Dhuhr's time").waitFor();
   await fillIn(page, { 'friday.dhuhr': '1.15' });
 
   await byId(page, 'timetable-import').click();

@@ -1,18 +1,22 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { COLUMN, RADIUS, SPACE } from '../constants/layout';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useTranslation } from '../hooks/useTranslation';
 import Text from './Text';
 
-/** Its children are drawn at the app's root: a Formik form must be inside it, and navigation hooks outside. */
+/**
+ * Its children are drawn at the app's root: a Formik form must be inside it, and navigation hooks outside.
+ * `footer` stays in view while they scroll.
+ */
 export default function Dialog({
   visible,
   title,
   onDismiss,
   dismissable = true,
+  footer,
   children,
   testID = 'dialog',
 }) {
@@ -38,22 +42,32 @@ export default function Dialog({
         style={[styles.backdrop, { paddingBottom: keyboardHeight }]}
         contentContainerStyle={styles.frame}
       >
-        <ScrollView
+        <View
           role="dialog"
           aria-label={title}
           testID={testID}
-          keyboardShouldPersistTaps="handled"
           style={[
             styles.sheet,
-            { backgroundColor: colors.surface, maxHeight: (height - keyboardHeight) * 0.82 },
+            {
+              backgroundColor: colors.surface,
+              maxHeight: (height - keyboardHeight) * (footer ? 0.92 : 0.82),
+            },
           ]}
-          contentContainerStyle={styles.content}
         >
-          <Text role="heading" aria-level={2} variant="heading" tone="accent">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" aria-level={2} variant="heading" tone="accent">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          {footer ? (
+            <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+          ) : null}
+        </View>
       </Modal>
     </Portal>
   );
@@ -62,6 +76,8 @@ export default function Dialog({
 const styles = StyleSheet.create({
   backdrop: { paddingHorizontal: SPACE.lg },
   frame: { ...COLUMN, maxWidth: 440, borderRadius: RADIUS.card },
-  sheet: { flexGrow: 0, borderRadius: RADIUS.card },
+  sheet: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  body: { flexGrow: 0 },
   content: { padding: 20, gap: SPACE.md },
+  footer: { paddingHorizontal: 20, paddingVertical: SPACE.sm, gap: SPACE.xs, borderTopWidth: 1 },
 });

@@ -5,6 +5,10 @@ export function formatDay(t, date) {
 }
 
 export function formatSpan(t, { firstDate, lastDate, dayCount, isYearly }) {
-  const params = { first: formatDay(t, firstDate), last: formatDay(t, lastDate), days: dayCount };
+  const params = {
+    first: formatDay(t, firstDate),
+    last: formatDay(t, lastDate),
+    days: t('timetable.days', { count: dayCount }),
+  };
   return t(isYearly ? 'timetable.yearlySpan' : 'timetable.span', params);
 }

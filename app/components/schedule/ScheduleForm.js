@@ -119,7 +119,7 @@ export default function ScheduleForm() {
         {!hasPlace && placeCards}
         <AutoPlayCard />
         <OffsetsCard day={preview.day} timezone={values.timezone} />
-        <TimetableCard />
+        <TimetableCard friday={preview.settings?.friday} />
         {hasPlace && placeCards}
         <UnsavedReminder />
         <ConfirmDialog

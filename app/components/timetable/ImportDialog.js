@@ -90,22 +90,9 @@ export default function ImportDialog({ onClose }) {
   const { t } = useTranslation();
   const { columns, chosen, preview, isReading, error, save, pickFile, readText, chooseColumn } =
     useTimetableImport();
-  return (
-    <Dialog
-      visible
-      dismissable={false}
-      testID="timetable-dialog"
-      title={t('timetable.import')}
-      onDismiss={onClose}
-    >
-      {preview && <Summary preview={preview} />}
-      {!preview && <Notice error={error} />}
-      {columns ? (
-        <ColumnChoices columns={columns} chosen={chosen} onChoose={chooseColumn} />
-      ) : (
-        <SourceStep isReading={isReading} onPick={pickFile} onPaste={readText} />
-      )}
-      {preview && <Notice error={error} />}
+  const footer = (
+    <>
+      <Notice error={error} />
       {columns && (
         <Button
           testID="timetable-save"
@@ -116,6 +103,23 @@ export default function ImportDialog({ onClose }) {
         />
       )}
       <Button kind="text" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Dialog
+      visible
+      dismissable={false}
+      testID="timetable-dialog"
+      title={t('timetable.import')}
+      footer={footer}
+      onDismiss={onClose}
+    >
+      {preview && <Summary preview={preview} />}
+      {columns ? (
+        <ColumnChoices columns={columns} chosen={chosen} onChoose={chooseColumn} />
+      ) : (
+        <SourceStep isReading={isReading} onPick={pickFile} onPaste={readText} />
+      )}
     </Dialog>
   );
 }

@@ -1,11 +1,13 @@
 import { useField } from 'formik';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { mosqueDate } from '../../../core/prayerTimes.js';
 import { timetableSpan } from '../../../core/timetable.js';
 import { useMosque } from '../../hooks/useMosque';
 import { useOnline } from '../../hooks/useOnline';
 import { useRemoveTimetable } from '../../hooks/useTimetable';
 import { useTranslation } from '../../hooks/useTranslation';
-import { formatSpan } from '../../utils/timetableText';
+import { firstMisfit } from '../../utils/jumuah';
+import { formatDay, formatSpan } from '../../utils/timetableText';
 import Button from '../Button';
 import Card from '../Card';
 import CheckRow from '../CheckRow';
@@ -45,7 +47,23 @@ function RemoveButton({ disabled }) {
   );
 }
 
-function FridayFields() {
+/** Only a warning, since some schools hold Jumu'ah before noon. */
+function FridayMisfit({ dhuhr }) {
+  const { t } = useTranslation();
+  const { mosque } = useMosque();
+  const misfit = useMemo(
+    () => firstMisfit({ ...mosque, friday: { dhuhr } }, mosqueDate(mosque.timezone, Date.now())),
+    [mosque, dhuhr],
+  );
+  if (!misfit) return null;
+  return (
+    <Fact testID="friday-misfit" icon="alert-triangle" tone="warning">
+      {t(`timetable.misfit.${misfit.kind}`, { date: formatDay(t, misfit.date), time: misfit.time })}
+    </Fact>
+  );
+}
+
+function FridayFields({ dhuhr }) {
   const { t } = useTranslation();
   const [autoPlay, , { setValue }] = useField('friday.autoPlay');
   return (
@@ -57,6 +75,7 @@ function FridayFields() {
         hint={t('timetable.fridayTimeHint')}
         keyboardType="numbers-and-punctuation"
       />
+      <FridayMisfit dhuhr={dhuhr} />
       <CheckRow
         role="switch"
         testID="friday-silent"
@@ -69,8 +88,8 @@ function FridayFields() {
   );
 }
 
-/** The timetable is saved at once. The Friday fields belong to the Schedule form around the card. */
-export default function TimetableCard() {
+/** The timetable is saved at once. The Friday fields belong to the Schedule form, which reads them as `friday`. */
+export default function TimetableCard({ friday }) {
   const { t, refusalText } = useTranslation();
   const { timetable, lat } = useMosque().mosque;
   const [isImporting, setImporting] = useState(false);
@@ -91,7 +110,7 @@ export default function TimetableCard() {
       {obstacle && <Fact>{obstacle}</Fact>}
       {isImporting && <ImportDialog onClose={() => setImporting(false)} />}
       <Divider />
-      <FridayFields />
+      <FridayFields dhuhr={friday?.dhuhr} />
     </Card>
   );
 }
