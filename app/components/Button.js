@@ -6,6 +6,9 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+/** A longer label wraps on a small phone in the largest type. */
+const LONGEST_TITLE = 20;
+
 function paint(colors, kind, disabled) {
   if (disabled) return { fill: kind === 'text' ? undefined : colors.surfaceVariant, ink: colors.outline };
   return {
@@ -33,6 +36,7 @@ export default function Button({
   const { colors } = useTheme();
   const { fill = 'transparent', edge = 'transparent', ink } = paint(colors, kind, disabled && !loading);
   const iconSize = large ? 30 : 20;
+  const largeType = label.length > LONGEST_TITLE ? 'heading' : 'title';
 
   function press() {
     if (large) feelTap();
@@ -49,7 +53,7 @@ export default function Button({
     >
       {loading && <ActivityIndicator aria-hidden size={iconSize} color={ink} />}
       {!loading && icon ? <Icon name={icon} size={iconSize} color={ink} /> : null}
-      <Text variant={large ? 'title' : 'body'} bold center color={ink} style={styles.label}>
+      <Text variant={large ? largeType : 'body'} bold center color={ink} style={styles.label}>
         {label}
       </Text>
     </Touchable>

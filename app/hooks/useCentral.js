@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectIsLiveHere } from '../redux/liveSlice';
 import { callAdhan } from '../utils/adhans';
 import { QUERY_KEYS, REFRESH_MS } from '../utils/queryClient';
 import { useApi } from './useApi';
+import { useHubStatus } from './useHub';
 import { useMosque } from './useMosque';
 import { useNow } from './useNow';
 
@@ -53,10 +56,17 @@ export function useCallAdhan(to) {
 export function useCall(broadcastId) {
   const api = useApi();
   const { mosqueId } = useMosque();
+  const { hub } = useHubStatus();
+  const isLiveHere = useSelector(
+    (state) => selectIsLiveHere(state) && state.live.broadcastId === broadcastId,
+  );
+  // Between a break and its continuing, the server says that the call is over.
+  const heldId = hub?.error?.continuable ? hub.error.broadcastId : hub?.broadcast?.id;
+  const mayGoOn = isLiveHere || heldId === broadcastId;
   return useQuery({
     queryKey: ['call', mosqueId, broadcastId],
     queryFn: () => api.getCall(mosqueId, broadcastId),
-    refetchInterval: ({ state }) => state.data?.running !== false && callPollMs(state.data),
+    refetchInterval: ({ state }) => (mayGoOn || state.data?.running !== false) && callPollMs(state.data),
     // An old list must never pass for the present.
     gcTime: 0,
   });

@@ -5,6 +5,7 @@ import { useStore } from 'react-redux';
 import { goLive } from '../utils/live/liveSession';
 import { prepareBroadcast } from '../utils/live/startBroadcast';
 import { useApi } from './useApi';
+import { useHubStatus } from './useHub';
 import { useMosque } from './useMosque';
 
 /** Returns `start({ errorAt, to, skipAdhan })`, which goes live in the open mosque unless this device already is. */
@@ -24,5 +25,16 @@ export function useLiveOpener() {
   return (options) => {
     start(options);
     navigation.navigate('Live');
+  };
+}
+
+/** What the hub's status adds to the sender's snapshot: where this broadcast still sounds, and whether it can be heard. */
+export function useLiveOutputs({ broadcastId, mode }) {
+  const { hub } = useHubStatus();
+  const outputs = hub?.online && hub.broadcast?.id === broadcastId ? hub.broadcast?.outputs : null;
+  if (!outputs?.length) return { isOnRadio: mode === 'radio', isVolumeOff: false };
+  return {
+    isOnRadio: outputs.includes('radio'),
+    isVolumeOff: outputs.every((output) => hub.volumes[output] === 0),
   };
 }

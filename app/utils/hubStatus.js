@@ -1,5 +1,6 @@
 const POLL_MS = 5_000;
 const CHANGING_POLL_MS = 500;
+const STORING_POLL_MS = 1_000;
 
 /** After two polls without an answer, the last status no longer counts as the present. */
 export const STATUS_LIFETIME_MS = 2 * POLL_MS + 2_000;
@@ -8,6 +9,8 @@ export const STATUS_LIFETIME_MS = 2 * POLL_MS + 2_000;
 export function pollIntervalMs(hub) {
   if (!hub?.online) return POLL_MS;
   const { broadcast } = hub;
+  const isStoringSettings = hub.hasSettings === false && troublesOf(hub).length === 0;
+  if (isStoringSettings && !broadcast) return STORING_POLL_MS;
   const isChanging = hub.switchingMode || broadcast?.ending || hub.error?.continuable;
   if (hub.broadcastState === 'connecting' || isChanging) return CHANGING_POLL_MS;
   if (hub.broadcastState !== 'playing' || !broadcast.durationSec) return POLL_MS;

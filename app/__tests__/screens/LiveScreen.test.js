@@ -58,6 +58,23 @@ test('a ticked skip is certain only once the hub holds it', async () => {
   expect(byId('live-adhan')).toHaveTextContent(/does not know yet/);
   await changeLive({ skip: { prayer: 'maghrib', isConfirmed: true } });
   expect(byId('live-adhan')).toHaveTextContent(/will not play/);
+  await changeLive({ phase: 'reconnecting', outage: OUTAGE });
+  expect(byId('live-adhan')).toHaveTextContent(/may play/);
+});
+
+test('sound that was lost earlier does not hide how the link is now', async () => {
+  await showLive({ lostSec: 4 });
+  expect(byId('live-link')).toHaveTextContent(/Good connection · 4\ss/);
+});
+
+test('when the radio fails and the loudspeakers go on, Live follows their meter and their volume', async () => {
+  const broadcast = { id: 'mine', kind: 'live', outputs: ['speaker'] };
+  await showLive(
+    { mode: 'radio' },
+    { broadcastState: 'live', broadcast, volumes: { speaker: 0, radio: 100 } },
+  );
+  expect(screen.getByText('At the mosque')).toBeOnTheScreen();
+  expect(byId('live-warning')).toHaveTextContent(/volume is at 0/);
 });
 
 test.each([

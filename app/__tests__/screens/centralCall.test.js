@@ -63,6 +63,18 @@ test('a mosque that is left out does not hold back an adhan recording, which is 
   expect(server.posts).toEqual([['hub/play', { recordingId: 'a', to: ['east'], skipAdhan: 'maghrib' }]]);
 });
 
+test('the list follows a call that breaks off and continues', async () => {
+  const call = (running, state) => ({ running, mosques: [{ id: 'east', name: 'East', state }] });
+  const { server } = await showScreen('Call', {
+    params: { broadcastId: 'b' },
+    hub: { broadcastState: 'error', error: { code: 'sender_lost', broadcastId: 'b', continuable: true } },
+    replies: { 'calls/b': call(false, 'failed') },
+  });
+  server.replies['calls/b'] = call(true, 'sounding');
+  await pass(3500);
+  expect(byId('call-summary')).toHaveTextContent('Sounding in 1 of 1');
+});
+
 test("of a city's mosques, the silent ones come first, few are drawn, and any can be found", async () => {
   const mosques = Array.from({ length: 3538 }, (_, index) => ({
     id: `m${index}`,

@@ -10,6 +10,12 @@ const STATE_LOOKS = {
   error: { icon: 'alert-triangle', tone: 'warning' },
 };
 
+function worryOf(t, { clockTrusted, adhanAlerts }) {
+  if (!clockTrusted) return t('home.clockTitle');
+  const alert = adhanAlerts.at(-1);
+  return alert && t(`home.adhanAlert.${alert.outcome}`, { prayer: t(`prayers.${alert.prayer}`) });
+}
+
 /** The hub in one line: offline, its first trouble, or well. `brief` leaves the details to the rest of the screen. */
 export default function HubSummary({ hub, timezone, brief }) {
   const { t, refusalText } = useTranslation();
@@ -26,13 +32,8 @@ export default function HubSummary({ hub, timezone, brief }) {
     const when = hub.lastSeen && formatWhen(t, hub.lastSeen, timezone);
     return line('cloud-off', 'warning', when ? t('home.hubLastSeen', { when }) : t('home.hubOffline'));
   }
-  const alert = hub.adhanAlerts.at(-1);
-  if (trouble || alert) {
-    const text = brief
-      ? t('home.hubTroubled')
-      : t(`home.adhanAlert.${alert.outcome}`, { prayer: t(`prayers.${alert.prayer}`) });
-    return line('alert-triangle', 'warning', text);
-  }
+  const worry = worryOf(t, hub);
+  if (trouble || worry) return line('alert-triangle', 'warning', brief ? t('home.hubTroubled') : worry);
   if (brief || hub.broadcastState === 'idle') return line('check-circle', 'success', t('home.hubOnline'));
   const { icon, tone } = STATE_LOOKS[hub.broadcastState];
   return line(icon, tone, t(`home.state.${hub.broadcastState}`));

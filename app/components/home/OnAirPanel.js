@@ -89,6 +89,9 @@ export default function OnAirPanel({ hub, receivedAtMs, children }) {
           {what}
         </UserText>
         <Text color={ink}>{starterText(t, broadcast)}</Text>
+        {broadcast.audience > 0 && (
+          <Text color={ink}>{t('log.centralCall', { count: broadcast.audience + 1 })}</Text>
+        )}
         {hasFallenBack && <Text color={ink}>{t('home.fellBack')}</Text>}
       </View>
       {isOnAir && <Progress broadcast={broadcast} receivedAtMs={receivedAtMs} ink={ink} />}

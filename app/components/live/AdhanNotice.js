@@ -9,6 +9,12 @@ import { skipAdhan } from '../../utils/live/liveSession';
 import CheckRow from '../CheckRow';
 import Text from '../Text';
 
+function tickedKey({ phase, skip, outage }, kind) {
+  if (!skip.isConfirmed && !(outage && phase === 'stopping')) return 'unconfirmed';
+  // A hub that hears no Stop takes the call for a failed one, and plays the adhan unless enough voice has sounded.
+  return outage ? 'atRisk' : `${kind}.skipped`;
+}
+
 /** Says that an adhan will wait for this broadcast, or is waiting now. A tick counts once the hub holds it. */
 export default function AdhanNotice({ live }) {
   const { colors } = useTheme();
@@ -19,7 +25,6 @@ export default function AdhanNotice({ live }) {
 
   const { prayer, atMs, kind } = adhan;
   const isTicked = live.skip?.prayer === prayer;
-  const settled = `${kind}.${isTicked ? 'skipped' : 'follows'}`;
   return (
     <View testID="live-adhan" style={[styles.notice, { backgroundColor: colors.surfaceVariant }]}>
       <Text role="status" aria-live="polite" variant="label" tone="accent" style={styles.title}>
@@ -31,7 +36,7 @@ export default function AdhanNotice({ live }) {
       <CheckRow
         testID="live-skip-adhan"
         label={t(live.to ? 'live.adhan.mark' : 'live.adhan.skip')}
-        hint={t(`live.adhan.${isTicked && !live.skip.isConfirmed ? 'unconfirmed' : settled}`)}
+        hint={t(`live.adhan.${isTicked ? tickedKey(live, kind) : `${kind}.follows`}`)}
         value={isTicked}
         disabled={live.phase === 'stopping'}
         onChange={(skips) => skipAdhan(skips ? prayer : null)}

@@ -63,7 +63,7 @@ export default function Medallion({ state, onAirAtMs, size }) {
           testID="live-phase"
           role="status"
           aria-live="assertive"
-          style={lettering(isTimed ? 0.115 : 0.09)}
+          style={lettering(isTimed ? 0.105 : 0.09)}
           {...words}
         >
           {t(`live.states.${state}`)}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACE } from '../../constants/layout';
+import { useLiveOutputs } from '../../hooks/useLiveSession';
 import AdhanNotice from './AdhanNotice';
 import Message from './Message';
 import SoundCard from './SoundCard';
@@ -8,7 +9,8 @@ import Stage from './Stage';
 
 /** The Live screen from the tap until the hub has played the last word. */
 export default function OnAirView() {
-  const live = useSelector((state) => state.live);
+  const snapshot = useSelector((state) => state.live);
+  const live = { ...snapshot, ...useLiveOutputs(snapshot) };
   return (
     <View style={styles.view}>
       <Stage live={live} />

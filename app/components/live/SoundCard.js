@@ -36,11 +36,13 @@ function Line({ icon, tone, text, testID, children }) {
 
 function LinkLine({ live, costs }) {
   const { t } = useTranslation();
-  const { phase, outage, behindSec } = live;
+  const { phase, outage, behindSec, lostSec } = live;
   const isOnAir = phase === 'onAir';
   const offAirLink = phase === 'reconnecting' ? 'cut' : 'unknown';
   const link = isOnAir ? live.link : offAirLink;
-  const text = costs.join(' · ') || t(`live.link.${link}`, { ...outage });
+  const state = costs.length > 0 ? costs : [t(`live.link.${link}`, { ...outage })];
+  const loss = isOnAir && lostSec > 0 ? [t('live.lostSoFar', { seconds: lostSec })] : [];
+  const text = [...state, ...loss].join(' · ');
   return (
     <Line testID="live-link" text={text} {...LINK_LOOKS[costs.length > 0 ? 'poor' : link]}>
       {isOnAir && behindSec > 0 && (
@@ -68,7 +70,7 @@ export default function SoundCard({ live }) {
   const { colors } = useTheme();
   const translator = useTranslation();
   const { t } = translator;
-  const { phase, mode, warnings, broadcastId } = live;
+  const { phase, isOnRadio, lostSec, warnings, broadcastId } = live;
   const costs = phase === 'onAir' ? linkCosts(translator, live) : [];
   const audience = phase === 'onAir' && live.audience;
   return (
@@ -84,13 +86,13 @@ export default function SoundCard({ live }) {
         <Meter
           testID="meter-hub"
           meter={METERS.hub}
-          icon={mode === 'radio' ? 'radio' : 'volume-2'}
-          label={t(mode === 'radio' ? 'live.meters.radio' : 'live.meters.hub')}
+          icon={isOnRadio ? 'radio' : 'volume-2'}
+          label={t(isOnRadio ? 'live.meters.radio' : 'live.meters.hub')}
           color={colors.success}
         />
       </View>
       <View>
-        {(!audience || costs.length > 0) && <LinkLine live={live} costs={costs} />}
+        {(!audience || costs.length > 0 || lostSec > 0) && <LinkLine live={live} costs={costs} />}
         {audience && <AudienceLine audience={audience} broadcastId={broadcastId} />}
       </View>
     </Card>

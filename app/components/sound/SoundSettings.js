@@ -6,6 +6,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { QUERY_KEYS, storeRecord } from '../../utils/queryClient';
 import Card from '../Card';
 import CheckRow from '../CheckRow';
+import HubCopy from '../HubCopy';
 import Notice from '../Notice';
 
 const SETTINGS = ['levelling', 'speakersInRadioMode'];
@@ -18,7 +19,11 @@ export default function SoundSettings() {
   const { mosque, can } = useMosque();
   const save = useMutation({
     mutationFn: (change) => api.saveSound(mosque.id, change),
-    onSuccess: (saved) => storeRecord(queryClient, QUERY_KEYS.mosques, saved),
+    async onSuccess(saved) {
+      await storeRecord(queryClient, QUERY_KEYS.mosques, saved);
+      // The last status spoke of the settings before these.
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.hub(mosque.id) });
+    },
   });
   if (!can('switchMode') || !mosque.sound) return null;
   return (
@@ -36,6 +41,7 @@ export default function SoundSettings() {
           onChange={(isOn) => save.mutate({ [name]: isOn })}
         />
       ))}
+      {save.isSuccess && <HubCopy />}
       <Notice error={save.error} />
     </Card>
   );

@@ -6,7 +6,7 @@ import { selectLanguage } from '../../redux/selectors';
 import { keepScreenAwake } from '../keepAwake';
 import { QUERY_KEYS } from '../queryClient';
 import { alertOnChange } from './alerts';
-import { METERS } from './meters';
+import { METERS, resetMeters } from './meters';
 import { startBroadcast } from './startBroadcast';
 
 /** The running broadcast's `{ act }`, or null. */
@@ -64,13 +64,15 @@ export function goLive({ store, queryClient, api, mosque, ...call }) {
     if (snapshot.phase === 'ended') current = null;
     const isNewPhase = snapshot.phase !== store.getState().live.phase;
     show(store, snapshot);
+    // Levels come with the microphone's sound, which has ended.
+    if (snapshot.phase === 'stopping') resetMeters();
     if (isNewPhase && ['onAir', 'ended'].includes(snapshot.phase))
       queryClient.invalidateQueries({ queryKey: QUERY_KEYS.hub(mosque.id) });
     // A browser's worker has its own API client, which cannot reach the store to sign the user out.
     if (snapshot.problem?.code === 'signed_out') api.refusalFrom(snapshot.problem);
   }
 
-  for (const meter of Object.values(METERS)) meter.reset();
+  resetMeters();
   show(store, { ...FIRST_SNAPSHOT, to: call.to ?? null });
   broadcast.act = startBroadcast({
     api,

@@ -25,3 +25,7 @@ function createMeter() {
 }
 
 export const METERS = { microphone: createMeter(), hub: createMeter() };
+
+export function resetMeters() {
+  for (const meter of Object.values(METERS)) meter.reset();
+}

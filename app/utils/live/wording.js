@@ -15,11 +15,12 @@ function outageText(t, { outage: { link, isLosing }, isMuted }) {
 
 /** The most urgent thing that is wrong, or null. A speaker has time to read only one. */
 export function warningOf({ t, refusalText }, live) {
-  const { phase, outage, silentEndsInSec, minutesLeft, isMuted, warnings } = live;
+  const { phase, outage, silentEndsInSec, minutesLeft, isMuted, isVolumeOff, warnings } = live;
   if (outage) return phase === 'stopping' ? t('live.outage.stopping') : outageText(t, live);
   if (phase !== 'onAir') return null;
   if (silentEndsInSec !== null) return t('live.nobodySpeaking', { seconds: silentEndsInSec });
   if (isMuted) return t('live.mutedHelp');
+  if (isVolumeOff) return t('live.volumeOff');
   if (minutesLeft !== null && minutesLeft * 60_000 <= LIVE_WARNING_MS) {
     return t('live.timeLimit', { count: minutesLeft });
   }
@@ -33,12 +34,11 @@ export function hintOf({ t }, live, mosqueName) {
   return t(live.to ? 'live.hints.central' : 'live.hints.onAir', { mosque: mosqueName });
 }
 
-/** What the link has cost the sound so far. Empty while it has cost nothing. */
-export function linkCosts({ t }, { behindSec, kbps, lostSec }) {
+/** What the link is costing the sound now. Empty while it costs nothing. */
+export function linkCosts({ t }, { behindSec, kbps }) {
   return [
     behindSec > 0 && t('live.behind', { seconds: behindSec }),
     kbps * 1000 < BITRATE && t('live.lowered'),
-    lostSec > 0 && t('live.lostSoFar', { seconds: lostSec }),
   ].filter(Boolean);
 }
 
