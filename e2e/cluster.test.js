@@ -70,14 +70,14 @@ async function assertContinuesWhole(sender, { air }) {
 describe('several servers', { concurrency: true }, () => {
   test("a phone on one reaches a hub on another, and a killed server's hub moves over and loses no entry", async (t) => {
     const { site, servers, certificate, shared } = await startCluster(t, { args: ['--behind-proxy'] });
-    const { output } = await site.run(['server', 'new-key', '--data', site.dir, ...shared.slice(0, 2)]);
+    const serverKey = await site.newKey(shared.slice(0, 2));
     const proxyUrl = await startNginx(
       t,
       site.dir,
       certificate,
       servers.map(({ url }) => url),
     );
-    const hub = await site.startHub(proxyUrl, ['--server-key', /Server key: (\S+)/.exec(output)[1]]);
+    const hub = await site.startHub(proxyUrl, ['--server-key', serverKey]);
     const holder = await waitFor('a server to log the hub', () =>
       servers.find(({ output }) => output.includes('A hub connected')),
     );

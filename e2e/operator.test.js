@@ -146,14 +146,10 @@ describe("the operator's commands", { concurrency: true }, () => {
   test('behind a proxy a hub pairs only with the latest key, and needs none once paired', async (t) => {
     const site = await openSite(t);
     const { url } = await site.startServer(['--behind-proxy']);
-    const newKey = async () =>
-      /key: (\S+)/.exec(
-        (await site.run(['server', 'new-key', '--data', join(site.dir, 'server')])).output,
-      )[1];
     const refusalOf = async (serverKey) =>
       (await (await ScriptedHub.dial(url, { serverKey })).next('refused')).error.code;
     assert.equal(await refusalOf(undefined), 'server_key_needed');
-    const [oldKey, key] = [await newKey(), await newKey()];
+    const [oldKey, key] = [await site.newKey(), await site.newKey()];
     assert.equal(await refusalOf(oldKey), 'wrong_server_key');
 
     const hub = await ScriptedHub.dial(url, { serverKey: key.toLowerCase().replaceAll('-', ' ') });

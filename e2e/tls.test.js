@@ -52,7 +52,7 @@ describe('TLS', { concurrency: true }, () => {
     const { ca } = certificate;
     const server = await site.startServer(['--behind-proxy', '--limit-scale', '0.2']);
     const url = await startNginx(t, site.dir, certificate, [server.url]);
-    const hub = await site.startHub(url);
+    const hub = await site.startHub(url, ['--server-key', await site.newKey()]);
     const admin = await addMosque(server.url, hub);
     await site.assertCarriesVoice(url, admin, hub);
 

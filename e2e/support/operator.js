@@ -37,6 +37,11 @@ export async function openSite(t, defaults = {}) {
       return { code: await program.exited, output: program.output };
     },
 
+    /** For the server with these flags of storage, or the usual one. */
+    async newKey(storage = ['--data', join(dir, 'server')]) {
+      return /Server key: (\S+)/.exec((await this.run(['server', 'new-key', ...storage])).output)[1];
+    },
+
     /** Later flags win over the folder and the free port given here. */
     async startServer(args = [], options) {
       const server = start(['server', '--port', '0', '--data', join(dir, 'server'), ...args], options);

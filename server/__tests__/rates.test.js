@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { waitFor } from '../../e2e/support/wait.js';
 import { issueResetCode } from '../accounts/reset.js';
 import { scaledLimits } from '../limits.js';
+import { newServerKey } from '../serverKey.js';
 import { tally, times } from './support/records.js';
 import { ok, ON_POSTGRES, services, startTestServer } from './support/server.js';
 
@@ -17,7 +18,7 @@ const from =
     at.call(who, 'POST', path, body, { 'X-Forwarded-For': address });
 
 test('twenty officials behind one address register and join at once, each after a typo', async () => {
-  const mosque = await server.newMosque();
+  const mosque = await server.newMosque({ serverKey: await newServerKey(server.db) });
   const post = from('192.0.2.1');
   await times(20, async (index) => {
     const { code } = await ok(post('/invites', { mosqueId: mosque.id, perms: [] }, mosque.admin));

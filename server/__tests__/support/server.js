@@ -85,14 +85,14 @@ function seeding({ app, db, url, call }) {
     return { ...user, token: await createSession(db, user.id, app.now()) };
   }
 
-  async function newHub() {
-    const hub = (await ScriptedHub.dial(url)).obey();
+  async function newHub(hello) {
+    const hub = (await ScriptedHub.dial(url, hello)).obey();
     return { hub, pairingCode: (await hub.next('pairingCode')).code };
   }
 
-  async function newMosque() {
+  async function newMosque(hello) {
     const admin = await newUser('Admin');
-    const { hub, pairingCode } = await newHub();
+    const { hub, pairingCode } = await newHub(hello);
     const mosque = await ok(call(admin, 'POST', '/mosques', { pairingCode, name: 'Test Mosque' }));
     await hub.next('config');
 
