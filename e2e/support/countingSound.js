@@ -50,7 +50,10 @@ function tonesIn(output) {
   return tones;
 }
 
-/** The unbroken stretches of the counting sound that an output played, in order, as `{ fromMs, toMs }`. */
+/**
+ * The unbroken stretches of the counting sound that an output played, in order, as `{ fromMs, toMs, skippedMs }`.
+ * `skippedMs` is the length of the tones left out just before, and is negative if some came again.
+ */
 export function stretchesHeard(output, seconds) {
   const notes = score(seconds);
   const heard = tonesIn(output);
@@ -67,8 +70,11 @@ export function stretchesHeard(output, seconds) {
       const ahead = heard.slice(index, index + TONES_TO_LOCATE);
       const found = isRecent || ahead.length < TONES_TO_LOCATE ? -1 : written.indexOf(letters(ahead));
       if (found < 0) return;
+      stretches.push({
+        fromMs: notes[found].frame * FRAME_MS,
+        skippedMs: (found - place - 1) * FRAME_MS || 0,
+      });
       place = found;
-      stretches.push({ fromMs: notes[place].frame * FRAME_MS });
     }
     stretches.at(-1).toMs = (notes[place].frame + 1) * FRAME_MS;
   });
