@@ -6,6 +6,9 @@ import { findCall, findCaller, saveCall } from './store.js';
 /** Without an id, the mosque's latest call. */
 const callAddress = (mosqueId, broadcastId = '*') => `call:${mosqueId}:${broadcastId}`;
 
+/** A city's outcomes are a large write. */
+const saveDelayMs = (mosqueCount) => Math.max(1000, 3 * mosqueCount);
+
 /** Calls to followers as a centre's officials see them: from the relay while one runs, and then from the database. */
 export class Calls {
   #db;
@@ -21,7 +24,7 @@ export class Calls {
     this.#logger = logger;
   }
 
-  /** It is saved at once and when on air, as well as at its end, in case this server is killed. */
+  /** It is saved as it goes, and not only at its end, in case this server is killed. */
   follow(relay, caller, { broadcastId, recording }) {
     const { mosqueId, userId } = caller;
     const { roll } = relay;
@@ -44,8 +47,15 @@ export class Calls {
       );
     });
     save();
-    relay.once('standing', save);
+    let timer = null;
+    relay.on('change', () => {
+      timer ??= setTimeout(() => {
+        timer = null;
+        save();
+      }, saveDelayMs(roll.size));
+    });
     relay.once('close', async (cause) => {
+      clearTimeout(timer);
       closeCause = cause;
       const saved = save();
       this.#lastSaves.add(saved);

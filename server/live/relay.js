@@ -14,7 +14,7 @@ const SENDER_PRESENT_MS = 1000;
  * each frame once to each server that holds some, and tells the senders how they stand.
  *
  * A sender has `hear(message)`, `dismiss()` and perhaps `dropIfDead()`. Emits `accepted` when the first hub takes the
- * broadcast, `standing` when it goes on air or breaks off, and `close` with the cause for any hub still sounding.
+ * broadcast, `change` when hubs have changed state, and `close` with the cause for any hub still sounding.
  */
 export class Relay extends EventEmitter {
   #plan;
@@ -142,7 +142,10 @@ export class Relay extends EventEmitter {
       if (state === 'sounding' && speaksForAll(entry)) Object.assign(this.#playout, { mode, received });
       if (entry === own) this.#review();
     }
-    if (changes.length > 0) this.#review();
+    if (changes.length > 0) {
+      this.emit('change');
+      this.#review();
+    }
     if (!report || !speaksForAll(report)) return;
     Object.assign(this.#playout, report);
     this.#report();
@@ -208,10 +211,7 @@ export class Relay extends EventEmitter {
       const { standing } = course;
       const ending = course.review();
       if (ending) this.#end(ending);
-      else if (course.standing !== standing) {
-        this.#tellSenders(this.#announcement());
-        this.emit('standing');
-      }
+      else if (course.standing !== standing) this.#tellSenders(this.#announcement());
     }
   }
 
