@@ -60,8 +60,8 @@ test('an error is reported with the mosque, and without codes, tokens or address
   await openSection(page, 'Members');
   await byId(page, 'invite').click();
   await byId(page, 'dialog-confirm').click();
-  const code = await byId(page, 'invite-code').textContent();
-  await byId(page, 'invite-code').click();
+  const code = await byId(page, 'code').textContent();
+  await byId(page, 'code').click();
   await byId(page, 'dialog-cancel').click();
 
   const secrets = [code, code.replace('-', ''), stack.pairingCode, stack.admin.token, stack.admin.email];

@@ -2,8 +2,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '../constants/layout';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { MosqueContext } from '../hooks/useMosque';
 import { useTranslation } from '../hooks/useTranslation';
 import Text from './Text';
 
@@ -24,6 +26,9 @@ export default function Dialog({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
+  const insets = useSafeAreaInsets();
+  const maxHeight = (height - keyboardHeight - insets.top - insets.bottom) * 0.9;
+  const mosque = useContext(MosqueContext);
   const navigation = useContext(NavigationContext);
   // A browser's Back leaves the screen from under its dialog.
   useEffect(() => {
@@ -33,42 +38,38 @@ export default function Dialog({
   if (!visible) return null;
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        dismissable={dismissable}
-        dismissableBackButton
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={[styles.backdrop, { paddingBottom: keyboardHeight }]}
-        contentContainerStyle={styles.frame}
-      >
-        <View
-          role="dialog"
-          aria-label={title}
-          testID={testID}
-          style={[
-            styles.sheet,
-            {
-              backgroundColor: colors.surface,
-              maxHeight: (height - keyboardHeight) * (footer ? 0.92 : 0.82),
-            },
-          ]}
+      <MosqueContext.Provider value={mosque}>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          dismissable={dismissable}
+          dismissableBackButton
+          overlayAccessibilityLabel={t('common.dismiss')}
+          style={[styles.backdrop, { paddingBottom: keyboardHeight }]}
+          contentContainerStyle={styles.frame}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.content}
+          <View
+            role="dialog"
+            aria-label={title}
+            testID={testID}
+            style={[styles.sheet, { backgroundColor: colors.surface, maxHeight }]}
           >
-            <Text role="heading" aria-level={2} variant="heading" tone="accent">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-          {footer ? (
-            <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
-          ) : null}
-        </View>
-      </Modal>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.body}
+              contentContainerStyle={styles.content}
+            >
+              <Text role="heading" aria-level={2} variant="heading" tone="accent">
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+            {footer ? (
+              <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+            ) : null}
+          </View>
+        </Modal>
+      </MosqueContext.Provider>
     </Portal>
   );
 }
