@@ -6,7 +6,8 @@ import { senderToServer, serverToSender } from '../../core/protocol/messages.js'
 const SILENT_AFTER_MS = 1000;
 /** React Native's sockets queue without limit, and what is queued can no longer be jumped over or taken back. */
 const MOST_FRAMES_IN_FLIGHT = 2000 / FRAME_MS;
-const MOST_FRAMES_IN_MESSAGE = 1000 / FRAME_MS;
+/** A longer one would take a thin link so long that it seemed silent. */
+const MOST_FRAMES_IN_MESSAGE = 250 / FRAME_MS;
 
 /** One of a broadcast's sockets: how far it has got in the frames, and whether the server still answers on it. */
 export class LiveSocket {
@@ -15,7 +16,7 @@ export class LiveSocket {
   #listener;
   #answeredAtMs;
   #next = 0;
-  /** Messages without a receipt, oldest first, as `{ sequence, frameCount }`. */
+  /** Messages without a receipt, oldest first, as `{ sequence, frameCount, sentAtMs }`. */
   #inFlight = [];
 
   /** dialling, waiting (for the answer to `start`), attached or closed. */
@@ -23,7 +24,7 @@ export class LiveSocket {
   /** The server has confirmed the frames before this one. */
   confirmed = 0;
 
-  /** `listener` has `onOpen()`, `onMessage(message)`, `onReceipt()` and `onClose(cause)`. */
+  /** `listener` has `onOpen()`, `onMessage(message)`, `onReceipt(tripMs)` and `onClose(cause)`. */
   constructor(socket, clock, listener) {
     this.#socket = socket;
     this.#clock = clock;
@@ -74,7 +75,7 @@ export class LiveSocket {
       const frameCount = Math.min(room, frames.total - this.#next, MOST_FRAMES_IN_MESSAGE);
       if (frameCount === 0) break;
       this.#socket.send(encodeFrames(this.#next, frames.read(this.#next, frameCount)));
-      this.#inFlight.push({ sequence: this.#next, frameCount });
+      this.#inFlight.push({ sequence: this.#next, frameCount, sentAtMs: this.#clock.now() });
       this.#next += frameCount;
       room -= frameCount;
     }
@@ -88,9 +89,10 @@ export class LiveSocket {
 
   #readReceipt(bytes) {
     this.confirmed = Math.max(this.confirmed, readReceipt(bytes) + 1);
-    while (this.#inFlight[0]?.sequence < this.confirmed) this.#inFlight.shift();
     this.#answeredAtMs = this.#clock.now();
-    this.#listener.onReceipt();
+    let answered;
+    while (this.#inFlight[0]?.sequence < this.confirmed) answered = this.#inFlight.shift();
+    if (answered) this.#listener.onReceipt(this.#answeredAtMs - answered.sentAtMs);
   }
 
   #readMessage(text) {

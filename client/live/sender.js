@@ -77,7 +77,7 @@ export class Sender {
     this.#advance();
     await this.#voice?.open({
       onAsking: () => this.#advance({ isAsking: true }),
-      onPacket: (packet) => this.send(packet),
+      onPacket: (packet) => this.#uplink.send(packet),
       onPeak: (peak) => this.#showLevels(peak),
       onFailure: (cause) => this.#finish({ type: 'interrupted' }, cause),
     });
@@ -192,11 +192,11 @@ export class Sender {
   }
 
   #endCutOff() {
-    this.#end(this.#ending.problem ?? (this.#unheardMs > 0 ? new Refusal('stopped_cut_off') : null));
+    const cause = this.#ending.problem ?? (this.#unheardMs > 0 ? new Refusal('stopped_cut_off') : null);
+    this.#end(cause, { wasCutOff: true });
   }
 
-  #end(cause, { stoppedByName = null, droppedMs = 0 } = {}) {
-    const wasCutOff = this.#cutLink !== null || this.#ending !== null;
+  #end(cause, { stoppedByName = null, droppedMs = 0, wasCutOff = this.#cutLink !== null } = {}) {
     this.#lostMs = Math.max(droppedMs, this.#lostMs + (cause && wasCutOff ? this.#unheardMs : 0));
     Object.assign(this.#facts, { phase: 'ended', problem: cause?.toJSON() ?? null, stoppedByName });
     clearInterval(this.#timer);

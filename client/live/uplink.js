@@ -1,10 +1,10 @@
 import { FRAME_MS } from '../../core/audioFormat.js';
 import { KeptFrames } from '../../core/protocol/keptFrames.js';
 import { LiveSocket } from './liveSocket.js';
-import { LossWatch } from './lossWatch.js';
+import { MOST_SOCKETS_IN_USE } from './lossWatch.js';
 import { Pacer } from './pacer.js';
 
-const MOST_SOCKETS = 4;
+const MOST_SOCKETS = MOST_SOCKETS_IN_USE + 1;
 const REDIAL_REFUSED_MS = 250;
 /** For each dial that is still unanswered. */
 const REDIAL_UNANSWERED_MS = 1000;
@@ -20,15 +20,12 @@ export class Uplink {
   #onMessage;
   #frames = new KeptFrames();
   #pacer = new Pacer();
-  #loss = new LossWatch();
   #sockets = [];
   #dialledAtMs;
   #hasBegun = false;
   #confirmed = 0;
   /** Every hub has the frames before this. On a central call the sender cannot know, so it stays 0. */
   #noLongerNeeded = 0;
-  /** The quickest receipt since the last report. A lost packet delays only some, but a queue delays all. */
-  #leastLagMs = Infinity;
   #lastWord = null;
   #toldLastWord = new WeakSet();
 
@@ -70,10 +67,11 @@ export class Uplink {
     const socket = new LiveSocket(this.#openSocket(), this.#clock, {
       onOpen: () => socket.say({ ...this.#startMessage(), resume: this.#hasBegun, receipts: true }),
       onMessage: (message) => this.#takeMessage(socket, message),
-      onReceipt: () => this.#takeReceipt(socket),
+      onReceipt: (tripMs) => this.#takeReceipt(socket, tripMs),
       onClose: (code) => {
         this.#drop(socket);
-        if (!this.#hasBegun) this.#onMessage({ type: 'ended', reason: code, error: { code } });
+        if (this.#hasBegun) this.tend();
+        else this.#onMessage({ type: 'ended', reason: code, error: { code } });
       },
     });
     this.#sockets.push(socket);
@@ -104,9 +102,9 @@ export class Uplink {
   /** Dials while too few sockets answer. A silent one may only be stalled, so it is kept until another works. */
   tend() {
     if (!this.#hasBegun) return;
-    const answering = this.#sockets.filter((socket) => socket.isAnswering).slice(0, this.#loss.socketCount);
+    const answering = this.#sockets.filter((socket) => socket.isAnswering).slice(0, this.#pacer.socketCount);
     const unanswered = [...this.#inState('dialling'), ...this.#inState('waiting')];
-    const hasEnough = answering.length === this.#loss.socketCount;
+    const hasEnough = answering.length === this.#pacer.socketCount;
     if (answering.length > 0) {
       const spare = hasEnough ? this.#sockets : this.#inState('attached');
       for (const socket of spare) if (!answering.includes(socket)) this.#drop(socket);
@@ -157,27 +155,18 @@ export class Uplink {
     this.#feed(socket);
   }
 
-  #takeReceipt(socket) {
-    const lagMs = (this.#frames.total - socket.confirmed) * FRAME_MS;
-    this.#confirmed = Math.max(this.#confirmed, socket.confirmed);
-    const leadMs = (this.#confirmed - socket.confirmed) * FRAME_MS;
-    this.#leastLagMs = Math.min(this.#leastLagMs, lagMs);
-    // What helps a lossy link would choke a thin one.
-    if (this.#pacer.pace.batch === 1) this.#loss.takeReceipt(socket, { lagMs, leadMs }, this.#clock.now());
+  #takeReceipt(socket, tripMs) {
+    const [arrived, total] = [socket.confirmed, this.#frames.total];
+    const leadMs = (this.#confirmed - arrived) * FRAME_MS;
+    this.#confirmed = Math.max(this.#confirmed, arrived);
+    this.#pacer.takeReceipt(socket, { tripMs, leadMs, arrived, total }, this.#clock.now());
     this.#feed(socket);
   }
 
+  /** On a central call only the sender's own link sets the pace. */
   #takeReport({ received, relayed, audience }) {
-    const [nowMs, total] = [this.#clock.now(), this.#frames.total];
-    // On a central call only this link sets the pace. Otherwise the mosque's counts too.
-    const arrived = audience ? relayed : received;
-    const lagMs = this.#leastLagMs + Math.max(0, relayed - arrived) * FRAME_MS;
-    const isMoving = lagMs < Infinity && (audience || received > this.#noLongerNeeded);
-    this.#leastLagMs = Infinity;
-    if (!audience) this.#noLongerNeeded = Math.max(this.#noLongerNeeded, received);
-    if (!isMoving || !this.#pacer.isOverloaded({ lagMs, arrived, total }, nowMs)) return;
-    if (this.#loss.socketCount === 1) return this.#pacer.stepDown(total, nowMs);
-    this.#loss.rest(nowMs);
-    this.#pacer.awaitChange(total, nowMs);
+    if (audience || received <= this.#noLongerNeeded) return;
+    this.#noLongerNeeded = received;
+    this.#pacer.takeReport({ received, relayed, total: this.#frames.total }, this.#clock.now());
   }
 }

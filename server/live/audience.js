@@ -4,7 +4,8 @@ import { Listener } from './listener.js';
 import { audiencesOn, EVERY_AUDIENCE, Presence, relaysOn, TICK_MS } from './servers.js';
 
 const MAX_BATCH = 10;
-const MAX_FRAMES_PER_MESSAGE = 100;
+/** A longer one would take a thin link so long that the hub thought it silent. */
+const MAX_FRAMES_PER_MESSAGE = 25;
 
 /** Answers relays, on this server or another, for the hubs in `links`. Returns the function that stops. */
 export function serveAudiences(cluster, links, writesPerFrame) {

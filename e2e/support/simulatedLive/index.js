@@ -111,7 +111,7 @@ export async function simulateLive({ mode = 'internet' }, play) {
     const played = [];
     const clock = { now: Date.now, uptime: () => performance.now(), setTimeout, clearTimeout };
     const audio = simulatedLoudspeaker((packet) =>
-      played.push({ frame: packet.readUInt32BE(1), atMs: Date.now() }),
+      played.push({ frame: packet.readUInt32BE(1), atMs: Date.now(), kbps: (packet.length * 8) / FRAME_MS }),
     );
     const mosque = Object.assign(new SimulatedHub(), {
       clock: { process: () => clock, advance: pass },

@@ -10,6 +10,12 @@ export class SimulatedLink {
 
   delayMs = 10;
   kbps = Infinity;
+  /** A lost write arrives a round trip later, and holds up those behind it on its connection. */
+  lossPercent = 0;
+
+  get connectionCount() {
+    return [...this.#connections].filter(({ ends }) => !ends[0].destroyed && !ends[0].writableEnded).length;
+  }
 
   /** The two ends of a new connection: the one that dials, and the server's. */
   connect() {
@@ -50,7 +56,9 @@ export class SimulatedLink {
     const send = (byteCount, arrive) => {
       if (connection.isSilent) return;
       way.busyUntilMs = Math.max(Date.now(), way.busyUntilMs) + ((byteCount + HEADER_BYTES) * 8) / this.kbps;
-      if (travelling.push({ atMs: way.busyUntilMs + this.delayMs, arrive }) === 1) setTimeout(deliver, 1);
+      const crossings = Math.random() * 100 < this.lossPercent ? 3 : 1;
+      const atMs = way.busyUntilMs + crossings * this.delayMs;
+      if (travelling.push({ atMs, arrive }) === 1) setTimeout(deliver, 1);
     };
     const end = new Duplex({
       read() {},
