@@ -183,7 +183,11 @@ export class Broadcast extends EventEmitter {
       skippedAdhan: this.skip.prayer,
       remainingMs,
       silentEndsInMs,
-      warnings: [...report.warnings, ...this.faults, ...(silentEndsInMs === null ? [] : ['nobody_speaking'])],
+      warnings: [
+        ...this.faults.toReversed(),
+        ...report.warnings,
+        ...(silentEndsInMs === null ? [] : ['nobody_speaking']),
+      ],
     });
   }
 
