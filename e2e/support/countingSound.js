@@ -10,6 +10,8 @@ const [BURST_FRAMES, PAUSE_FRAMES] = [90, 60];
 const RECENT_TONES = 3;
 /** This many in a row are found in one place only. */
 const TONES_TO_LOCATE = 8;
+/** The hub tells a pause from a voice by the room's noise. */
+const ROOM_NOISE = 30;
 const WINDOW = FRAME_SAMPLES / 2;
 
 const wave = (hz, length, phase = 0) =>
@@ -30,7 +32,8 @@ function score(seconds) {
 
 export function makeCountingSound(seconds) {
   const frames = TONES_HZ.map((hz) => toWholeSamples(wave(hz, FRAME_SAMPLES).map((sample) => sample / 8)));
-  const samples = new Int16Array(seconds * SAMPLE_RATE);
+  const random = seededRandom(8);
+  const samples = new Int16Array(seconds * SAMPLE_RATE).map(() => (random() - 0.5) * ROOM_NOISE);
   for (const { frame, tone } of score(seconds)) samples.set(frames[tone], frame * FRAME_SAMPLES);
   return samples;
 }
