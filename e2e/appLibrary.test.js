@@ -161,7 +161,7 @@ test('a preview keeps to the trim, with the token in a header and in no URL', as
   ]);
   assert.equal(request.headers().authorization, `Bearer ${stack.admin.token}`);
   assert.equal(request.url(), stack.admin.api.recordingFileUrl((await stored('Sermon')).id));
-  await byId(page, 'preview-progress').waitFor();
+  await page.waitForFunction(() => window.toSec > window.fromSec);
   await page.getByTestId('preview-progress').waitFor({ state: 'detached' });
   const [fromSec, toSec] = await page.evaluate(() => [window.fromSec, window.toSec]);
   assert.equal(fromSec, 3);

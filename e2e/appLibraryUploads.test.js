@@ -157,9 +157,9 @@ test('a variable-bitrate mp3 without a header shows its true length, and preview
   });
 
   async function assertPreview(button) {
+    await page.evaluate(() => delete window.played);
     await button.click();
-    await byId(page, 'preview-progress').waitFor();
-    await page.getByTestId('preview-progress').waitFor({ state: 'detached' });
+    await page.waitForFunction(() => window.played);
     const seconds = await page.evaluate(async () => {
       const bytes = await (await fetch(window.played.uri)).arrayBuffer();
       const samples = (await new OfflineAudioContext(1, 1, 8000).decodeAudioData(bytes)).getChannelData(0);

@@ -12,5 +12,5 @@ export async function previewSource(api, recording, { onProgress, signal }) {
     if (kept) URL.revokeObjectURL(kept.uri);
     kept = { fileKey: recording.fileKey, blob: reply.response, uri: URL.createObjectURL(reply.response) };
   }
-  return { uri: kept.uri };
+  return kept;
 }
