@@ -5,21 +5,24 @@ import { after, afterEach, before, test } from 'node:test';
 import { peakOf, SAMPLE_RATE } from '../core/audioFormat.js';
 import { nextPrayer } from '../core/prayerTimes.js';
 import { byId, byText, launchBrowser, openApp, openSection } from './support/browser.js';
+import { startRigctld } from './support/rigctld.js';
+import { CAIRO } from './support/schedule.js';
+import { ScriptedHub } from './support/scriptedPeers.js';
 import { makeSpeech, readWav, shareHeard, toWav } from './support/speech.js';
 import { startStack } from './support/stack.js';
 import { waitFor } from './support/wait.js';
 
-const CAIRO = { lat: 30.04, lng: 31.24, timezone: 'Africa/Cairo' };
 const HEADER_HEIGHT = 64;
 const LOUD = 2000;
 const DAY_MS = 24 * 60 * 60_000;
 
 // Chromium plays it in a loop, so a few seconds on air hold all of it.
 const speech = makeSpeech({ seconds: 3, seed: 6 });
-let stack, browser, page;
+let rigctld, stack, browser, page;
 
 before(async () => {
-  stack = await startStack();
+  rigctld = await startRigctld();
+  stack = await startStack({ radio: rigctld.url });
   const microphoneWav = join(stack.dir, 'microphone.wav');
   await writeFile(microphoneWav, toWav(speech));
   browser = await launchBrowser({ microphoneWav });
@@ -34,6 +37,7 @@ afterEach(async () => {
 after(async () => {
   await browser?.close();
   await stack?.close();
+  await rigctld?.kill();
 });
 
 /** Opens Home, runs `prepare` in the page, and taps Go Live. */
@@ -57,16 +61,6 @@ function untilSpeechIsHeard(fromSample) {
     return shareHeard(speech, output.subarray(-7 * SAMPLE_RATE)) > 0.8;
   };
   return waitFor("the speech in the hub's output", isHeard, { everyMs: 1000 });
-}
-
-/** Moves the hub's clock in steps with a voice between them, or it would take the microphone for forgotten. */
-async function speakFor(minutes) {
-  const steps = Math.ceil(minutes / 4.5);
-  for (let step = 0; step < steps; step++) {
-    await stack.skipHubTime((minutes / steps) * 60_000);
-    const heard = stack.listen();
-    await waitFor('the voice', () => peakOf(heard('speaker')) > LOUD);
-  }
 }
 
 async function stop() {
@@ -202,32 +196,31 @@ test('the speaker is told who stopped them, and one tap goes live again', async 
   await stop();
 });
 
-test('one tap goes on past the 90th minute, and without it the speaker is told of the end', async () => {
-  await tapGoLive();
-  await untilOnAir();
-  await speakFor(80.1);
-  await byText(page, /stops by itself in (10|9) minutes/).waitFor();
-  await byId(page, 'live-stay').click();
-  await byText(page, 'can hear you').waitFor();
-  await speakFor(85.1);
-  await byId(page, 'live-warning')
-    .getByText(/stops by itself in [45] minutes/)
-    .waitFor();
-  await stack.skipHubTime(5 * 60_000);
-  await untilProblem('limit of 90 minutes');
-  await stack.waitForStatus({ broadcastState: 'idle' });
-});
+// A real hub takes a leap of its clock for a freeze, so its limits are tested on a simulated clock in hub/__tests__.
+test("the hub's warnings reach the speaker, and the taps that answer them reach the hub", async (t) => {
+  const hub = (await ScriptedHub.dial(stack.url)).obey();
+  t.after(() => hub.close());
+  const { code: pairingCode } = await hub.next('pairingCode');
+  const { id: mosqueId } = await stack.admin.api.addMosque({ pairingCode, name: 'Scripted' });
+  let news = {};
+  const send = hub.send.bind(hub);
+  hub.send = (message) => send(message.type === 'report' ? { ...message, ...news } : message);
+  function report(fields, text) {
+    news = fields;
+    return byText(page, text).waitFor();
+  }
 
-test('a forgotten microphone is warned of, a tap keeps it on air, and silence then ends it', async () => {
-  await tapGoLive();
-  await byId(page, 'live-mute').click();
-  await untilSilent();
-  await stack.skipHubTime(9 * 60_000);
+  await tapGoLive({ mosqueId });
+  await report({ warnings: ['howl'] }, 'Move away from the loudspeaker');
+  await report({ warnings: ['too_quiet'] }, 'Too quiet');
+  await report({ remainingMs: 15 * 60_000 }, 'stops by itself in 15 minutes');
+  await byText(page, 'Add time').click();
+  await hub.next('liveRenew');
+  await report({ silentEndsInMs: 40_000 }, 'It stops in 40');
   await byText(page, 'I am here').click();
-  await byText(page, 'Nobody can hear you').waitFor();
-  await stack.skipHubTime(10 * 60_000);
-  await untilProblem('10 minutes without a voice');
-  await stack.waitForStatus({ broadcastState: 'idle' });
+  await hub.next('liveStillHere');
+  hub.air.end(hub.air.call.broadcastId, 'time_limit', null);
+  await untilProblem('limit of 90 minutes');
 });
 
 test('an adhan that falls due stays in view beside a warning on a small phone, and Stop offers to skip it', async () => {
@@ -258,4 +251,16 @@ test('an adhan that falls due stays in view beside a warning on a small phone, a
     ({ facts }) => facts.note === 'skipped' && facts.prayer === prayer,
   );
   await stack.waitForStatus({ broadcastState: 'idle', waitingAdhan: null });
+});
+
+test('a radio that dies while keyed is to be checked at once, says Live and then Home', async () => {
+  await stack.admin.hub.setMode('radio');
+  await tapGoLive();
+  await untilOnAir();
+  await rigctld.kill();
+  await untilProblem('You are off air');
+  await byId(page, 'urgent-trouble').getByText('Check it now').waitFor();
+  await byId(page, 'live-leave').click();
+  await byId(page, 'home-screen').getByText('Check it now').waitFor();
+  await byId(page, 'hub-error').waitFor();
 });
