@@ -1,11 +1,15 @@
 // Broadcasting with real server, hub and rigctld processes, judged by the sound that the hub writes.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
-import { SAMPLE_RATE } from '../core/audioFormat.js';
+import WebSocket from 'ws';
+import { openEncoder } from '../cli/live/encoder.js';
+import { FrameCutter, SAMPLE_RATE, toFloatSamples } from '../core/audioFormat.js';
 import { LIVE_LIMIT_MS } from '../core/broadcastState.js';
 import { startProcess } from './support/processes.js';
+import { FIRST_FORMATS, unlessInHistory, unpackRelease } from './support/released.js';
 import { startRigctld } from './support/rigctld.js';
 import { ScriptedSender } from './support/scriptedPeers.js';
 import { makeSpeech, peak, shareHeard, toBytes, toWav } from './support/speech.js';
@@ -182,6 +186,54 @@ test('a broadcast of nothing but invalid Opus is logged as failed', async () => 
   await stack.waitForLog('live_start', 'failed', ({ facts }) => facts.cause === 'bad_frame');
   assert.equal((await stack.log()).filter(({ facts }) => facts.broadcastId === broadcastId).length, 1);
   await stack.admin.hub.acknowledge();
+});
+
+test("a sender that knows only the first release's protocol is heard, and told what it was promised", async () => {
+  const heard = stack.listen();
+  const socket = new WebSocket(`${stack.url.replace('http', 'ws')}/live`);
+  const [told, receipts] = [[], []];
+  socket.on('message', (data, isBinary) => (isBinary ? receipts.push(data) : told.push(JSON.parse(data))));
+  const next = (type, isIt = () => true) =>
+    waitFor(type, () => told.find((message) => message.type === type && isIt(message)));
+  const header = (kind, sequence) => Buffer.of(kind, 0, 0, sequence >> 8, sequence);
+  await once(socket, 'open');
+  const [token, mosqueId] = [stack.admin.token, stack.mosque.id];
+  socket.send(
+    JSON.stringify({ type: 'start', version: 1, token, mosqueId, acknowledge: true, receipts: true }),
+  );
+  assert.equal((await next('onAir')).mode, 'internet');
+
+  const encoder = await openEncoder();
+  const frames = new FrameCutter().push(toFloatSamples(speech));
+  frames.forEach((frame, sequence) =>
+    socket.send(Buffer.concat([header(1, sequence), encoder.encodeFloat(frame)])),
+  );
+  const report = await next('report', ({ received }) => received === frames.length);
+  for (const figure of ['level', 'bufferMs', 'jitterMs', 'concealedMs', 'droppedMs', 'remainingMs'])
+    assert.equal(typeof report[figure], 'number', figure);
+  assert.equal(report.waitingAdhan, null);
+  socket.send(JSON.stringify({ type: 'stop' }));
+  const { reason, error } = await next('ended');
+
+  assert.deepEqual([reason, error], ['stopped', null]);
+  assert.deepEqual(new Set(told.map(({ type }) => type)), new Set(['onAir', 'report', 'ended']));
+  assert.deepEqual(
+    receipts,
+    frames.map((_, sequence) => header(2, sequence)),
+  );
+  assert.ok(shareHeard(speech, heard('speaker')) > 0.9);
+});
+
+test("the first release's `live` is heard", { skip: unlessInHistory(FIRST_FORMATS) }, async () => {
+  const heard = stack.listen();
+  const live = startProcess(['live', '--server', stack.url], {
+    script: unpackRelease(FIRST_FORMATS, join(stack.dir, 'release')),
+    env: { MOSQUE_BROADCAST_TOKEN: stack.admin.token },
+    stdin: 'pipe',
+  });
+  live.child.stdin.end(toBytes(speech));
+  assert.equal(await live.exited, 0, live.output);
+  assert.ok(shareHeard(speech, heard('speaker')) > 0.9);
 });
 
 test('a second hub on the same folder is refused', async () => {
