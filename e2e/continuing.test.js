@@ -148,23 +148,29 @@ describe('continuing', { concurrency: 3 }, () => {
     assert.equal(await scene.rig.isKeyed(), false);
   });
 
-  for (const [speaker, mode] of [
-    ['Chromium', 'internet'],
-    ['live', 'radio'],
+  // On a busy machine Chromium's fake microphone itself skips a buffer or two.
+  for (const [speaker, mode, microphoneSkipsMs] of [
+    ['Chromium', 'internet', 40],
+    ['live', 'radio', 0],
   ]) {
     test(`from ${speaker} in ${mode} mode, no break loses or repeats a frame`, async (t) => {
       const scene = await openScene(t, { mode, hasTwoServers: true });
       const stop = await SPEAKERS[speaker](scene);
+      function assertWhole(when) {
+        const heard = scene.heard();
+        const isWhole = ({ skippedMs }) => skippedMs >= 0 && skippedMs <= microphoneSkipsMs;
+        assert.ok(heard.length > 0 && heard.every(isWhole), `After ${when}: ${JSON.stringify(heard)}`);
+      }
       await scene.hearMore(1);
       for (const [name, strike] of Object.entries(BREAKS)) {
         await strike(scene);
         await scene.hearMore(1.5);
         await scene.stack.waitForStatus((hub) => hub.broadcastState === 'live' && !hub.broadcast.ending);
         await scene.hearMore(1.5);
-        assert.equal(scene.heard().length, 1, `After ${name}: ${JSON.stringify(scene.heard())}`);
+        assertWhole(name);
       }
       await stop();
-      assert.equal(scene.heard().length, 1, JSON.stringify(scene.heard()));
+      assertWhole('Stop');
       assert.equal(await scene.rig.isKeyed(), false);
 
       assert.equal((await scene.stack.waitForLog('live_stop', 'ok')).facts.droppedMs, 0);

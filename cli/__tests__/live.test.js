@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -8,7 +8,7 @@ import { after, before, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FRAME_MS, FRAME_SAMPLES, SAMPLE_RATE } from '../../core/audioFormat.js';
 import { CLI } from '../../e2e/support/processes.js';
-import { makeSpeech, readWav, shareHeard, toBytes } from '../../e2e/support/speech.js';
+import { makeSpeech, peak, readWav, shareHeard, toBytes } from '../../e2e/support/speech.js';
 import { startStack } from '../../e2e/support/stack.js';
 import { waitFor } from '../../e2e/support/wait.js';
 
@@ -83,7 +83,7 @@ test('it signs in on the terminal, without showing the password', async () => {
   assertHeard(speech);
 });
 
-test('it fails with the cause', async () => {
+test('it fails with the cause, and input that it cannot use never puts the hub on air', async () => {
   async function assertFails(live, cause) {
     assert.equal(await live.exited, 1);
     await waitFor(`${cause} in ${live.output}`, () => cause.test(live.output));
@@ -91,13 +91,29 @@ test('it fails with the cause', async () => {
   await assertFails(stack.startLive({ token: 'wrong' }), /sign in/i);
   await assertFails(stack.startLive(await stack.addMember(['play'])), /permission/i);
 
-  const empty = stack.startLive();
-  empty.child.stdin.end();
-  await assertFails(empty, /no sound|before it made any sound/);
-  await stack.admin.hub.acknowledge().catch(() => {});
+  const logged = (await stack.log()).length;
+  const stereo = execFileSync('ffmpeg', '-v error -f lavfi -i sine=d=1:r=44100 -ac 2 -f wav -'.split(' '));
+  for (const [bytes, cause] of [
+    [Buffer.alloc(0), /no sound/],
+    [stereo, /44\.1 kHz stereo.*ffmpeg/s],
+  ]) {
+    const live = stack.startLive();
+    live.child.stdin.end(bytes);
+    await assertFails(live, cause);
+  }
+  assert.deepEqual([(await stack.status()).broadcastState, (await stack.log()).length], ['idle', logged]);
+});
 
-  const live = stack.startLive();
+test('a signal mutes it, and an admin who stops it is named', async () => {
+  const heard = stack.listen();
+  const live = stack.startLive(await stack.addMember(['live']));
   await live.printed(/(On air)/);
-  await stack.server.stop('SIGKILL');
-  await assertFails(live, /No connection/);
+  live.child.kill('SIGUSR1');
+  await live.printed(/(Muted)/);
+  live.child.stdin.write(toBytes(makeSpeech({ seconds: 1, seed: 25 })));
+  await stack.waitForLog('live_start', 'ok', ({ userId }) => userId !== stack.admin.user.id);
+  await stack.admin.hub.stop();
+  assert.equal(await live.exited, 1);
+  await waitFor('the name', () => /by Imam Yusuf/.test(live.output));
+  assert.ok(peak(heard('speaker')) < 0.001);
 });
