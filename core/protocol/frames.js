@@ -7,22 +7,27 @@ const HEADER_BYTES = 5;
 const LENGTH_BYTES = 2;
 const MAX_PACKET_BYTES = 1275; // The largest Opus frame (RFC 6716, section 3.2.1).
 
-function withHeader(kind, sequence, payloadBytes) {
-  const bytes = new Uint8Array(HEADER_BYTES + payloadBytes);
-  bytes.set([kind, sequence >>> 24, sequence >>> 16, sequence >>> 8, sequence]);
+const newBytes = (length) => new Uint8Array(length);
+
+function withHeader(bytes, kind, sequence) {
+  bytes[0] = kind;
+  for (let at = 1; at < HEADER_BYTES; at++) bytes[at] = sequence >>> (32 - 8 * at);
   return bytes;
 }
 
 const sequenceOf = (bytes) => ((bytes[1] << 24) | (bytes[2] << 16) | (bytes[3] << 8) | bytes[4]) >>> 0;
 
-/** Consecutive Opus packets as one message. Several share one header, which is what a thin link needs. */
-export function encodeFrames(firstSequence, packets) {
+/**
+ * Consecutive Opus packets as one message. Several share one header, which is what a thin link needs.
+ * A server passes Node's pooled `allocate`, which costs a fraction of a new array.
+ */
+export function encodeFrames(firstSequence, packets, allocate = newBytes) {
   const [kind, lengthBytes] = packets.length === 1 ? [AUDIO, 0] : [BATCH, LENGTH_BYTES];
   const payloadBytes = packets.reduce((sum, packet) => sum + lengthBytes + packet.length, 0);
-  const bytes = withHeader(kind, firstSequence, payloadBytes);
+  const bytes = withHeader(allocate(HEADER_BYTES + payloadBytes), kind, firstSequence);
   let at = HEADER_BYTES;
   for (const packet of packets) {
-    if (kind === BATCH) bytes.set([packet.length >> 8, packet.length], at);
+    if (kind === BATCH) [bytes[at], bytes[at + 1]] = [packet.length >> 8, packet.length];
     bytes.set(packet, at + lengthBytes);
     at += lengthBytes + packet.length;
   }
@@ -45,7 +50,8 @@ export function readFrames(bytes) {
   return packets.length > 0 && sequence + packets.length < 2 ** 32 ? { sequence, packets } : null;
 }
 
-export const encodeReceipt = (sequence) => withHeader(RECEIPT, sequence, 0);
+export const encodeReceipt = (sequence, allocate = newBytes) =>
+  withHeader(allocate(HEADER_BYTES), RECEIPT, sequence);
 
 /** The sequence number in a receipt, or -1 if the bytes are not one. */
 export function readReceipt(bytes) {

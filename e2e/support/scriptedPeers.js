@@ -235,7 +235,9 @@ export class ScriptedSender extends ScriptedPeer {
   /** Each in a message of its own. */
   sendFrames(count, packet) {
     for (const end = this.nextSequence + count; this.nextSequence < end; this.nextSequence++)
-      this.send(encodeFrames(this.nextSequence, [packet ?? numberedPacket(this.nextSequence)]));
+      this.send(
+        encodeFrames(this.nextSequence, [packet ?? numberedPacket(this.nextSequence)], Buffer.allocUnsafe),
+      );
   }
 
   /** Goes back or forward to `sequence`, and sends the frames before `end`. */

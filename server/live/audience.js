@@ -1,7 +1,7 @@
 import { encodeFrames } from '../../core/protocol/frames.js';
 import { KeptFrames } from '../../core/protocol/keptFrames.js';
 import { Listener } from './listener.js';
-import { audiencesOn, EVERY_AUDIENCE, Presence, relaysOn, TICK_MS } from './servers.js';
+import { audiencesOn, EVERY_AUDIENCE, Presence, TICK_MS } from './servers.js';
 
 const MAX_BATCH = 10;
 /** A longer one would take a thin link so long that the hub thought it silent. */
@@ -10,8 +10,8 @@ const MAX_FRAMES_PER_MESSAGE = 25;
 /** Answers relays, on this server or another, for the hubs in `links`. Returns the function that stops. */
 export function serveAudiences(cluster, links, writesPerFrame) {
   const audiences = new Map();
-  const tellRelay = (server, message) =>
-    cluster.tell(relaysOn(server), { ...message, server: cluster.serverId });
+  const address = audiencesOn(cluster.serverId);
+  const tellRelay = (server, message) => cluster.tell(server, { ...message, server: address });
   const toAudience = (method) => (message) => audiences.get(message.key)?.[method](message);
 
   cluster.listen(EVERY_AUDIENCE, {
@@ -22,7 +22,7 @@ export function serveAudiences(cluster, links, writesPerFrame) {
         tellRelay(server, { type: 'offer', key, hubIds, total, offeredAtMs: performance.now() });
     },
   });
-  cluster.listen(audiencesOn(cluster.serverId), {
+  cluster.listen(address, {
     call(message) {
       const { key } = message;
       if (!audiences.has(key)) {
@@ -34,7 +34,7 @@ export function serveAudiences(cluster, links, writesPerFrame) {
       }
       audiences.get(key).call(message);
     },
-    frames: toAudience('push'),
+    frames: (message) => audiences.get(message.key)?.push(message),
     order: toAudience('order'),
     dismiss: toAudience('dismiss'),
     alive: toAudience('hearRelay'),
@@ -123,7 +123,7 @@ class Audience {
       this.#message = {
         sequence,
         end,
-        bytes: Buffer.from(encodeFrames(sequence, this.kept.read(sequence, end - sequence))),
+        bytes: encodeFrames(sequence, this.kept.read(sequence, end - sequence), Buffer.allocUnsafe),
       };
     return this.#message;
   }

@@ -4,7 +4,7 @@ import { LIVE_LIMIT_MS } from '../../core/broadcastState.js';
 import { KeptFrames } from '../../core/protocol/keptFrames.js';
 import { Refusal } from '../../core/refusal.js';
 import { Course, failedEnding, stoppedEnding } from './course.js';
-import { audiencesOn, EVERY_AUDIENCE, Presence, TICK_MS } from './servers.js';
+import { audiencesOn, EVERY_AUDIENCE, Presence, relaysOn, TICK_MS } from './servers.js';
 
 /** A sender that has been silent for longer may have stopped, so no hub is called back for it. */
 const SENDER_PRESENT_MS = 1000;
@@ -70,7 +70,7 @@ export class Relay extends EventEmitter {
     this.#skipTo(sequence);
     const { total } = kept;
     kept.merge(sequence, packets);
-    if (kept.total > total) this.#tellServers(this.#framesFrom(total));
+    if (kept.total > total) this.#sendToServers(this.#framesFrom(total));
     this.#stopIfComplete();
   }
 
@@ -107,7 +107,8 @@ export class Relay extends EventEmitter {
 
   /** Messages between servers may have been lost, so their hubs are called again. */
   recallOtherServers() {
-    for (const server of this.#servers) if (server !== this.#cluster.serverId) this.#servers.lose(server);
+    const here = audiencesOn(this.#cluster.serverId);
+    for (const server of this.#servers) if (server !== here) this.#servers.lose(server);
     this.#invite();
   }
 
@@ -125,7 +126,7 @@ export class Relay extends EventEmitter {
       lastWord: this.#course.ending?.lastWord,
     };
     this.#servers.hear(server);
-    this.#tell(server, { ...this.#framesFrom(total), ...call });
+    this.#cluster.tell(server, this.#signed({ ...this.#framesFrom(total), ...call }));
   }
 
   /** A server says how its hubs have changed, and what one of them last reported. */
@@ -168,7 +169,8 @@ export class Relay extends EventEmitter {
   #framesFrom(wanted) {
     const { first, total } = this.#kept;
     const sequence = Math.min(Math.max(wanted, first), total);
-    return { type: 'frames', sequence, packets: this.#kept.read(sequence, total - sequence), first };
+    const packets = this.#kept.read(sequence, total - sequence);
+    return { type: 'frames', key: this.#plan.key, sequence, packets, first };
   }
 
   #stopIfComplete() {
@@ -250,14 +252,14 @@ export class Relay extends EventEmitter {
   }
 
   #tellServers(message) {
-    if (!this.#isClosed) for (const server of this.#servers) this.#tell(server, message);
+    this.#sendToServers(this.#signed(message));
   }
 
-  #tell(server, message) {
-    this.#cluster.tell(audiencesOn(server), this.#signed(message));
+  #sendToServers(message) {
+    if (!this.#isClosed) for (const server of this.#servers) this.#cluster.tell(server, message);
   }
 
   #signed(message) {
-    return Object.assign(message, { key: this.#plan.key, server: this.#cluster.serverId });
+    return Object.assign(message, { key: this.#plan.key, server: relaysOn(this.#cluster.serverId) });
   }
 }

@@ -62,7 +62,8 @@ export class SenderSocket {
     const extraFrames = frames.packets.length - 1;
     if (!this.#peer.charge(extraFrames)) return;
     this.#arrive(frames);
-    if (this.#wantsReceipts) this.#peer.sendIfReading(encodeReceipt(frames.sequence + extraFrames));
+    if (this.#wantsReceipts)
+      this.#peer.sendIfReading(encodeReceipt(frames.sequence + extraFrames, Buffer.allocUnsafe));
   }
 
   #arrive(item) {

@@ -8,6 +8,8 @@
 //     │ frames, order, dismiss, alive, end ──> │
 //     │ <── news: changes, a report, each tick │
 //     │ leave ───────────────────────────────> │ when the last relay has left, the hubs hear liveLost
+//
+// A message's `key` names the broadcast, and its `server` is the address at which it can be answered.
 
 export const TICK_MS = 200;
 const SILENT_TICKS = 2000 / TICK_MS;
