@@ -37,6 +37,25 @@ test('an entry from a clock that is a year fast does not stay on top', async () 
   assert.deepEqual(idsOf(await page(mosque)), ['next', 'fast']);
 });
 
+test('a long page is compressed only for a client that asks', async () => {
+  const mosque = await server.newMosque();
+  const detail = 'delayed '.repeat(25);
+  await store(
+    mosque.id,
+    Array.from({ length: 100 }, (_, index) => entry(index, index, { detail })),
+  );
+  const read = (encoding) =>
+    server.call(mosque.admin, 'GET', `${mosque.path}/log?limit=100`, undefined, {
+      'Accept-Encoding': encoding,
+    });
+  const [packed, plain] = [await read('gzip, br'), await read('identity')];
+  assert.deepEqual(
+    [packed, plain].map(({ headers }) => headers.get('content-encoding')),
+    ['gzip', null],
+  );
+  assert.deepEqual(packed.body, plain.body);
+});
+
 test('pages give each entry once, newest first, while more arrive', async () => {
   const batches = fc.array(fc.nat(5), { minLength: 1, maxLength: 30 });
   const property = fc.asyncProperty(batches, fc.integer({ min: 1, max: 7 }), async (moments, limit) => {
