@@ -51,6 +51,7 @@ test('a new account adds its mosque with the pairing code, and is its admin', as
   await fillIn(page, { pairingCode: stack.pairingCode.toLowerCase().replace(/^..../, '$& ') });
   await byId(page, 'dialog-confirm').click();
   assert.match(await byId(page, 'mosque').innerText(), /Test Mosque\s+Administrator/);
+  await byId(page, 'mosque').getByText('Hub online').waitFor();
 
   await byId(page, 'mosque').click();
   await byText(page, 'Hub online').waitFor();
@@ -124,12 +125,17 @@ describe('Home', () => {
     await waitUntilEnabled(byId(page, 'mode-radio'));
     await byText(page, 'you do not have permission to broadcast').waitFor();
 
+    // The app's own refresh must not bring the news before the tap does.
+    let release;
+    const tapped = new Promise((resolve) => (release = resolve));
+    await page.route('**/mosques', (route) => tapped.then(() => route.continue()));
     await stack.admin.api.saveMember(stack.mosque.id, {
       userId: official.user.id,
       role: 'official',
       perms: [],
     });
     await byId(page, 'mode-radio').click();
+    release();
     await byText(page, 'You do not have permission to do this').waitFor();
     await waitUntilDisabled(byId(page, 'mode-radio'));
     await waitUntilChecked(byId(page, 'mode-internet'));

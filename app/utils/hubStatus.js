@@ -30,5 +30,7 @@ export const standingError = (hub) => (hub?.online && hub.broadcastState === 'er
 /** A hub that is too old to connect has a trouble too, so these count while it is offline. */
 export const troublesOf = (hub) => hub?.troubles ?? [];
 
-/** A transmitter that may still be keyed jams its frequency and can burn out, so it goes above all else. */
-export const urgentTrouble = (hub) => troublesOf(hub).find(({ code }) => code === 'radio_not_unkeyed');
+/** A transmitter that may still be keyed jams its frequency and can burn out, and an outdated hub takes no command. */
+const URGENT = ['radio_not_unkeyed', 'hub_outdated'];
+
+export const urgentTrouble = (hub) => troublesOf(hub).find(({ code }) => URGENT.includes(code));

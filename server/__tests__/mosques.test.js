@@ -25,7 +25,7 @@ test('a new account pairs a hub, typed loosely, and is the admin of its mosque',
     PRAYERS.map((prayer) => ({ prayer, autoPlay: false, recordingId: null, volume: 100, waitMin: 0 })),
   );
   const [{ hub: state, ...listed }] = await ok(call(user, 'GET', '/mosques'));
-  assert.deepEqual([listed, state.online, state.troubles], [mosque, true, []]);
+  assert.deepEqual([listed, state.online, state.troubles, state.clockTrusted], [mosque, true, [], true]);
   assert.equal((await ok(call(user, 'GET', `/mosques/${mosque.id}/hub`))).id, mosque.hubId);
   assert.equal((await hub.next('config')).config.mosqueId, mosque.id);
 });

@@ -64,6 +64,7 @@ export const REPLIES = {
       broadcastState: oneOf(STATES),
       troubles,
       adhanAlerts: listOf({ type: 'object' }),
+      clockTrusted: flag,
     }),
   }),
   TimetablePreview: record({

@@ -27,8 +27,8 @@ function editMosque(request, change) {
   });
 }
 
-function hubSummary({ online, lastSeen, broadcastState, troubles, adhanAlerts }) {
-  return { online, lastSeen, broadcastState, troubles, adhanAlerts };
+function hubSummary({ online, lastSeen, broadcastState, troubles, adhanAlerts, clockTrusted }) {
+  return { online, lastSeen, broadcastState, troubles, adhanAlerts, clockTrusted };
 }
 
 export async function mosqueRoutes(app) {

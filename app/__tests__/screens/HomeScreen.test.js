@@ -1,6 +1,6 @@
 // Home's rarer states, under the phone's own renderer. The common ones run in Chromium against a real hub.
 import { screen } from '@testing-library/react-native';
-import { byId, hubWith, pass, press, showScreen } from './broadcasting';
+import { byId, hubWith, MOSQUE, pass, press, showScreen } from './broadcasting';
 import { STATUS_LIFETIME_MS } from '../../utils/hubStatus';
 import { goLive, stopLive } from '../../utils/live/liveSession';
 
@@ -151,4 +151,19 @@ test("Friday's Dhuhr is Jumu'ah, at its own time and with its own switch", async
   jest.setSystemTime(Date.parse('2027-01-08T06:00:00Z'));
   await showHome({}, { mosque: { friday: { dhuhr: '13:00', autoPlay: false } } });
   expect(byId('next-prayer')).toHaveTextContent(/Jumu'ah 13:00.*Time left.*No automatic adhan/);
+});
+
+test("the mosque picker gives each hub's state, or what is wrong with it", async () => {
+  const lines = [
+    [{}, /Hub online/],
+    [LIVE, /On air/],
+    [{ troubles: [{ code: 'volume_off' }] }, /volume is at 0/],
+    [{ clockTrusted: false }, /not sure of the time/],
+    [{ online: false, troubles: [{ code: 'volume_off' }] }, /Hub offline/],
+    [{ online: false, troubles: [{ code: 'hub_outdated' }] }, /Update this hub/],
+  ];
+  const mosques = lines.map(([hub], index) => ({ ...MOSQUE, id: `m${index}`, hub: hubWith(hub) }));
+  await showScreen('Picker', { replies: { mosques } });
+  const shown = screen.getAllByTestId('hub-state');
+  for (const [index, [, text]] of lines.entries()) expect(shown[index]).toHaveTextContent(text);
 });

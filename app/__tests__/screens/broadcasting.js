@@ -14,6 +14,7 @@ import AudienceScreen from '../../screens/AudienceScreen';
 import CallScreen from '../../screens/CallScreen';
 import HomeScreen from '../../screens/HomeScreen';
 import LiveScreen from '../../screens/LiveScreen';
+import MosquePickerScreen from '../../screens/MosquePickerScreen';
 import { createQueryClient } from '../../utils/queryClient';
 
 jest.mock('../../utils/live/startBroadcast', () => ({ prepareBroadcast() {} }));
@@ -28,6 +29,7 @@ const SCREENS = {
   Audience: AudienceScreen,
   Call: CallScreen,
   ActivityLog: ActivityLogScreen,
+  Picker: MosquePickerScreen,
 };
 const Stack = createStackNavigator();
 

@@ -77,7 +77,7 @@ function DraftAlert() {
 export function UrgentAlert() {
   const { refusalText } = useTranslation();
   const trouble = urgentTrouble(useHubStatus().hub);
-  return <Notice testID="urgent-trouble" icon="radio" title={trouble && refusalText(trouble)} />;
+  return <Notice testID="urgent-trouble" title={trouble && refusalText(trouble)} />;
 }
 
 /** What else needs someone's attention, apart from the broadcast itself. */

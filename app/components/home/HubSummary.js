@@ -1,6 +1,6 @@
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatWhen } from '../../utils/format';
-import { troublesOf } from '../../utils/hubStatus';
+import { troublesOf, urgentTrouble } from '../../utils/hubStatus';
 import Fact from '../Fact';
 
 const STATE_LOOKS = {
@@ -11,7 +11,7 @@ const STATE_LOOKS = {
 };
 
 function worryOf(t, { clockTrusted, adhanAlerts }) {
-  if (!clockTrusted) return t('home.clockTitle');
+  if (clockTrusted === false) return t('home.clockTitle');
   const alert = adhanAlerts.at(-1);
   return alert && t(`home.adhanAlert.${alert.outcome}`, { prayer: t(`prayers.${alert.prayer}`) });
 }
@@ -26,7 +26,8 @@ export default function HubSummary({ hub, timezone, brief }) {
     </Fact>
   );
 
-  const [trouble] = troublesOf(hub);
+  // A lesser trouble from before the hub went offline must not hide that it has.
+  const trouble = urgentTrouble(hub) ?? (hub.online && troublesOf(hub)[0]);
   if (trouble && !brief) return line('alert-triangle', 'warning', refusalText(trouble));
   if (!hub.online) {
     const when = hub.lastSeen && formatWhen(t, hub.lastSeen, timezone);
