@@ -1,5 +1,4 @@
 import { useHubStatus } from '../../hooks/useHub';
-import { MosqueContext, useMosque } from '../../hooks/useMosque';
 import { useTranslation } from '../../hooks/useTranslation';
 import Button from '../Button';
 import Dialog from '../Dialog';
@@ -9,17 +8,13 @@ import VolumeControl from './VolumeControl';
 /** The volumes of the outputs that the running broadcast sounds on. */
 export default function VolumeDialog({ onClose }) {
   const { t, refusalText } = useTranslation();
-  const { mosque } = useMosque();
   const { hub, whyNot } = useHubStatus();
   const broadcast = hub?.online ? hub.broadcast : null;
   return (
     <Dialog visible title={t('sound.volume')} onDismiss={onClose}>
-      {/* A dialog's children are drawn at the app's root, outside the open mosque. */}
-      <MosqueContext.Provider value={mosque}>
-        {broadcast?.outputs.map((output) => (
-          <VolumeControl key={output} output={output} />
-        ))}
-      </MosqueContext.Provider>
+      {broadcast?.outputs.map((output) => (
+        <VolumeControl key={output} output={output} />
+      ))}
       {!broadcast && <Fact>{refusalText(hub?.online ? 'checking' : whyNot('setVolume'))}</Fact>}
       {broadcast?.audience > 0 && <Fact>{t('sound.onlyHere')}</Fact>}
       <Button testID="dialog-cancel" kind="outlined" label={t('common.close')} onPress={onClose} />
