@@ -1,5 +1,5 @@
 // What Linux tells of a process or a thread. These files are in memory, so reading them does not wait.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 const CLOCK_TICK_MS = 10;
 
@@ -21,7 +21,3 @@ export function statOf(which) {
     cpuMs: (Number(fields[11]) + Number(fields[12])) * CLOCK_TICK_MS,
   };
 }
-
-/** The ids of a process's threads. None on other systems, where a hub runs only to be tried. */
-export const threadsOf = (pid) =>
-  process.platform === 'linux' ? readdirSync(`/proc/${pid}/task`).map(Number) : [];

@@ -1,4 +1,5 @@
-import { statOf, threadsOf } from '../../hub/processFiles.js';
+import { statOf } from '../../hub/processFiles.js';
+import { threadsOf } from './children.js';
 import { waitFor } from './wait.js';
 
 /**
