@@ -7,9 +7,10 @@ import { test } from 'node:test';
 import { createApi } from '../client/api.js';
 import { addMosqueWithScriptedHub, openSite, wholeLog } from './support/operator.js';
 import { CLI } from './support/processes.js';
-import { logEntry, ScriptedHub } from './support/scriptedPeers.js';
+import { logEntry, ScriptedHub, ScriptedSender } from './support/scriptedPeers.js';
 import { makeSpeech, toWav } from './support/speech.js';
 import { signUp, uploadRecording } from './support/stack.js';
+import { waitFor } from './support/wait.js';
 
 const DISK_MB = 300;
 const UNSHARE = ['--map-root-user', '--mount'];
@@ -37,7 +38,7 @@ async function openSmallDisk(t) {
 }
 
 test(
-  'on a full disk the server says so, restarts, signs in and deletes, and loses no log entry',
+  'on a full disk the server says so, restarts, signs in, broadcasts and deletes, and loses no log entry',
   { skip },
   async (t) => {
     const disk = await openSmallDisk(t);
@@ -70,7 +71,11 @@ test(
       hub.send({ type: 'log', entries: [logEntry('waiting', mosque)] });
       return hub;
     }
-    const hub = await sendLog();
+    const hub = (await sendLog()).obey();
+    const sender = await ScriptedSender.dial(url, { token: admin.token, mosqueId: mosque.id });
+    await sender.next('onAir');
+    sender.sendFrames(5);
+    await waitFor('sound', () => hub.frames.length === 5);
     for (const change of [
       () => api.removeMember(mosque.id, official.user.id),
       () => api.deleteRecording(recording.id),

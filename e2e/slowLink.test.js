@@ -1,5 +1,4 @@
 // Real packets with a 300 ms round trip, on a network that has only IPv4, to a server whose name also has an IPv6 address.
-import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import { isIsolated, rerunIsolated } from '../bench/rig/isolate.js';
