@@ -274,6 +274,21 @@ describe('a call to followers', { concurrency: true }, () => {
     assert.deepEqual(startsByHub.map((starts) => starts[2]).sort(), [5, 6, 7, 8]);
   });
 
+  test('a centre whose hub does not answer cannot pile up calls', async () => {
+    const { centre } = await newTown(1);
+    await goOffline(centre);
+    const senders = await Promise.all(
+      range(0, 11).map((index) =>
+        centre.dial(centre.admin, { ...CALL, broadcastId: `${index}`, resume: true }),
+      ),
+    );
+    const refused = await waitFor('a refusal', () =>
+      senders.find((sender) => sender.all('ended').length > 0),
+    );
+    assert.equal((await refused.next('ended')).reason, 'busy');
+    await Promise.all(senders.map((sender) => sender.close()));
+  });
+
   test('a server that wakes from a freeze does not undo the outcomes of a finished call', async () => {
     const { centre, outcomes } = await newTown(1);
     await stop(await centre.goLive(centre.admin, CALL));

@@ -127,6 +127,8 @@ export class Relays {
 
     const { mosques, centre, earlier } = reach;
     const audience = mosques.length - 1 || null;
+    if (audience && this.#callCountOf(member.mosqueId) >= this.#limits.callsPerCentre)
+      throw new Refusal('busy');
     const plan = { ...args, key, userId: member.userId, ownHubId: mosques[0].hubId, audience, centre };
     const roll = new Roll(mosques, args.resume);
     if (earlier) roll.inherit(earlier);
@@ -141,6 +143,11 @@ export class Relays {
     });
     if (audience) relay.once('accepted', () => this.calls.follow(relay, member, args));
     return relay;
+  }
+
+  #callCountOf(mosqueId) {
+    const isItsCall = ({ relay, member }) => member.mosqueId === mosqueId && relay.roll.size > 1;
+    return [...this.#running.values()].filter(isItsCall).length;
   }
 
   /** The mosques that are to hear it, the member's own first, the name that followers know it by, and its past. */

@@ -22,6 +22,8 @@ const SIZES_AND_TIMES = {
   pairingCodeMs: 30 * 60_000,
   /** A broadcast's session, permission and followers are read again within this, in case word of a change was lost. */
   accessCheckMs: 5000,
+  /** Counting those that are starting or ending, since each holds a list of the centre's followers. */
+  callsPerCentre: 10,
   /** A write costs the same whatever it holds, so an audience larger than this gets several frames to a message. */
   writesPerFrame: 300,
 
