@@ -13,10 +13,10 @@ const FOLLOWERS = [
 ];
 const ADHAN = { id: 'a', title: 'Makkah', category: 'adhan' };
 
-const showCentre = (route, params) =>
+const showCentre = (route, params, mosque) =>
   showScreen(route, {
     params,
-    mosque: { followerCount: 3 },
+    mosque: { followerCount: 3, ...mosque },
     replies: { followers: FOLLOWERS, recordings: [ADHAN] },
   });
 const expectCall = (call) => expect(goLive).toHaveBeenCalledWith(expect.objectContaining(call));
@@ -40,9 +40,12 @@ test('without the permission, Go Live at a centre is as anywhere else', async ()
   expect(goLive.mock.calls[0][0].to).toBeUndefined();
 });
 
-test('an adhan asks until the last of its audience has reached the time', async () => {
+test.each([
+  ['a mosque', {}],
+  ['a studio with no location', { lat: null, lng: null }],
+])('an adhan from %s asks until the last of its audience has reached the time', async (_, centre) => {
   jest.setSystemTime(MAGHRIB_MS + MINUTE_MS);
-  await showCentre('Audience');
+  await showCentre('Audience', undefined, centre);
   await press('All', 'radio');
   await press('This is the Maghrib adhan', 'checkbox');
   await press('Go Live in 3 mosques');
