@@ -8,7 +8,7 @@ import { byId, byText, launchBrowser, openApp } from './support/browser.js';
 import { makeCountingSound, stretchesHeard } from './support/countingSound.js';
 import { startCuttableLink } from './support/cuttableLink.js';
 import { startRigctld } from './support/rigctld.js';
-import { makeSpeech, peak, shareHeard, toWav } from './support/speech.js';
+import { makeSpeech, peak, shareHeard, toBytes, toWav } from './support/speech.js';
 import { startTown } from './support/town.js';
 import { waitFor } from './support/wait.js';
 
@@ -146,4 +146,16 @@ test("a centre's recording reaches its followers, and not one that has left", as
   assert.equal((await outcomesOf(facts.broadcastId)).north, 'sounded, 0 ms lost');
   assert.ok(shareHeard(announcement, heard.north('radio')) > 0.9);
   assert.equal(peak(heard.east('speaker')), 0);
+});
+
+test('`live --to` reaches the chosen followers, and no others', async () => {
+  const { centre, south, cutOff } = town;
+  const words = makeSpeech({ seconds: 2, seed: 44 });
+  const heard = listenEverywhere();
+  const live = centre.startLive(centre.admin, { args: ['--to', `${south.mosque.id},${cutOff.mosque.id}`] });
+  live.child.stdin.end(toBytes(words));
+  assert.equal(await live.exited, 0, live.output);
+  for (const output of [heard.centre('speaker'), heard.south('radio'), heard.cutOff('speaker')])
+    assert.ok(shareHeard(words, output) > 0.9);
+  assert.equal(peak(heard.north('radio')), 0);
 });
