@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, text, children, ...props }) {
   );
 }
 
-export function LoadingState() {
+function LoadingState() {
   const { t } = useTranslation();
   return (
     <View style={styles.state}>
@@ -36,7 +36,7 @@ export function LoadingState() {
   );
 }
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t, refusalText } = useTranslation();
   return (
     <EmptyState role="alert" icon="alert-triangle" title={t('common.couldNotLoad')} text={refusalText(error)}>

@@ -1,10 +1,4 @@
-import { comingAdhan } from '../../utils/live/comingAdhan';
-import { meterPosition } from '../../utils/live/meters';
-
-test('the meter is in decibels, and stays on its scale', () => {
-  expect([0, 1e-6, 1, 4].map(meterPosition)).toEqual([0, 0, 1, 1]);
-  expect(meterPosition(10 ** (-27 / 20))).toBeCloseTo(0.5);
-});
+import { comingAdhan } from '../../utils/adhans';
 
 describe('the adhan that a broadcast could run into', () => {
   // Cairo on this day: Maghrib 17:11, Isha 18:30.
@@ -21,13 +15,18 @@ describe('the adhan that a broadcast could run into', () => {
   const at = (time) => Date.parse(`2027-01-06T${time}:00+02:00`);
 
   test('is the next scheduled one within 90 minutes', () => {
-    expect(comingAdhan(mosque('maghrib', 'isha'), at('17:05')).prayer).toBe('maghrib');
-    expect(comingAdhan(mosque('isha'), at('17:05')).prayer).toBe('isha');
+    expect(comingAdhan(mosque('maghrib', 'isha'), [], at('17:05')).prayer).toBe('maghrib');
+    expect(comingAdhan(mosque('isha'), [], at('17:05')).prayer).toBe('isha');
+  });
+
+  test('is not one that the hub has already called', () => {
+    const done = [{ date: '2027-01-06', prayer: 'maghrib' }];
+    expect(comingAdhan(mosque('maghrib', 'isha'), done, at('17:05')).prayer).toBe('isha');
   });
 
   test('is none if it is further off, not scheduled, or the mosque has no location', () => {
-    expect(comingAdhan(mosque('maghrib'), at('15:30'))).toBeNull();
-    expect(comingAdhan(mosque(), at('17:05'))).toBeNull();
-    expect(comingAdhan({ ...mosque('maghrib'), lat: null }, at('17:05'))).toBeNull();
+    expect(comingAdhan(mosque('maghrib'), [], at('15:30'))).toBeUndefined();
+    expect(comingAdhan(mosque(), [], at('17:05'))).toBeUndefined();
+    expect(comingAdhan({ ...mosque('maghrib'), lat: null }, [], at('17:05'))).toBeUndefined();
   });
 });
