@@ -15,7 +15,7 @@ const announcement = makeSpeech({ seconds: 2, seed: 22 });
 /** `strike` may return what mends the fault once the key is up. `live` and `playing` are the causes to expect. */
 const FAULTS = {
   'the hub is frozen': {
-    live: /hub_stalled|server_lost|sender_lost/,
+    live: /hub_stalled/,
     playing: /hub_stalled/,
     strike: ({ stack }) => stack.hub.freeze().then(() => stack.hub.thaw),
   },
@@ -24,9 +24,11 @@ const FAULTS = {
     strike: ({ sender }) => sender.freeze(),
   },
   'the sender is killed': { live: /sender_lost/, strike: ({ sender }) => void sender.stop('SIGKILL') },
-  'the server is killed': {
+  'the server is frozen': {
     live: /server_lost/,
-    strike: ({ stack }) => stack.server.stop('SIGKILL').then(() => stack.startServer),
+    // A sender that lived on would continue.
+    strike: ({ stack, sender }) =>
+      stack.server.freeze().then(() => () => sender.stop('SIGKILL').then(stack.server.thaw)),
   },
   'the hub is killed': {
     live: /hub_restarted/,
