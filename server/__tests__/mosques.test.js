@@ -48,6 +48,18 @@ test('an account adds only so many mosques', async () => {
   assert.deepEqual(tally(await Promise.all(hubs.map(add))), { ok: 2, too_many_mosques: 2 });
 });
 
+test("a code sent again after a lost reply gives the same mosque, and a replaced hub's old code nothing", async () => {
+  const [user, first, second] = await Promise.all([server.newUser(), server.newHub(), server.newHub()]);
+  const add = () => call(user, 'POST', '/mosques', { pairingCode: first.pairingCode, name: 'A' });
+  const mosque = await ok(add());
+  assert.deepEqual(await ok(add()), mosque);
+
+  const replace = ({ pairingCode }) => call(user, 'PUT', `/mosques/${mosque.id}/hub`, { pairingCode });
+  assert.deepEqual(await ok(replace(second)), await ok(replace(second)));
+  assert.deepEqual(tally([await replace(first), await add()]), { wrong_pairing_code: 2 });
+  assert.equal((await ok(call(user, 'GET', '/mosques'))).length, 1);
+});
+
 test('a replacement hub gets all the settings, and a wrong code leaves the old one', async () => {
   const mosque = await server.newMosque();
   const before = await ok(save(mosque, { offsets: { isha: 5 } }));

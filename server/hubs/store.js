@@ -56,11 +56,17 @@ export async function issuePairingCode(db, hubId, expiresAtMs) {
   return numUpdatedRows > 0 ? code : null;
 }
 
-/** Gives the mosque the hub that shows `pairingCode`, in place of any it had. Resolves to the hub's id. */
+/** A used code stays on its hub's row, since a phone that never heard the answer sends it again. */
+export async function mosquePairedBy(db, pairingCode) {
+  return (await findHub(db, { pairing_code_hash: hashSecret(pairingCode) }))?.mosque_id ?? null;
+}
+
+/** Gives the mosque the hub that shows `pairingCode`, in place of any it had. */
 export async function claimHub(trx, pairingCode, mosqueId, nowMs) {
+  if ((await mosquePairedBy(trx, pairingCode)) === mosqueId) return;
   const claimed = await trx
     .updateTable('hubs')
-    .set({ mosque_id: mosqueId, revoked: 0, pairing_code_hash: null, pairing_expires_at: null })
+    .set({ mosque_id: mosqueId, revoked: 0, pairing_expires_at: null })
     .where('pairing_code_hash', '=', hashSecret(pairingCode))
     .where('pairing_expires_at', '>', nowMs)
     .where('mosque_id', 'is', null)
@@ -73,7 +79,6 @@ export async function claimHub(trx, pairingCode, mosqueId, nowMs) {
     .where('mosque_id', '=', mosqueId)
     .where('id', '!=', claimed.id)
     .execute();
-  return claimed.id;
 }
 
 const deleteUnclaimed = (db) => db.deleteFrom('hubs').where('mosque_id', 'is', null).where('revoked', '=', 0);

@@ -11,8 +11,9 @@ import {
 import { countRows } from '../database/countRows.js';
 import { lockRow } from '../database/lockRow.js';
 import { route } from '../http/route.js';
+import { mosquePairedBy } from '../hubs/store.js';
 import { changeMosque } from '../members/changeMosque.js';
-import { joinMosque, updateMember } from '../members/store.js';
+import { findMember, joinMosque, updateMember } from '../members/store.js';
 import { sweepLooseFiles } from '../recordings/looseFiles.js';
 import { newId } from '../secrets.js';
 import { deleteMosque } from './deleteMosque.js';
@@ -36,6 +37,9 @@ export async function mosqueRoutes(app) {
 
   async function addMosque(trx, userId, { pairingCode, name, timezone }) {
     await lockRow(trx, 'users', userId);
+    const addedId = await mosquePairedBy(trx, pairingCode);
+    const member = addedId && (await findMember(trx, addedId, userId));
+    if (member) return readMosque(app, member, trx);
     if ((await countRows(trx, 'mosques', { created_by: userId })) >= limits.mosquesAddedPerAccount) {
       throw new Refusal('too_many_mosques', { limit: limits.mosquesAddedPerAccount });
     }
