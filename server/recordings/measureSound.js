@@ -9,8 +9,10 @@ import { Refusal } from '../../core/refusal.js';
 const TIMEOUT_MS = 120_000;
 
 /** Any adhan is measured whole. Of a longer recording, this much is taken in excerpts that are spread evenly. */
-const MOST_MEASURED_SEC = 360;
-const EXCERPTS = 12;
+const FOR_LOUDNESS = { totalSec: 300, count: 12 };
+
+/** How the channels relate shows in much less. */
+const FOR_MIX = { totalSec: 16, count: 4 };
 
 /** Even the most gain would leave this inaudible in a hall. */
 const SILENT_LUFS = -65;
@@ -25,10 +27,11 @@ const EMPTY_SHARE = 0.01;
 /** Stereo with a wide echo may correlate a little below zero, and is not inverted. */
 const INVERTED_CORRELATION = -0.3;
 
-function excerptsOf({ startSec, endSec }) {
-  const stepSec = (endSec - startSec) / EXCERPTS;
-  const lengthSec = MOST_MEASURED_SEC / EXCERPTS;
-  return Array.from({ length: EXCERPTS }, (_, index) => {
+function excerptsOf({ startSec, endSec }, { totalSec, count }) {
+  if (!(endSec - startSec > totalSec)) return [{ startSec, endSec }];
+  const stepSec = (endSec - startSec) / count;
+  const lengthSec = totalSec / count;
+  return Array.from({ length: count }, (_, index) => {
     const fromSec = Math.floor(startSec + (index + 0.5) * stepSec - lengthSec / 2);
     return { startSec: fromSec, endSec: fromSec + lengthSec };
   });
@@ -97,8 +100,7 @@ async function findMix(path, parts) {
   return signs.join('');
 }
 
-async function measure(path, parts) {
-  const mix = await findMix(path, parts);
+async function findLufs(path, parts, mix) {
   const { stderr } = await listen(path, parts, {
     each: soundFilters({ mix }),
     // The meter needs 400 ms before its first reading.
@@ -106,7 +108,13 @@ async function measure(path, parts) {
     output: ['-f', 'null', '-'],
   });
   // The last such line, since the file's own tags are printed too.
-  const lufs = Number([...String(stderr).matchAll(/ I: +(\S+) LUFS/g)].at(-1)[1]);
+  return Number([...String(stderr).matchAll(/ I: +(\S+) LUFS/g)].at(-1)[1]);
+}
+
+async function measure(path, mixParts, loudnessParts) {
+  // Nearly every file is mono or ordinary stereo, so the meter does not wait to be told so.
+  const [mix, plainLufs] = await Promise.all([findMix(path, mixParts), findLufs(path, loudnessParts, null)]);
+  const lufs = ['+', '++'].includes(mix) ? plainLufs : await findLufs(path, loudnessParts, mix);
   const isSilent = !(lufs > SILENT_LUFS);
   return { gainDb: isSilent ? 0 : Math.round(10 * gainDbFor(lufs)) / 10, mix, isSilent };
 }
@@ -116,7 +124,7 @@ async function measure(path, parts) {
  * Rejects with `file_not_audio` if a hub could not play it.
  */
 export async function measureSound(path, trim) {
-  if (!(trim.endSec - trim.startSec > MOST_MEASURED_SEC)) return measure(path, [trim]);
-  const sampled = await measure(path, excerptsOf(trim));
-  return sampled.isSilent ? measure(path, [trim]) : sampled;
+  const sampled = await measure(path, excerptsOf(trim, FOR_MIX), excerptsOf(trim, FOR_LOUDNESS));
+  // The excerpts may all have fallen into pauses.
+  return sampled.isSilent ? measure(path, [trim], [trim]) : sampled;
 }
