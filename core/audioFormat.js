@@ -53,7 +53,10 @@ export class FrameCutter {
 /** The loudest sample, in the samples' own scale. */
 export function peakOf(samples) {
   let loudest = 0;
-  for (let index = 0; index < samples.length; index++) loudest = Math.max(loudest, Math.abs(samples[index]));
+  for (let index = 0; index < samples.length; index++) {
+    const size = Math.abs(samples[index]);
+    if (size > loudest) loudest = size;
+  }
   return loudest;
 }
 

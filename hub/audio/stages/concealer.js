@@ -28,8 +28,9 @@ export class Concealer {
     const cycle = samples.subarray(-period);
     const step = samples.at(-1) - samples.at(-1 - period);
     const limit = peakOf(samples);
-    for (let index = 0; index < period; index++) {
-      const sample = cycle[index] + step * Math.max(0, 1 - index / SEAM_SAMPLES);
+    continuation.set(cycle);
+    for (let index = 0; index < SEAM_SAMPLES; index++) {
+      const sample = cycle[index] + step * (1 - index / SEAM_SAMPLES);
       continuation[index] = Math.max(-limit, Math.min(limit, sample));
     }
     for (let filled = period; filled < continuation.length; filled *= 2)

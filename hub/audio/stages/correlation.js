@@ -1,7 +1,13 @@
 export function dot(piece, track, at = 0) {
-  let sum = 0;
-  for (let index = 0; index < piece.length; index++) sum += piece[index] * track[at + index];
-  return sum;
+  const length = piece.length;
+  // Two sums, so that neither waits for the other.
+  let even = length % 2 ? piece[length - 1] * track[at + length - 1] : 0;
+  let odd = 0;
+  for (let index = 1, from = at | 0; index < length; index += 2) {
+    even += piece[index - 1] * track[from + index - 1];
+    odd += piece[index] * track[from + index];
+  }
+  return even + odd;
 }
 
 export const rms = (samples) => Math.sqrt(dot(samples, samples) / samples.length);

@@ -27,6 +27,7 @@ export class Crossfade {
 
 /** Fades to silence over `length` samples, in place, and silences the rest. */
 export function fadeOut(block, length) {
-  for (let index = 0; index < block.length; index++) block[index] *= Math.max(0, 1 - index / length);
-  return block;
+  const [fading, step] = [Math.min(length, block.length), 1 / length];
+  for (let index = 0; index < fading; index++) block[index] *= 1 - index * step;
+  return block.fill(0, length);
 }

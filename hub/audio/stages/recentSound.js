@@ -2,13 +2,14 @@ import { samplesIn } from '../../../core/audioFormat.js';
 import { bestFit } from './correlation.js';
 
 /** Periods from a child's high note (500 Hz) to a man's low one (67 Hz). */
-const SHORTEST_PERIOD = samplesIn(2);
-const LONGEST_PERIOD = samplesIn(15);
+export const SHORTEST_PERIOD = samplesIn(2);
+export const LONGEST_PERIOD = samplesIn(15);
 const COMPARED_SAMPLES = samplesIn(10);
 const KEPT_SAMPLES = samplesIn(30);
 
 /** The pitch is first sought in every eighth part of the sound, which is 64 times less work. */
 const COARSE_STEP = 8;
+const FINE_REACH = COARSE_STEP / 2 + 1;
 
 function bestPeriod(samples, comparedLength, shortest, longest) {
   const start = samples.length - comparedLength;
@@ -29,13 +30,16 @@ export class RecentSound {
 
   /** The `period` in samples after which the sound best repeats, and how well it does: `clarity`, 0 to 1. */
   pitch() {
-    const coarse = this.#coarse.fill(0);
-    for (let index = 0; index < KEPT_SAMPLES; index++)
-      coarse[(index / COARSE_STEP) | 0] += this.samples[index];
+    const [coarse, samples] = [this.#coarse, this.samples];
+    for (let part = 0; part < coarse.length; part++) {
+      let sum = 0;
+      for (let index = 0; index < COARSE_STEP; index++) sum += samples[part * COARSE_STEP + index];
+      coarse[part] = sum;
+    }
     const limits = [COMPARED_SAMPLES, SHORTEST_PERIOD, LONGEST_PERIOD].map((length) => length / COARSE_STEP);
     const rough = bestPeriod(coarse, ...limits);
     const centre = rough.period * COARSE_STEP;
-    const { period } = bestPeriod(this.samples, COMPARED_SAMPLES, centre - COARSE_STEP, centre + COARSE_STEP);
+    const { period } = bestPeriod(samples, COMPARED_SAMPLES, centre - FINE_REACH, centre + FINE_REACH);
     return { period, clarity: rough.clarity };
   }
 }
