@@ -5,6 +5,9 @@ import { powerOf } from '../../hub/audio/stages/decibels.js';
 import { Filter } from '../../hub/audio/stages/filter.js';
 import { seededRandom } from './random.js';
 
+/** The part of the loop that the hub and the codec make up. */
+const HUB_MS = 20;
+
 const REFLECTIONS = 60;
 const REVERBERATION_MS = 1200;
 
@@ -39,7 +42,7 @@ export const HALLS = {
   reverberant: (random) => ({ paths: reverberantPaths(random), colour: [resonance(1200, 0.4)] }),
 };
 
-/** What the loudspeaker plays reaches the microphone `delayMs` later, at a `gain`, between `fromMs` and `untilMs`. */
+/** Between `fromMs` and `untilMs` the microphone hears the loudspeaker at a `gain`. Once round takes `loopMs`. */
 export class Hall {
   #settings;
   #paths;
@@ -50,12 +53,12 @@ export class Hall {
   #voicePowers = [];
   #echoPowers = [];
 
-  constructor({ kind = 'flat', delayMs, gain, fromMs = 0, untilMs = Infinity, seed = 1 }) {
+  constructor({ kind = 'flat', loopMs, gain, fromMs = 0, untilMs = Infinity, seed = 1 }) {
     const { paths, colour } = HALLS[kind](seededRandom(seed));
-    this.#settings = { delayMs, gain, fromMs, untilMs };
+    this.#settings = { loopMs, gain, fromMs, untilMs };
     this.#paths = paths;
     this.#colour = new Filter(colour);
-    this.#playedAt = samplesIn(delayMs);
+    this.#playedAt = samplesIn(loopMs - HUB_MS);
   }
 
   /** The loudspeaker's next samples. Its stream and the microphone's start together. */
@@ -96,7 +99,7 @@ export class Hall {
           .reduce((sum, power) => sum + power / JUDGED_FRAMES, 0),
       );
     const stepMs = JUDGED_FRAMES * FRAME_MS;
-    const causeSteps = Math.ceil((CAUSE_MS + this.#settings.delayMs) / stepMs);
+    const causeSteps = Math.ceil((CAUSE_MS + this.#settings.loopMs) / stepMs);
     const voice = inSteps(this.#voicePowers);
     const howls = inSteps(this.#echoPowers).map(
       (power, step) =>

@@ -24,11 +24,11 @@ export class DriftCorrector {
   #carried = new Float32Array(TAPS - 1);
   #offset = 0;
 
-  /** `excess` is how many samples more than needed are buffered; negative if too few. */
-  apply(block, excess) {
+  /** `excess` is how many samples more than needed are buffered; negative if too few. `hurry` adds to the speed. */
+  apply(block, excess, hurry = 0) {
     const wanted = Math.max(-MOST_CORRECTION, Math.min(MOST_CORRECTION, excess / SETTLING_SAMPLES));
     this.#correction += ((wanted - this.#correction) * block.length) / SMOOTHING_SAMPLES;
-    return this.#resample(block, 1 + this.#correction);
+    return this.#resample(block, 1 + this.#correction + hurry);
   }
 
   #resample(block, step) {

@@ -25,8 +25,8 @@ export class PlayoutBuffer {
     this.#feeder = feeder;
   }
 
-  /** Takes the next block, of at most 10 ms, and its kind (see PauseDetector). */
-  push(block, kind) {
+  /** Takes the next block, of at most 10 ms, its kind (see PauseDetector), and a share by which to `hurry` it. */
+  push(block, kind, hurry) {
     const feeder = this.#feeder;
     const position = feeder.output.position();
     const transit = position - this.#receivedSamples;
@@ -35,7 +35,7 @@ export class PlayoutBuffer {
 
     const excess = feeder.startsAt === null ? 0 : transit + feeder.lead - this.#meter.allowance;
     const shortened = this.#dropper.apply(this.#shortener.apply(block, kind, excess), excess);
-    feeder.add(this.#drift.apply(shortened, excess));
+    feeder.add(this.#drift.apply(shortened, excess, hurry));
     const overflow = feeder.lead - samplesIn(MOST_DELAY_MS);
     if (overflow > 0) feeder.skip(overflow);
     this.#countsByDelayMs[Math.min(MOST_DELAY_MS, this.#bufferMs())] += 1;

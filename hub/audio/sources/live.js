@@ -37,8 +37,8 @@ export class LiveSource {
       // Before any gain, which would hide the level of the room.
       const kind = this.#pauses.kindOf(frame);
       if (this.#pauses.isSpeaking) this.#voicedSamples += frame.length;
-      const block = this.#voice?.apply(frame, this.#pauses) ?? frame;
-      for (const feeder of this.#feeders) this.#bufferOf.get(feeder).push(block, kind);
+      this.#voice?.apply(frame, this.#pauses);
+      for (const feeder of this.#feeders) this.#bufferOf.get(feeder).push(frame, kind, this.#voice?.hurry);
     }
   }
 

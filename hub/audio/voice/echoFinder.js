@@ -1,66 +1,33 @@
-import { samplesIn } from '../../../core/audioFormat.js';
-import { Spectrum } from './spectrum.js';
+import FFT from 'fft.js';
+import { BAND_BINS, BAND_STARTS, BINS, SIZE, Spectrogram, STEP } from './spectrogram.js';
 
-/** Sound is compared at 8 kHz. Higher tones fold down, alike on both sides. */
-const STEP = 6;
+/** A look takes in this many spectra of the microphone, which makes 192 ms. */
+const LOOKED_AT = 6;
+const HEARD_HOP = SIZE / 2;
+export const LOOK_SAMPLES = LOOKED_AT * HEARD_HOP * STEP;
 
-/** Just over a second, so echoes are found up to 820 ms late. A bin of its spectrum is about 1 Hz. */
-const KEPT = 8192;
+/** They are laid against the played spectra at this many slots, 16 ms apart, so echoes are found up to 800 ms late. */
+const SLOTS = 54;
+const PLAYED_HOP = HEARD_HOP / 2;
+const SLOT_SAMPLES = PLAYED_HOP * STEP;
 
-/** How much of the microphone's sound is looked at each time. */
-export const LOOK_SAMPLES = samplesIn(200);
-const COMPARED = LOOK_SAMPLES / STEP;
-const LATEST = KEPT - COMPARED;
-
-/** An echo's strength is measured in bands of 500 Hz from 250 Hz up, since a hall howls where it is strongest. */
-const BAND_SPECTRUM_SIZE = 2048;
-const BAND_BINS = 128;
-const BAND_STARTS = [0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.5].map((band) => band * BAND_BINS);
-
-/** A steady tone spreads over this many bins to either side. */
-const TONE_BINS = 15;
-
-/** The last second of a stream. */
-class Track {
-  samples = new Float32Array(KEPT);
-  count = 0;
-  #sum = 0;
-  #summed = 0;
-
-  append(block) {
-    const fresh = block.subarray(-KEPT * STEP);
-    const added = Math.floor((this.#summed + fresh.length) / STEP);
-    this.samples.copyWithin(0, added);
-    this.count += added;
-    let sum = this.#sum;
-    for (let index = 0, at = KEPT - added; index < fresh.length; index++) {
-      sum += fresh[index];
-      if (++this.#summed < STEP) continue;
-      this.samples[at++] = sum;
-      sum = this.#summed = 0;
-    }
-    this.#sum = sum;
-  }
-}
-
-function meanOfBand(start, valueAt) {
-  let sum = 0;
-  for (let bin = start; bin < start + BAND_BINS; bin++) sum += valueAt(bin);
-  return sum / BAND_BINS;
-}
+/** Within a slot, the inverse transform tells apart places that are a quarter of a millisecond apart. */
+const PLACE_SAMPLES = 2 * STEP;
+const PLACES_IN_SLOT = SLOT_SAMPLES / PLACE_SAMPLES;
 
 /**
  * Looks for what the hub played in what the microphone hears. It compares phases alone (GCC-PHAT), so a held note,
  * which resembles its own past at a few frequencies, counts for little, and an echo, which does at all, for much.
+ *
+ * An `offset` is from the heard stream to the played one, in samples. It stays the same however late frames come.
  */
 export class EchoFinder {
-  #heard = new Track();
-  #played = new Track();
-  #latest = new Spectrum(KEPT, COMPARED);
-  #lastSecond = new Spectrum(KEPT, KEPT, samplesIn(30) / STEP);
-  #matches = new Float64Array(2 * KEPT);
-  #echo = new Spectrum(BAND_SPECTRUM_SIZE, COMPARED);
-  #cause = new Spectrum(BAND_SPECTRUM_SIZE, COMPARED);
+  #heard = new Spectrogram({ hop: HEARD_HOP, kept: LOOKED_AT });
+  #played = new Spectrogram({ hop: PLAYED_HOP, kept: SLOTS + 2 * LOOKED_AT });
+  #fft = new FFT(BINS);
+  #agreement = new Float64Array(2 * BINS);
+  #match = new Float64Array(2 * BINS);
+  #powers = new Float64Array(SLOTS * PLACES_IN_SLOT);
 
   noteHeard(block) {
     this.#heard.append(block);
@@ -72,62 +39,88 @@ export class EchoFinder {
 
   /** Compares the latest sound heard with the last second played. The other methods tell what this look found. */
   look() {
-    const latest = this.#latest.of(this.#heard.samples, LATEST);
-    this.#lastSecond.of(this.#played.samples, 0).keepPhaseAgainst(latest).invertInto(this.#matches);
+    const [match, powers] = [this.#match, this.#powers];
+    for (let slot = 0; slot < SLOTS; slot++) {
+      this.#fft.inverseTransform(match, this.#agreementAt(slot));
+      for (let place = 0; place < PLACES_IN_SLOT; place++) {
+        const at = (2 * place - PLACES_IN_SLOT) & (match.length - 1);
+        powers[slot * PLACES_IN_SLOT + place] = match[at] * match[at] + match[at + 1] * match[at + 1];
+      }
+    }
   }
 
-  /**
-   * The best `{ offset, strength }` between two offsets. An offset is from the heard stream to the played one, in
-   * samples, and stays the same however late frames come. Unrelated sounds reach a strength of about 4 by chance.
-   */
-  bestMatch(fromOffset = -Infinity, toOffset = Infinity) {
-    const last = Math.min(LATEST, this.#placeOf(toOffset));
-    let [bestAt, best] = [0, 0];
+  /** The best `{ offset, strength }` between two offsets. Unrelated sounds reach a strength of about 4 by chance. */
+  bestMatch(fromOffset, toOffset) {
+    const powers = this.#powers;
+    const last = Math.min(powers.length - 1, this.#placeOf(toOffset));
+    let bestAt = 0;
+    let best = 0;
     for (let at = Math.max(0, this.#placeOf(fromOffset)); at <= last; at++) {
-      if (Math.abs(this.#matches[2 * at]) > best) best = Math.abs(this.#matches[2 * (bestAt = at)]);
+      if (powers[at] > best) best = powers[(bestAt = at)];
     }
     return {
-      offset: (bestAt + this.#played.count - this.#heard.count) * STEP,
-      strength: best * Math.sqrt(KEPT),
+      offset: this.#firstOffset + bestAt * PLACE_SAMPLES,
+      strength: Math.sqrt((best * BINS) / LOOKED_AT),
     };
   }
 
-  lagSamplesAt(offset) {
-    return (LATEST - this.#placeOf(offset)) * STEP;
+  /** The offset of an echo that takes no time from the output to the hub. */
+  get instantOffset() {
+    return this.#played.sampleCount - this.#heard.sampleCount;
   }
 
   /** For each band its `clarity`, up to 1 where the echo is all that is heard, and `coupling`, the gain on the way back. */
   bandsAt(offset) {
-    const echo = this.#echo.of(this.#heard.samples, LATEST);
-    const cause = this.#cause.of(this.#played.samples, this.#placeOf(offset));
-    const logRatios = BAND_STARTS.map((start) =>
-      meanOfBand(start, (bin) => Math.log(echo.powerAt(bin) / cause.powerAt(bin))),
-    );
-    const { parts } = echo.keepPhaseAgainst(cause);
-    return BAND_STARTS.map((start, band) => {
-      const agreement = Math.hypot(
-        ...[0, 1].map((part) => meanOfBand(start, (bin) => parts[2 * bin + part])),
-      );
+    const place = this.#placeOf(offset);
+    const slot = Math.floor(place / PLACES_IN_SLOT);
+    const turn = (2 * Math.PI * ((place % PLACES_IN_SLOT) - PLACES_IN_SLOT / 2)) / BINS;
+    const agreement = this.#agreementAt(slot);
+    return BAND_STARTS.map((start) => {
+      let [real, imaginary, logRatio] = [0, 0, 0];
+      for (let bin = start; bin < start + BAND_BINS; bin++) {
+        const [cosine, sine] = [Math.cos(turn * bin), Math.sin(turn * bin)];
+        real += agreement[2 * bin] * cosine - agreement[2 * bin + 1] * sine;
+        imaginary += agreement[2 * bin] * sine + agreement[2 * bin + 1] * cosine;
+        for (let back = 0; back < LOOKED_AT; back++) {
+          logRatio += Math.log(this.#heardAt(back).sizes[bin] / this.#playedAt(slot, back).sizes[bin]);
+        }
+      }
+      const share = Math.hypot(real, imaginary) / (BAND_BINS * LOOKED_AT);
       // How the correlation of two noises follows from the agreement of their phases, to within a hundredth.
-      const clarity = agreement * (1.27 - 0.27 * agreement ** 2);
-      return { clarity, coupling: clarity * Math.exp(logRatios[band] / 2) };
+      const clarity = share * (1.27 - 0.27 * share ** 2);
+      return { clarity, coupling: clarity * Math.exp(logRatio / (BAND_BINS * LOOKED_AT)) };
     });
   }
 
-  /** The share of the heard sound's energy that is one tone. */
-  get purity() {
-    const latest = this.#latest;
-    let [top, whole, tone] = [0, 0, 0];
-    for (let bin = 0; bin < latest.binCount; bin++) {
-      whole += latest.powerAt(bin);
-      if (latest.powerAt(bin) > latest.powerAt(top)) top = bin;
+  #heardAt(back) {
+    return this.#heard.at(this.#heard.newest - back);
+  }
+
+  #playedAt(slot, back) {
+    return this.#played.at(this.#played.newest - (SLOTS - 1 - slot) - 2 * back);
+  }
+
+  /** For each frequency, the played phase against the heard one, summed over the look. */
+  #agreementAt(slot) {
+    const sums = this.#agreement.fill(0);
+    for (let back = 0; back < LOOKED_AT; back++) {
+      const heard = this.#heardAt(back).phases;
+      const played = this.#playedAt(slot, back).phases;
+      for (let at = 0; at < sums.length; at += 2) {
+        const real = played[at] * heard[at] + played[at + 1] * heard[at + 1];
+        const imaginary = played[at + 1] * heard[at] - played[at] * heard[at + 1];
+        sums[at] += real;
+        sums[at + 1] += imaginary;
+      }
     }
-    for (let bin = Math.max(0, top - TONE_BINS); bin < Math.min(latest.binCount, top + TONE_BINS); bin++)
-      tone += latest.powerAt(bin);
-    return tone / whole;
+    return sums;
+  }
+
+  get #firstOffset() {
+    return (this.#played.newest - (SLOTS - 1) - 2 * this.#heard.newest - 0.5) * SLOT_SAMPLES;
   }
 
   #placeOf(offset) {
-    return Math.round(offset / STEP) + this.#heard.count - this.#played.count;
+    return Math.round((offset - this.#firstOffset) / PLACE_SAMPLES);
   }
 }

@@ -1,17 +1,17 @@
 import { samplesIn } from '../../../core/audioFormat.js';
 
 /** From one look to the next, clocks drift and a hand moves by less than this. */
-const WANDER_SAMPLES = samplesIn(0.25);
+export const WANDER_SAMPLES = samplesIn(0.3);
 
-/** A match stronger than chance. */
-const HEARD_STRENGTH = Number(process.env.Z ?? 4.5);
+/** A match at one given offset that is stronger than chance. */
+const HEARD_STRENGTH = 3;
 
 /** Evidence adds up each look's strength and fades, so that two strong matches make a path, or several weak ones. */
-const MOST_STRENGTH = 12;
+const MOST_STRENGTH = 8;
 const FADING = 0.7;
-const LASTING_EVIDENCE = Number(process.env.EV ?? 16);
+const LASTING_EVIDENCE = 12;
 
-const KEPT_LOOKS = 9;
+const KEPT_LOOKS = 11;
 
 /**
  * The gain round the loop that is safe. Only the echo's straight way is measured: where that is all there is, half is
@@ -30,50 +30,47 @@ export class EchoPath {
   strength = 0;
   evidence = 0;
 
-  /** A pinned path keeps its offset. */
-  isPinned = false;
-
   constructor(finder, offset) {
     this.#finder = finder;
     this.offset = offset;
   }
 
-  get isHeard() {
-    return this.strength > HEARD_STRENGTH;
-  }
-
   get isLasting() {
-    return this.isHeard && this.evidence > LASTING_EVIDENCE;
+    return this.strength > HEARD_STRENGTH && this.evidence > LASTING_EVIDENCE;
   }
 
   get lagSamples() {
-    return this.#finder.lagSamplesAt(this.offset);
+    return this.#finder.instantOffset - this.offset;
   }
 
   isNear(offset) {
-    return Math.abs(offset - this.offset) <= WANDER_SAMPLES;
+    return Math.abs(offset - this.offset) <= 2 * WANDER_SAMPLES;
   }
 
-  /** Takes in the finder's latest look. */
-  follow() {
+  /** Takes in the finder's latest look. A pinned path keeps its offset. */
+  follow({ isPinned }) {
     const { offset, strength } = this.#finder.bestMatch(
       this.offset - WANDER_SAMPLES,
       this.offset + WANDER_SAMPLES,
     );
     this.strength = strength;
     this.evidence = this.evidence * FADING + Math.min(MOST_STRENGTH, strength);
-    if (!this.isHeard) return;
-    if (!this.isPinned) this.offset = offset;
+    if (strength <= HEARD_STRENGTH) return;
+    if (!isPinned) this.offset = offset;
+    if (this.evidence <= MOST_STRENGTH) return;
     const bands = this.#finder.bandsAt(offset);
     if (this.#bandsByLook.push(bands) > KEPT_LOOKS) this.#bandsByLook.shift();
     this.#bestClarity = Math.max(this.#bestClarity, ...bands.map(({ clarity }) => clarity));
   }
 
+  /** The gain from the output to the microphone, in the band where it is highest. */
+  get coupling() {
+    const inBand = (_, band) => median(this.#bandsByLook.map((bands) => bands[band].coupling));
+    return Math.max(...this.#bandsByLook[0].map(inBand));
+  }
+
   /** The most gain from the microphone to the output at which this path does not ring. */
   get safeGain() {
-    const couplings = this.#bandsByLook[0].map((_, band) =>
-      median(this.#bandsByLook.map((bands) => bands[band].coupling)),
-    );
-    return Math.max(SAFE_WHEN_BLURRED, SAFE_WHEN_CLEAR * this.#bestClarity ** 4) / Math.max(...couplings);
+    return Math.max(SAFE_WHEN_BLURRED, SAFE_WHEN_CLEAR * this.#bestClarity ** 4) / this.coupling;
   }
 }

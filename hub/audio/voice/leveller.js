@@ -15,20 +15,34 @@ const K_WEIGHTING = [
 const LUFS_OFFSET = -1;
 
 /** All lengths here are of voice, without its pauses. */
-const MEMORY_FRAMES = framesIn(2000);
+const MEMORY_FRAMES = framesIn(4000);
 
-/** A mean of powers is quick to rise and slow to fall, so it begins afresh once the voice has stayed this much softer. */
-const SOFTER = powerOf(-5);
-const SOFTER_FRAMES = framesIn(1500);
-const AFRESH_FRAMES = framesIn(300);
+/** As in the standard, sound this far under the mean is left out of it. Here that is mostly a phrase's echo. */
+const GATE = powerOf(-10);
+
+/** The mean begins afresh once the starts of syllables have been this much louder or softer for three stretches. */
+const LOUDER = powerOf(4);
+const SOFTER = powerOf(-4);
+const STRETCH_FRAMES = framesIn(400);
+
+/** From the first stretch to the third, an echo that is dying away loses more than this. */
+const DYING = powerOf(-2);
 
 const GLIDE_DOWN_FRAMES = framesIn(50);
 const GLIDE_UP_FRAMES = framesIn(100);
 
-/** The most gain leaves this voice 3 LU short. The warning ends 2 LU higher, so that it does not flicker. */
-const TOO_QUIET_LUFS = TARGET_LUFS - MOST_GAIN_DB - 4;
-const LOUD_ENOUGH_LUFS = TOO_QUIET_LUFS + 2;
+/** Until it has heard this much, the gain moves within syllables too. */
 const SURE_FRAMES = framesIn(1000);
+
+/** The most gain leaves this voice 4 LU short. A few soft syllables raise no warning, nor do a few loud ones end it. */
+const TOO_QUIET_LUFS = TARGET_LUFS - MOST_GAIN_DB - 4;
+const WARNING_FRAMES = framesIn(1000);
+
+function meanOf(powers, start) {
+  let sum = 0;
+  for (let at = start; at < start + STRETCH_FRAMES; at++) sum += powers[at];
+  return sum / STRETCH_FRAMES;
+}
 
 /**
  * Finds the gain that brings a live voice to the target loudness. Once it knows the voice, the gain moves only as a
@@ -37,11 +51,12 @@ const SURE_FRAMES = framesIn(1000);
 export class Leveller {
   #weighting = new Filter(K_WEIGHTING);
   #syllables = new Syllables();
-  #startingPowers = new Float64Array(SOFTER_FRAMES).fill(Infinity);
+  #startingPowers = new Float64Array(3 * STRETCH_FRAMES).fill(NaN);
   #voiceFrames = 0;
   #meanFrames = 0;
   #meanPower = 0;
   #gainDb = 0;
+  #disagreeingFrames = 0;
   isTooQuiet = false;
 
   get gain() {
@@ -54,23 +69,32 @@ export class Leveller {
     const power = dot(weighted, weighted) / frame.length;
     this.#syllables.follow(power, period);
     if (!isSpeaking || this.#syllables.hasFaded) return;
-    this.#meanFrames = Math.min(MEMORY_FRAMES, this.#meanFrames + 1);
-    this.#meanPower += (power - this.#meanPower) / this.#meanFrames;
+    const isCounted = this.#syllables.power > this.#meanPower * GATE;
+    if (isCounted) {
+      this.#meanFrames = Math.min(MEMORY_FRAMES, this.#meanFrames + 1);
+      this.#meanPower += (power - this.#meanPower) / this.#meanFrames;
+    }
     if (++this.#voiceFrames > SURE_FRAMES && !this.#syllables.isStarting) return;
+    this.#noticeChange(power);
+    if (!isCounted) return;
 
-    this.#noticeSofterVoice(power);
     const lufs = decibelsOf(this.#meanPower) + LUFS_OFFSET;
     const changeDb = gainDbFor(lufs) - this.#gainDb;
     this.#gainDb += changeDb / (changeDb < 0 ? GLIDE_DOWN_FRAMES : GLIDE_UP_FRAMES);
-    this.isTooQuiet =
-      this.#voiceFrames > SURE_FRAMES && lufs < (this.isTooQuiet ? LOUD_ENOUGH_LUFS : TOO_QUIET_LUFS);
+    const disagrees = this.isTooQuiet ? lufs > TOO_QUIET_LUFS : lufs < TOO_QUIET_LUFS;
+    this.#disagreeingFrames = disagrees ? this.#disagreeingFrames + 1 : 0;
+    if (this.#disagreeingFrames < WARNING_FRAMES) return;
+    this.isTooQuiet = !this.isTooQuiet;
+    this.#disagreeingFrames = 0;
   }
 
-  #noticeSofterVoice(power) {
+  #noticeChange(power) {
     const powers = this.#startingPowers.copyWithin(0, 1).fill(power, -1);
-    const recentPower = powers.reduce((sum, each) => sum + each) / SOFTER_FRAMES;
-    if (recentPower >= this.#meanPower * SOFTER) return;
-    this.#meanPower = recentPower;
-    this.#meanFrames = AFRESH_FRAMES;
+    const [first, second, third] = [0, 1, 2].map((stretch) => meanOf(powers, stretch * STRETCH_FRAMES));
+    const recent = (first + second + third) / 3;
+    const isSofter = Math.max(first, second, third) < this.#meanPower * SOFTER && third > first * DYING;
+    if (!isSofter && !(recent > this.#meanPower * LOUDER)) return;
+    this.#meanPower = isSofter ? recent : (second + third) / 2;
+    this.#meanFrames = STRETCH_FRAMES;
   }
 }
