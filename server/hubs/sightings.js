@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readStatus } from '../../core/protocol/status.js';
 import { coalesce } from '../coalesce.js';
 import { readSighting, writeSightings } from './store.js';
@@ -5,6 +6,8 @@ import { readSighting, writeSightings } from './store.js';
 const SAVE_DELAY_MS = 1000;
 const RETRY_DELAY_MS = 10_000;
 const HUBS_PER_COMMIT = 50;
+/** A city's hubs all change state as a call begins, which is when the server has least time to spare. */
+const REST_BETWEEN_COMMITS_MS = 100;
 
 /** What is shown for a hub that has never been heard. */
 export const UNKNOWN_STATUS = readStatus({
@@ -61,8 +64,10 @@ export class Sightings {
   async #saveAll() {
     const hubIds = [...this.#unsaved.keys()];
     try {
-      for (let first = 0; first < hubIds.length; first += HUBS_PER_COMMIT)
+      for (let first = 0; first < hubIds.length; first += HUBS_PER_COMMIT) {
+        if (first > 0 && !this.#closed) await sleep(REST_BETWEEN_COMMITS_MS);
         await this.#saveSome(hubIds.slice(first, first + HUBS_PER_COMMIT));
+      }
     } catch (error) {
       this.#logger.error({ err: error }, "The hubs' statuses could not be saved");
       this.#saveAfter(RETRY_DELAY_MS);

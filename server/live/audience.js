@@ -3,7 +3,7 @@ import { KeptFrames } from '../../core/protocol/keptFrames.js';
 import { Listener } from './listener.js';
 import { audiencesOn, EVERY_AUDIENCE, Presence, TICK_MS } from './servers.js';
 
-const MAX_BATCH = 10;
+const MAX_BATCH = 12;
 /** A longer one would take a thin link so long that the hub thought it silent. */
 const MAX_FRAMES_PER_MESSAGE = 25;
 
