@@ -31,7 +31,7 @@ const FILES = {
   'loud.m4a': 'volume=12dB',
   'inverted.wav': 'pan=stereo|c0=c0|c1=-1*c0',
   'right-only.wav': 'pan=stereo|c1=c0',
-  'ten-channels.wav': 'pan=FL+FR+FC+LFE+BL+BR+FLC+FRC+BC+SL|c7=c0',
+  'ten-channels.wav': 'asplit=10,amerge=inputs=10',
 };
 
 for (const [name, filters] of Object.entries(FILES)) {

@@ -125,3 +125,7 @@ test("an echo that is part of the voice raises no alarm, though it is as strong 
     assertOnTarget(part(result.heard, 3, 12));
   }
 });
+
+test('a test tone raises no alarm', () => {
+  for (const hz of [200, 440]) assert.deepEqual(warningsOf(level(tone(hz, 4, () => 0.5))), []);
+});

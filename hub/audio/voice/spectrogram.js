@@ -1,4 +1,5 @@
 import FFT from 'fft.js';
+import { peakOf } from '../../../core/audioFormat.js';
 
 /** Sound is analysed at 8 kHz. Higher tones fold down, alike in all streams. */
 export const STEP = 6;
@@ -10,6 +11,9 @@ export const BINS = SIZE / 2;
 /** Bands of 500 Hz from 250 Hz up. */
 export const BAND_BINS = 32;
 export const BAND_STARTS = [0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.5].map((band) => band * BAND_BINS);
+
+/** 70 dB under a pure tone lies only what the window leaks, which would match at a fixed offset like an echo. */
+const LEAKAGE = 3e-4;
 
 const WINDOW = new Float64Array(SIZE).map((_, at) => Math.sin((Math.PI * at) / SIZE) ** 2);
 
@@ -26,12 +30,12 @@ class Spectrum {
     const { phases, sizes } = this;
     for (let at = 0; at < samples.length; at++) windowed[at] = samples[at] * WINDOW[at];
     fft.realTransform(parts, windowed);
-    for (let at = 0; at < phases.length; at += 2) {
-      const size = Math.sqrt(parts[at] * parts[at] + parts[at + 1] * parts[at + 1]) + 1e-15;
-      phases[at] = parts[at] / size;
-      phases[at + 1] = parts[at + 1] / size;
-      sizes[at >> 1] = size;
+    for (let bin = 0; bin < BINS; bin++) {
+      sizes[bin] =
+        Math.sqrt(parts[2 * bin] * parts[2 * bin] + parts[2 * bin + 1] * parts[2 * bin + 1]) + 1e-15;
     }
+    const leakage = peakOf(sizes) * LEAKAGE;
+    for (let at = 0; at < phases.length; at++) phases[at] = parts[at] / (sizes[at >> 1] + leakage);
   }
 }
 
