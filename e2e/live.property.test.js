@@ -42,7 +42,7 @@ const story = (happenings, { forMs, thenMs, maxLength }) =>
 /** Plays the story, stops, and checks what must hold whatever happened. Resolves to the last snapshot and the loss. */
 function playOut({ mode, delayMs, steps }) {
   return simulateLive({ mode }, async (scene) => {
-    const { mosque, played, phoneLink, hubLink } = scene;
+    const { mosque, played, phoneLink } = scene;
     phoneLink.delayMs = delayMs;
     const { sender, saidAtMs, shown } = await scene.goLive();
     await scene.pass(500);
