@@ -31,7 +31,7 @@ const project = (displayName, preset, tests) => ({
 });
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   projects: [
     { ...project('app', 'jest-expo', '**/*.test.js'), testPathIgnorePatterns: ['/__tests__/live/'] },
     project('android', 'jest-expo/android', 'live/**/*.test.js'),

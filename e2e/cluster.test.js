@@ -190,7 +190,7 @@ describe('several servers', { concurrency: true }, () => {
     const admin = await addMosqueWithScriptedHub(holder.url);
     const sender = await goLive(other, admin);
     await database.pause();
-    await other.printed(/(permission could not be read)/);
+    await other.printed(/(permissions could not be read)/);
     await database.resume();
     sender.sendFrames(5);
     await waitFor('sound', () => admin.hub.frames.length === 5);

@@ -1,38 +1,46 @@
 // `npm test [-- SUITE...]`: sets everything up and runs the suites below, or only those named.
 import fs from 'node:fs';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { prepare } from './prepare.js';
-import { APP, ROOT, run, runCommand } from './setup.js';
+import { APP, ROOT, runCommand } from './setup.js';
 import { TO_TEST, TO_TEST_NATIVE } from './systemPackages.js';
 
-const HUNG_FILE_MS = 10 * 60_000;
+/** The server's tests in which the database plays no part. */
+const SAME_ON_ANY_DATABASE = /(audioFiles|openApi|socketFuzz|sqlite|timetableReader|webApp)\.test\.js$/;
 
 function testFiles(folder) {
   const names = fs.readdirSync(path.join(ROOT, folder), { recursive: true });
   return names.filter((name) => name.endsWith('.test.js')).map((name) => path.join(folder, name));
 }
 
-/** Much of a test's time is spent listening in real time, so one more than there are cores fits. */
-function nodeTests(files, env) {
-  const flags = [
-    '--test',
-    '--test-reporter=spec',
-    `--test-timeout=${HUNG_FILE_MS}`,
-    `--test-concurrency=${availableParallelism() + 1}`,
-  ];
-  return run(process.execPath, [...flags, ...files], { env });
-}
+const nodeJob = (file) => ({ name: file, args: ['--test', '--test-reporter=spec', file], cwd: ROOT });
 
-const jest = (...projects) => run('npx', ['jest', '--selectProjects', ...projects], { cwd: APP });
+/** In one process, since each of Jest's workers would compile all of React Native for itself. */
+const jestJob = (...projects) => ({
+  name: `jest ${projects.join(' ')}`,
+  args: ['node_modules/.bin/jest', '--runInBand', '--selectProjects', ...projects],
+  cwd: APP,
+});
+
 const isNative = (file) => file.startsWith(path.join('e2e', 'native'));
 
+// In this order the long jobs start early, and short ones fill the end.
 const SUITES = {
-  parts: () => nodeTests(['core', 'client', 'server', 'hub', 'cli'].flatMap(testFiles)),
-  postgres: () => nodeTests(testFiles('server'), { TEST_DATABASE: 'postgres' }),
-  app: () => jest('app'),
-  e2e: () => nodeTests(testFiles('e2e').filter((file) => !isNative(file))),
-  native: () => jest('android', 'ios').then(() => nodeTests(testFiles('e2e').filter(isNative))),
+  app: () => [jestJob('app')],
+  native: () => [jestJob('android', 'ios'), ...testFiles('e2e').filter(isNative).map(nodeJob)],
+  parts: () => ['hub', 'server', 'cli', 'core', 'client'].flatMap(testFiles).map(nodeJob),
+  e2e: () =>
+    testFiles('e2e')
+      .filter((file) => !isNative(file))
+      .map(nodeJob),
+  postgres: () =>
+    testFiles('server')
+      .filter((file) => !SAME_ON_ANY_DATABASE.test(file))
+      .map((file) => ({
+        ...nodeJob(file),
+        name: `${file} on PostgreSQL`,
+        env: { TEST_DATABASE: 'postgres' },
+      })),
 };
 
 await runCommand(async () => {
@@ -41,17 +49,7 @@ await runCommand(async () => {
     throw new Error(`The suites are: ${Object.keys(SUITES).join(', ')}`);
   const onlyNative = names.every((name) => name === 'native');
   await prepare({ systemPackages: onlyNative ? TO_TEST_NATIVE : TO_TEST, web: !onlyNative });
-
-  const results = [];
-  for (const name of names) {
-    console.log(`\n# ${name}`);
-    const startMs = performance.now();
-    const outcome = await SUITES[name]().then(
-      () => 'passed',
-      () => 'FAILED',
-    );
-    results.push(`${name}: ${outcome} in ${Math.round((performance.now() - startMs) / 1000)} s`);
-    if (outcome !== 'passed') process.exitCode = 1;
-  }
-  console.log(`\n${results.join('\n')}`);
+  // It needs the packages that were only just installed.
+  const { runJobs } = await import('./testJobs.js');
+  await runJobs(names.flatMap((name) => SUITES[name]()));
 });
