@@ -25,7 +25,7 @@ const SIZES_AND_TIMES = {
   /** Counting those that are starting or ending, since each holds a list of the centre's followers. */
   callsPerCentre: 10,
   /** A write costs the same whatever it holds, so an audience larger than this gets several frames to a message. */
-  writesPerFrame: 300,
+  writesPerFrame: 240,
 
   hubMessages: { perSecond: 200, burst: 1000 },
   /** Each frame counts as one. A tenth over real time allows for a fast clock, and the burst for a stall. */
