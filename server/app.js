@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import fastifyCompress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import Fastify, { LogController } from 'fastify';
 import { Refusal } from '../core/refusal.js';
@@ -36,6 +37,16 @@ const SUBJECTS = [
   logRoutes,
   mailAlerts,
 ];
+
+/** A city's list of followers is nearly a megabyte, and is polled on the link that carries the voice. */
+const COMPRESSION = {
+  threshold: 32 * 1024,
+  encodings: ['gzip'],
+  zlibOptions: { level: 1 },
+  // Off the main thread, where it would hold up live frames.
+  syncThreshold: 0,
+  globalDecompression: false,
+};
 
 function sendNotFound(request, reply) {
   sendRefusal(new Refusal(request.url === '/' ? 'web_app_missing' : 'not_found'), request, reply);
@@ -82,6 +93,7 @@ export async function buildServer(options) {
   await app.register(fastifyStatic, { serve: false });
   await app.register(rates);
   await app.register(openApi);
+  await app.register(fastifyCompress, COMPRESSION);
   await app.register(broadcasting, options);
   for (const subject of SUBJECTS) await app.register(subject, { alertCheckMs: options.alertCheckMs });
   await app.register(webApp, { webDir: options.webDir });

@@ -3,7 +3,6 @@ import { can, isAdmin } from '../../core/permissions.js';
 import { Refusal } from '../../core/refusal.js';
 import { findSession } from '../accounts/sessions.js';
 import { findMember } from '../members/store.js';
-import { compressLongReply } from './compress.js';
 
 const ID = /^[\w-]{1,64}$/;
 
@@ -56,7 +55,6 @@ export function route(app, declaration) {
     bodyLimit,
     config: { declaration },
     onRequest: access === 'public' ? [] : [authenticate],
-    onSend: compressLongReply,
     async handler(request, reply) {
       await admit(request);
       const result = await app.withinRates(rates, request, reply, () => handler(request, reply));
