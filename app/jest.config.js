@@ -33,8 +33,8 @@ const project = (displayName, preset, tests) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { ...project('app', 'jest-expo', '**/*.test.js'), testPathIgnorePatterns: ['/__tests__/live/'] },
+    // One project for iOS, since each compiles React Native for itself.
+    project('ios', 'jest-expo/ios', '**/*.test.js'),
     project('android', 'jest-expo/android', 'live/**/*.test.js'),
-    project('ios', 'jest-expo/ios', 'live/**/*.test.js'),
   ],
 };

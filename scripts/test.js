@@ -1,4 +1,4 @@
-// `npm test [-- SUITE...]`: sets everything up and runs the suites below, or only those named.
+// `npm test [-- SUITE...]`: sets everything up and runs the usual suites below, or those named.
 import fs from 'node:fs';
 import path from 'node:path';
 import { prepare } from './prepare.js';
@@ -8,6 +8,8 @@ import { TO_TEST, TO_TEST_NATIVE } from './systemPackages.js';
 /** The server's tests in which the database plays no part. */
 const SAME_ON_ANY_DATABASE = /(audioFiles|openApi|socketFuzz|sqlite|timetableReader|webApp)\.test\.js$/;
 
+const UNDER_SYSTEMD = path.join('e2e', 'setup.test.js');
+
 function testFiles(folder) {
   const names = fs.readdirSync(path.join(ROOT, folder), { recursive: true });
   return names.filter((name) => name.endsWith('.test.js')).map((name) => path.join(folder, name));
@@ -16,9 +18,9 @@ function testFiles(folder) {
 const nodeJob = (file) => ({ name: file, args: ['--test', '--test-reporter=spec', file], cwd: ROOT });
 
 /** In one process, since each of Jest's workers would compile all of React Native for itself. */
-const jestJob = (...projects) => ({
-  name: `jest ${projects.join(' ')}`,
-  args: ['node_modules/.bin/jest', '--runInBand', '--selectProjects', ...projects],
+const jestJob = (project) => ({
+  name: `jest ${project}`,
+  args: ['node_modules/.bin/jest', '--runInBand', '--selectProjects', project],
   cwd: APP,
 });
 
@@ -26,12 +28,12 @@ const isNative = (file) => file.startsWith(path.join('e2e', 'native'));
 
 // In this order the long jobs start early, and short ones fill the end.
 const SUITES = {
-  app: () => [jestJob('app')],
-  native: () => [jestJob('android', 'ios'), ...testFiles('e2e').filter(isNative).map(nodeJob)],
+  app: () => [jestJob('ios')],
+  native: () => [jestJob('android'), ...testFiles('e2e').filter(isNative).map(nodeJob)],
   parts: () => ['hub', 'server', 'cli', 'core', 'client'].flatMap(testFiles).map(nodeJob),
   e2e: () =>
     testFiles('e2e')
-      .filter((file) => !isNative(file))
+      .filter((file) => !isNative(file) && file !== UNDER_SYSTEMD)
       .map(nodeJob),
   postgres: () =>
     testFiles('server')
@@ -41,10 +43,14 @@ const SUITES = {
         name: `${file} on PostgreSQL`,
         env: { TEST_DATABASE: 'postgres' },
       })),
+  services: () => [nodeJob(UNDER_SYSTEMD)],
 };
 
+/** `services` boots systemd as root, which nobody should get unasked. */
+const USUAL_SUITES = Object.keys(SUITES).filter((name) => name !== 'services');
+
 await runCommand(async () => {
-  const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+  const names = process.argv.length > 2 ? process.argv.slice(2) : USUAL_SUITES;
   if (!names.every((name) => Object.hasOwn(SUITES, name)))
     throw new Error(`The suites are: ${Object.keys(SUITES).join(', ')}`);
   const onlyNative = names.every((name) => name === 'native');

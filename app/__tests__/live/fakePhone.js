@@ -93,8 +93,9 @@ function isSilenced() {
 export function speak(samples, bufferLength = phone.recorder?.format.bufferLength) {
   const { recorder } = phone;
   if (!recorder || recorder.isHalted) return;
+  const isSilent = isSilenced();
   for (const sample of samples) {
-    recorder.waiting.push(isSilenced() ? 0 : sample);
+    recorder.waiting.push(isSilent ? 0 : sample);
     if (recorder.waiting.length >= bufferLength) recorder.deliver(bufferLength);
   }
 }
