@@ -1,9 +1,6 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LOG_BATCH_ENTRIES } from '../../core/protocol/sockets.js';
 import { coalesce } from '../coalesce.js';
-
-/** A city's hubs all log a call as it begins, when its first frames need the server's time. */
-const REST_AFTER_FULL_COMMIT_MS = 100;
 
 /**
  * Stores the hubs' log entries. A city's hubs all report in the same minute, so batches that arrive together share
@@ -13,7 +10,6 @@ export class LogIntake {
   #storeLog;
   #logger;
   #waiting = [];
-  #isClosing = false;
   #drain = coalesce(() => this.#storeAll());
 
   constructor(storeLog, logger) {
@@ -30,17 +26,13 @@ export class LogIntake {
   }
 
   close() {
-    this.#isClosing = true;
     return this.#drain();
   }
 
   async #storeAll() {
     while (this.#waiting.length > 0) {
       await nextTurn();
-      const group = this.#takeGroup();
-      const isFull = this.#waiting.length > 0;
-      await this.#storeTogether(group);
-      if (isFull && !this.#isClosing) await sleep(REST_AFTER_FULL_COMMIT_MS);
+      await this.#storeTogether(this.#takeGroup());
     }
   }
 
